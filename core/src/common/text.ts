@@ -1,0 +1,39 @@
+import * as z from 'zod';
+
+/** Control characters other than tab and line feed, and unpaired surrogates. PostgreSQL rejects some of them. */
+const UNSTORABLE_CHARACTERS = /[^\P{Cc}\t\n]|\p{Cs}/gu;
+
+function normalizeMultilineText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim();
+}
+
+function normalizeSingleLineText(text: string): string {
+  return normalizeMultilineText(text).replace(/\s+/g, ' ');
+}
+
+function createTextSchema(normalizeText: (text: string) => string, maxLength: number): z.ZodString {
+  return z
+    .string('Enter some text.')
+    .overwrite(normalizeText)
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en-US')} characters.`);
+}
+
+/** Every user-typed string passes through this schema or the multiline one. Chain `.min(1, …)` to require it. */
+export function createSingleLineSchema(maxLength: number): z.ZodString {
+  return createTextSchema(normalizeSingleLineText, maxLength);
+}
+
+export function createMultilineSchema(maxLength: number): z.ZodString {
+  return createTextSchema(normalizeMultilineText, maxLength);
+}
+
+/** Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly string[]): string {
+  if (items.length <= 2) return items.join(' and ');
+  return formatList([items.slice(0, -1).join(', '), ...items.slice(-1)]);
+}
+
+/** Hermes has no `Intl.PluralRules`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,69 @@
+import * as z from 'zod';
+import { DAY_MS } from '../common/durations';
+import { instantSchema } from '../common/scalars';
+import { mergeIntervals, type Interval } from './intervals';
+import type { WeeklyHours } from './schemas';
+import { getLocalDate } from './wall-clock';
+import { listWeeklyPeriods, type ChefCalendar } from './weekly-periods';
+
+/** Covers the 7 days of ordering ahead. */
+const LOOKAHEAD_MS = 8 * DAY_MS;
+
+export interface KitchenSchedule extends ChefCalendar {
+  openingHours: WeeklyHours;
+  pausedUntil: Date | null;
+}
+
+export const openStateSchema = z.object({
+  isOpen: z.boolean(),
+  closesAt: instantSchema
+    .nullable()
+    .describe('Null when closed, or open for the whole coming week'),
+  opensAt: instantSchema.nullable().describe('Null when open, or closed for the whole coming week'),
+  timeZone: z.string(),
+});
+export type OpenState = z.infer<typeof openStateSchema>;
+
+/** When the kitchen is open in the coming week, from `now` or the end of its pause. */
+export function listOpenIntervals(kitchen: KitchenSchedule, now: Date): Interval[] {
+  const fromMs = Math.max(now.getTime(), kitchen.pausedUntil?.getTime() ?? 0);
+  const periods = listWeeklyPeriods(kitchen.openingHours, kitchen, {
+    startMs: fromMs,
+    endMs: now.getTime() + LOOKAHEAD_MS,
+  });
+  return mergeIntervals(periods)
+    .filter(({ endMs }) => endMs > fromMs)
+    .map(({ startMs, endMs }) => ({ startMs: Math.max(startMs, fromMs), endMs }));
+}
+
+export function getOpenState(kitchen: KitchenSchedule, now: Date): OpenState {
+  const { timeZone } = kitchen;
+  const [interval] = listOpenIntervals(kitchen, now);
+  if (!interval) return { isOpen: false, closesAt: null, opensAt: null, timeZone };
+  if (interval.startMs > now.getTime()) {
+    return {
+      isOpen: false,
+      closesAt: null,
+      opensAt: new Date(interval.startMs).toISOString(),
+      timeZone,
+    };
+  }
+  const isOpenAllWeek = interval.endMs >= now.getTime() + LOOKAHEAD_MS;
+  return {
+    isOpen: true,
+    closesAt: isOpenAllWeek ? null : new Date(interval.endMs).toISOString(),
+    opensAt: null,
+    timeZone,
+  };
+}
+
+/** The day whose portions an order cooked at `instant` uses. Hours past midnight belong to the evening before. */
+export function getServiceDate(kitchen: KitchenSchedule, instant: Date): string {
+  const instantMs = instant.getTime();
+  const periods = listWeeklyPeriods(kitchen.openingHours, kitchen, {
+    startMs: instantMs,
+    endMs: instantMs,
+  });
+  const period = periods.find(({ startMs, endMs }) => startMs <= instantMs && instantMs < endMs);
+  return period?.date ?? getLocalDate(instant, kitchen.timeZone);
+}

@@ -1,0 +1,24 @@
+import * as z from 'zod';
+
+const LATITUDE_MESSAGE = 'Latitude runs from -90 to 90.';
+const LONGITUDE_MESSAGE = 'Longitude runs from -180 to 180.';
+
+export const pointSchema = z.object({
+  lat: z.number(LATITUDE_MESSAGE).min(-90).max(90),
+  lng: z.number(LONGITUDE_MESSAGE).min(-180).max(180),
+});
+export type Point = z.infer<typeof pointSchema>;
+
+/** Equals `earth()` of PostgreSQL's earthdistance, so that SQL and TypeScript agree at the edge of a radius. */
+const EARTH_RADIUS_METERS = 6_378_168;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The great-circle distance. */
+export function computeDistanceMeters(origin: Point, destination: Point): number {
+  const latitudeTerm = Math.sin(((destination.lat - origin.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const longitudeTerm = Math.sin(((destination.lng - origin.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const longitudeScale =
+    Math.cos(origin.lat * RADIANS_PER_DEGREE) * Math.cos(destination.lat * RADIANS_PER_DEGREE);
+  const haversine = Math.min(1, latitudeTerm + longitudeScale * longitudeTerm);
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
+}

@@ -1,0 +1,64 @@
+import { randomBytes } from 'node:crypto';
+import { createClient } from '@chef-hire/server/platform/database/connection';
+import pg from 'pg';
+
+const UNDEFINED_DATABASE_CODE = '3D000';
+
+export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost/chefhire_dev';
+
+function getQuotedDatabaseName(databaseUrl: string): string {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+async function runStatement(databaseUrl: string, statement: string): Promise<void> {
+  const client = createClient(databaseUrl);
+  try {
+    await client.connect();
+    await client.query(statement);
+  } finally {
+    await client.end();
+  }
+}
+
+function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
+  return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  try {
+    await runStatement(databaseUrl, 'select 1');
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError) || error.code !== UNDEFINED_DATABASE_CODE) throw error;
+    await runMaintenanceStatement(
+      databaseUrl,
+      `create database ${getQuotedDatabaseName(databaseUrl)}`,
+    );
+  }
+}
+
+/** Creates a database with a random name on the server of `DATABASE_URL`, and returns its address. */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+  const databaseUrl = replaceDatabaseName(
+    DEV_DATABASE_URL,
+    `chefhire_tmp_${randomBytes(6).toString('hex')}`,
+  );
+  const templateClause = templateUrl ? `template ${getQuotedDatabaseName(templateUrl)}` : '';
+  await runMaintenanceStatement(
+    databaseUrl,
+    `create database ${getQuotedDatabaseName(databaseUrl)} ${templateClause}`,
+  );
+  return databaseUrl;
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await runMaintenanceStatement(
+    databaseUrl,
+    `drop database if exists ${getQuotedDatabaseName(databaseUrl)} with (force)`,
+  );
+}

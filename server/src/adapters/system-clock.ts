@@ -1,0 +1,3 @@
+import type { Clock } from '../platform/context';
+
+export const systemClock: Clock = { now: () => new Date() };

@@ -1,0 +1,5 @@
+import type { Feature } from '../../platform/feature';
+
+export { authenticateToken, createSession } from './sessions';
+
+export const authFeature: Feature = {};

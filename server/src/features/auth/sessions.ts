@@ -1,0 +1,50 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
+import type { Viewer } from '../../platform/viewer';
+
+const TOKEN_BYTE_COUNT = 32;
+const SESSION_LIFETIME_MS = 30 * DAY_MS;
+
+function hashToken(token: string): Buffer {
+  return createHash('sha256').update(token).digest();
+}
+
+/** Returns the token, which is stored only as a hash. */
+export async function createSession(db: Database, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  await db
+    .insertInto('sessions')
+    .values({
+      userId,
+      tokenHash: hashToken(token),
+      expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
+    })
+    .execute();
+  return token;
+}
+
+export async function authenticateToken(
+  { db, clock, settings }: Context,
+  token: string,
+): Promise<Viewer | null> {
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select([
+      'sessions.id as sessionId',
+      'sessions.expiresAt as sessionExpiresAt',
+      'sessions.userId',
+      'users.authId',
+    ])
+    .where('sessions.tokenHash', '=', hashToken(token))
+    .where('sessions.expiresAt', '>', clock.now())
+    .executeTakeFirst();
+  if (!session?.authId) return null;
+  return {
+    ...session,
+    authId: session.authId,
+    isOperator: settings.operatorEmails.includes(session.authId),
+  };
+}

@@ -1,0 +1,62 @@
+import { MINUTE_MS } from '@chef-hire/core/common/durations';
+import type { FastifyRequest } from 'fastify';
+import type { Context } from '../context';
+import { ForbiddenError, UnauthorizedError } from '../errors';
+import type { RateLimit } from '../rate-limiter';
+import type { Viewer } from '../viewer';
+import type { Api } from './api';
+
+/** `public` ignores a token, and `optional` reads it if one is sent. */
+type Access = 'public' | 'optional' | 'user' | 'operator';
+
+/** A route that declares no access requires a token. */
+export const DEFAULT_ACCESS: Access = 'user';
+
+export type Authenticator = (context: Context, token: string) => Promise<Viewer | null>;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    viewer: Viewer | null;
+  }
+}
+
+/** Set for many people behind one carrier's address, each loading a screen of photos. */
+const REQUEST_LIMIT: RateLimit = {
+  name: 'requests',
+  maxCount: 6000,
+  windowMs: MINUTE_MS,
+  message: 'Too many requests. Wait a minute and try again.',
+  isPerServer: true,
+};
+
+export function getViewer(request: Pick<FastifyRequest, 'viewer'>): Viewer {
+  if (!request.viewer) throw new UnauthorizedError();
+  return request.viewer;
+}
+
+export function registerAccessControl(
+  api: Api,
+  context: Context,
+  authenticateToken: Authenticator,
+): void {
+  api.decorateRequest('viewer', null);
+  api.addHook('onRequest', async (request, reply) => {
+    // A route that serves something cacheable overrides this header.
+    reply.header('cache-control', 'no-store');
+    await context.rateLimiter.consumeQuota(REQUEST_LIMIT, request.ip);
+
+    const access = request.routeOptions.config.access ?? DEFAULT_ACCESS;
+    if (access === 'public') return;
+
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (token === undefined && access === 'optional') return;
+
+    request.viewer = token === undefined ? null : await authenticateToken(context, token);
+    if (!request.viewer) throw new UnauthorizedError();
+    if (access === 'operator' && !request.viewer.isOperator)
+      throw new ForbiddenError('Only an operator can do this.');
+  });
+}

@@ -1,0 +1,46 @@
+import { SECOND_MS } from '@chef-hire/core/common/durations';
+import type { Context } from '../context';
+
+const SWEEP_INTERVAL_MS = 30 * SECOND_MS;
+
+/** Finds overdue work in the database and does it. Every server runs every sweep, so a sweep must tolerate overlap. */
+export type Sweep = (context: Context) => Promise<void>;
+
+export interface Sweeper {
+  /** Resolves once every sweep has finished a run that started after this call. */
+  runSweeps(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function startSweeper(context: Context, sweeps: Sweep[]): Sweeper {
+  const activeRuns = new Map<Sweep, Promise<void>>();
+
+  async function runSweep(sweep: Sweep): Promise<void> {
+    await sweep(context).catch((error: unknown) => {
+      context.logger.error({ err: error, sweep: sweep.name }, 'Sweep failed');
+    });
+    activeRuns.delete(sweep);
+  }
+
+  /** A slow sweep skips its own turn and delays no other. */
+  function startIdleSweeps(): void {
+    for (const sweep of sweeps) {
+      if (!activeRuns.has(sweep)) activeRuns.set(sweep, runSweep(sweep));
+    }
+  }
+
+  startIdleSweeps();
+  const timer = setInterval(startIdleSweeps, SWEEP_INTERVAL_MS);
+
+  return {
+    async runSweeps() {
+      await Promise.all(activeRuns.values());
+      startIdleSweeps();
+      await Promise.all(activeRuns.values());
+    },
+    async stop() {
+      clearInterval(timer);
+      await Promise.all(activeRuns.values());
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import type { Point } from '@chef-hire/core/places/geometry';
+
+export interface RoadRoute {
+  distanceMeters: number;
+  durationSeconds: number;
+}
+
+export interface RoadRouter {
+  /** Returns null when no road connects the points, and throws when the router is unavailable. */
+  findRoute(origin: Point, destination: Point): Promise<RoadRoute | null>;
+}
