@@ -38,13 +38,28 @@ create table chefs (
   travel_limit_meters integer,
   travel_buffer_minutes integer not null default 60,
 
+  id_photo_id uuid references photos on delete set null,
+  selfie_photo_id uuid references photos on delete set null,
+  -- When those two images are erased. Null while they wait for an operator.
+  identity_photos_expire_at timestamptz,
+  -- Set while the chef is in the operators' verification queue.
+  submitted_at timestamptz,
+  -- Set while the latest decision is a rejection.
+  rejection_reason text,
+  -- Set while the chef is suspended.
+  suspension_reason text,
   active boolean not null default false,
   verified_at timestamptz,
+
   rating_avg double precision,
   rating_count integer not null default 0,
   created_at timestamptz not null
 );
 create index on chefs (portrait_photo_id);
+create index on chefs (id_photo_id) where id_photo_id is not null;
+create index on chefs (selfie_photo_id) where selfie_photo_id is not null;
+create index on chefs (identity_photos_expire_at) where identity_photos_expire_at is not null;
+create index on chefs (submitted_at, id) where submitted_at is not null;
 
 -- An invitation applies to whoever signs in with its contact.
 create table couriers (
