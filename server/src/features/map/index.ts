@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature';
+import { registerMapRoutes } from './routes';
 
-export const mapFeature: Feature = {};
+export const mapFeature: Feature = { routes: [registerMapRoutes] };

@@ -1,0 +1,1 @@
+export { getCurrentPosition, watchPosition } from './position';
