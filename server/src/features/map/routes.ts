@@ -29,7 +29,10 @@ export function registerMapRoutes(api: Api): void {
         response: { 200: z.looseObject({ version: z.int() }) },
       },
     },
-    (_request, reply) => reply.header('cache-control', CACHE_CONTROL).send(PLAIN_STYLE),
+    (_request, reply) => {
+      reply.header('cache-control', CACHE_CONTROL);
+      return PLAIN_STYLE;
+    },
   );
 
   api.get(
