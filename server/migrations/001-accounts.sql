@@ -9,6 +9,33 @@ create table rate_limits (
   expire bigint
 );
 
+create table regions (
+  -- Country and GeoNames subdivision, such as US-IL.
+  code text primary key,
+  name text not null,
+  search_keys text[] not null
+);
+
+create type place_kind as enum ('postcode', 'city', 'region');
+
+-- A place has one row for each of its search keys.
+create table places (
+  lat double precision not null,
+  lng double precision not null,
+  -- Ranks the place. A postcode takes its city's, and a region its largest city's.
+  population integer not null,
+  kind place_kind not null,
+  search_key text collate "C" not null,
+  region text not null,
+  city text not null,
+  postcode text not null
+);
+create index on places (search_key);
+create index on places using spgist (point(lng, lat)) where kind <> 'region';
+
+-- Identifies the countries and the postal file that regions and places were loaded from.
+create table place_imports (fingerprint text primary key);
+
 create table users (
   id uuid primary key default gen_random_uuid(),
   -- The normalized sign-in contact. Null once the account is deleted.
@@ -47,6 +74,18 @@ create table addresses (
 create index on addresses (user_id);
 create unique index addresses_one_default on addresses (user_id) where is_default;
 
+-- A row outlives its code, so that its wrong guesses count for a full hour.
+create table sign_in_challenges (
+  id uuid primary key,
+  auth_id text not null,
+  -- Null once the code is used.
+  code_hash bytea,
+  wrong_guess_times timestamptz[] not null default '{}',
+  expires_at timestamptz not null
+);
+create index on sign_in_challenges (auth_id);
+create index on sign_in_challenges (expires_at);
+
 create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
@@ -56,8 +95,8 @@ create table sessions (
 create index on sessions (user_id);
 create index on sessions (expires_at);
 
--- owner: an unattached upload. operators: verification images and problem reports.
-create type photo_audience as enum ('owner', 'public', 'operators');
+-- owner: an unattached upload. operators: verification images. owner_and_operators: problem reports.
+create type photo_audience as enum ('owner', 'public', 'operators', 'owner_and_operators');
 
 create table photos (
   id uuid primary key default gen_random_uuid(),
@@ -66,6 +105,7 @@ create table photos (
   created_at timestamptz not null
 );
 create index on photos (owner_id);
+create index on photos (created_at) where audience = 'owner';
 
 create table photo_files (
   photo_id uuid not null references photos on delete cascade,
@@ -73,3 +113,5 @@ create table photo_files (
   content bytea not null,
   primary key (photo_id, size)
 );
+-- The content is already compressed.
+alter table photo_files alter content set storage external;

@@ -5,3 +5,10 @@ export type PhotoSize = (typeof PHOTO_SIZES)[number];
 export function getPhotoPath(photoId: string, size: PhotoSize): string {
   return `/api/photos/${photoId}/${size}`;
 }
+
+/** The longest edge of each size. */
+export const PHOTO_EDGE_PIXELS: Record<PhotoSize, number> = {
+  thumbnail: 400,
+  card: 960,
+  full: 1600,
+};

@@ -22,3 +22,11 @@ export function computeDistanceMeters(origin: Point, destination: Point): number
   const haversine = Math.min(1, latitudeTerm + longitudeScale * longitudeTerm);
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine));
 }
+
+export function findNearest<Candidate extends Point>(
+  candidates: Candidate[],
+  origin: Point,
+): Candidate | undefined {
+  const distances = candidates.map((candidate) => computeDistanceMeters(origin, candidate));
+  return candidates[distances.indexOf(Math.min(...distances))];
+}

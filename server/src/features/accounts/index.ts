@@ -1,3 +1,10 @@
 import type { Feature } from '../../platform/feature';
+import { registerAddressRoutes } from './address-routes';
+import { registerProfileRoutes } from './profile-routes';
 
-export const accountsFeature: Feature = {};
+export { findAddress } from './addresses';
+export { isEmailContact, isPhoneNumberInCountries, parseContact } from './contacts';
+export { eraseAccountData, exportAccountData } from './personal-data';
+export { findOrCreateUser, lockUser, setUserRating, type User } from './users';
+
+export const accountsFeature: Feature = { routes: [registerProfileRoutes, registerAddressRoutes] };

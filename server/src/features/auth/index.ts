@@ -1,5 +1,12 @@
 import type { Feature } from '../../platform/feature';
+import { registerAuthRoutes } from './routes';
+import { deleteExpiredSessions } from './sessions';
+import { deleteExpiredChallenges } from './verify-code';
 
+export { eraseAuthData, exportAuthData } from './personal-data';
 export { authenticateToken, createSession } from './sessions';
 
-export const authFeature: Feature = {};
+export const authFeature: Feature = {
+  routes: [registerAuthRoutes],
+  sweeps: [deleteExpiredChallenges, deleteExpiredSessions],
+};

@@ -48,3 +48,13 @@ export async function authenticateToken(
     isOperator: settings.operatorEmails.includes(session.authId),
   };
 }
+
+/** The session's push token is deleted with it, by its foreign key. */
+export async function revokeSession({ db, live }: Context, viewer: Viewer): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', viewer.sessionId).execute();
+  live.closeSockets(viewer.userId, viewer.sessionId);
+}
+
+export async function deleteExpiredSessions({ db, clock }: Context): Promise<void> {
+  await db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
+}

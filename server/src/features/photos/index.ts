@@ -1,3 +1,16 @@
 import type { Feature } from '../../platform/feature';
+import { deleteUnattachedPhotos } from './photo-records';
+import { registerPhotoRoutes } from './routes';
 
-export const photosFeature: Feature = {};
+export {
+  attachPhotos,
+  deletePhotos,
+  erasePhotoData,
+  exportPhotoData,
+  storePhoto,
+} from './photo-records';
+
+export const photosFeature: Feature = {
+  routes: [registerPhotoRoutes],
+  sweeps: [deleteUnattachedPhotos],
+};

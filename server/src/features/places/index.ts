@@ -1,3 +1,7 @@
 import type { Feature } from '../../platform/feature';
+import { importPlaces } from './import-places';
+import { registerPlaceRoutes } from './routes';
 
-export const placesFeature: Feature = {};
+export { resolveAddress } from './resolve-address';
+
+export const placesFeature: Feature = { initialize: importPlaces, routes: [registerPlaceRoutes] };

@@ -1,0 +1,45 @@
+import type { Selectable } from 'kysely';
+import type { Users } from '../../platform/database/tables.gen';
+import type { Transaction } from '../../platform/database/transaction';
+import { UnauthorizedError } from '../../platform/errors';
+import { isEmailContact } from './contacts';
+
+export type User = Selectable<Users>;
+
+/** Serializes the user's writes with each other and with account deletion. */
+export function lockUser(tx: Transaction, userId: string): Promise<User> {
+  return tx.db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new UnauthorizedError());
+}
+
+/** Returns the id of the account that `authId` signs in to, which is created on first use. */
+export async function findOrCreateUser(tx: Transaction, authId: string): Promise<string> {
+  const contact = isEmailContact(authId) ? { email: authId } : { phone: authId };
+  const { id } = await tx.db
+    .insertInto('users')
+    .values({ authId, ...contact, createdAt: tx.now })
+    // DO NOTHING would return no row for an existing account.
+    .onConflict((conflict) => conflict.column('authId').doUpdateSet({ deletedAt: null }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function setUserRating(
+  tx: Transaction,
+  userId: string,
+  { ratingAvg, ratingCount }: Pick<User, 'ratingAvg' | 'ratingCount'>,
+): Promise<void> {
+  await tx.db
+    .updateTable('users')
+    .set({ ratingAvg, ratingCount })
+    .where('id', '=', userId)
+    .where('deletedAt', 'is', null)
+    .execute();
+  tx.publishEvent([userId], { type: 'account' });
+}

@@ -1,0 +1,24 @@
+import type { Database } from '../../platform/database/connection';
+import type { Transaction } from '../../platform/database/transaction';
+
+/** Must run while the user still has an `authId`. */
+export async function eraseAuthData({ db }: Transaction, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await db
+    .deleteFrom('signInChallenges')
+    .where(
+      'authId',
+      'in',
+      db.selectFrom('users').select('users.authId').where('users.id', '=', userId),
+    )
+    .execute();
+}
+
+export function exportAuthData(db: Database, userId: string): Promise<object[]> {
+  return db
+    .selectFrom('sessions')
+    .select('expiresAt')
+    .where('userId', '=', userId)
+    .orderBy('expiresAt')
+    .execute();
+}
