@@ -1,0 +1,1 @@
+export { saveFile, shareLink } from './sharing';

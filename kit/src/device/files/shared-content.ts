@@ -1,0 +1,14 @@
+export interface TextFile {
+  /** With its extension, such as `earnings.csv`. */
+  name: string;
+  mimeType: 'text/csv' | 'application/json' | 'text/calendar';
+  content: string;
+}
+
+export interface Link {
+  title: string;
+  url: string;
+}
+
+/** `copied` means that there is no share sheet, so the caller must tell the user about the clipboard. */
+export type ShareOutcome = 'presented' | 'copied';
