@@ -55,6 +55,7 @@ create table chefs (
   rating_count integer not null default 0,
   created_at timestamptz not null
 );
+create index on chefs using gin (service_regions) where active;
 create index on chefs (portrait_photo_id);
 create index on chefs (id_photo_id) where id_photo_id is not null;
 create index on chefs (selfie_photo_id) where selfie_photo_id is not null;

@@ -3,9 +3,7 @@ import { idSchema, instantSchema } from '../common/scalars';
 import { dietSchema } from '../diet/vocabulary';
 import { openStateSchema } from '../hours/opening';
 import { weeklyHoursSchema } from '../hours/schemas';
-
-const serviceRegionSchema = z.object({ code: z.string(), name: z.string() });
-export type ServiceRegion = z.infer<typeof serviceRegionSchema>;
+import { regionSchema } from '../places/place';
 
 /** What anyone can read about a chef. It must never hold the kitchen's address. */
 export const chefProfileSchema = z
@@ -21,7 +19,7 @@ export const chefProfileSchema = z
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),
 
-    serviceRegions: z.array(serviceRegionSchema),
+    serviceRegions: z.array(regionSchema),
     baseLat: z.number().describe('Rounded to two decimals'),
     baseLng: z.number().describe('Rounded to two decimals'),
     timeZone: z.string(),

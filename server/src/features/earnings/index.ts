@@ -1,3 +1,8 @@
 import type { Feature } from '../../platform/feature';
+import { registerEarningsRoutes } from './routes';
 
-export const earningsFeature: Feature = {};
+export { getBalance, listOpenBalances } from './balances';
+export { exportEarningsData } from './export-ledger';
+export { recordPayout } from './record-payout';
+
+export const earningsFeature: Feature = { routes: [registerEarningsRoutes] };

@@ -1,0 +1,61 @@
+import type { Courier } from '@chef-hire/core/chefs/couriers';
+import type { Database } from '../../platform/database/connection';
+import type { Transaction } from '../../platform/database/transaction';
+import { findOwnChef, updateChef, type Chef, type ChefChanges } from './chef-rows';
+import { listCouriers } from './manage-couriers';
+
+/** The row itself stays, because money records refer to it. The photos feature erases the images. */
+const ERASED_COLUMNS: ChefChanges = {
+  displayName: 'Closed kitchen',
+  bio: '',
+  specialties: [],
+  dietaryTags: [],
+  photoIds: [],
+  serviceRegions: [],
+  kitchenAddress: null,
+  baseLat: 0,
+  baseLng: 0,
+  permitNumber: '',
+  openingHours: '[]',
+  bookingHours: '[]',
+  daysOff: [],
+  identityPhotosExpireAt: null,
+  submittedAt: null,
+  rejectionReason: null,
+  suspensionReason: null,
+  active: false,
+  verifiedAt: null,
+};
+
+interface ChefData {
+  kitchen: Chef | null;
+  couriers: Courier[];
+  courierRoles: { kitchenName: string; courierName: string }[];
+}
+
+/** Must run before the user's `authId` is erased, because courier roles are keyed by it. */
+export async function eraseChefData(tx: Transaction, userId: string): Promise<void> {
+  const authIdQuery = tx.db.selectFrom('users').select('authId').where('id', '=', userId);
+  await tx.db.deleteFrom('couriers').where('authId', '=', authIdQuery).execute();
+
+  const chef = await findOwnChef(tx.db, userId);
+  if (!chef) return;
+  await updateChef(tx, chef.id, ERASED_COLUMNS);
+  await tx.db.deleteFrom('couriers').where('chefId', '=', chef.id).execute();
+}
+
+export async function exportChefData(db: Database, userId: string): Promise<ChefData> {
+  const chef = await findOwnChef(db, userId);
+  const courierRoles = await db
+    .selectFrom('users')
+    .innerJoin('couriers', 'couriers.authId', 'users.authId')
+    .innerJoin('chefs', 'chefs.id', 'couriers.chefId')
+    .select(['chefs.displayName as kitchenName', 'couriers.name as courierName'])
+    .where('users.id', '=', userId)
+    .execute();
+  return {
+    kitchen: chef ?? null,
+    couriers: chef ? await listCouriers(db, chef.id) : [],
+    courierRoles,
+  };
+}

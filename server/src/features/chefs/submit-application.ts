@@ -1,0 +1,31 @@
+import { listIncompleteSteps, STEP_INSTRUCTIONS } from '@chef-hire/core/chefs/application';
+import type { Transaction } from '../../platform/database/transaction';
+import { ConflictError } from '../../platform/errors';
+import { updateChef, type Chef, type ChefChanges } from './chef-rows';
+
+/** A chef who is already in the verification queue keeps their position. */
+export function getEnqueueChanges(chef: Chef, now: Date): ChefChanges {
+  return {
+    submittedAt: chef.submittedAt ?? now,
+    rejectionReason: null,
+    identityPhotosExpireAt: null,
+  };
+}
+
+/** Queues an applicant for admission, or an admitted chef for the badge. */
+export async function submitApplication(tx: Transaction, chef: Chef): Promise<Chef> {
+  if (chef.suspensionReason !== null) {
+    throw new ConflictError('kitchen_suspended', 'A suspended kitchen cannot apply again.');
+  }
+  if (chef.verifiedAt) throw new ConflictError('already_verified', 'You are already verified.');
+
+  const incompleteSteps = listIncompleteSteps(chef);
+  if (incompleteSteps.length > 0) {
+    throw new ConflictError(
+      'application_incomplete',
+      'Finish the checklist first.',
+      Object.fromEntries(incompleteSteps.map((step) => [step, STEP_INSTRUCTIONS[step]])),
+    );
+  }
+  return updateChef(tx, chef.id, getEnqueueChanges(chef, tx.now));
+}

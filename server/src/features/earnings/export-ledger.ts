@@ -1,0 +1,66 @@
+import { formatDecimalAmount } from '@chef-hire/core/money/parse-money';
+import { stringify } from 'csv-stringify/sync';
+import { sql } from 'kysely';
+import type { Database } from '../../platform/database/connection';
+import { findOwnChef, type Chef } from '../chefs';
+import { selectLedger, type LedgerEntry } from './ledger';
+
+interface ExportedEntry extends LedgerEntry {
+  /** In the chef's zone. */
+  date: string;
+  meals: string | null;
+}
+
+const CSV_HEADERS = {
+  date: 'Date',
+  kind: 'Type',
+  reference: 'Reference',
+  meals: 'Meals',
+  sales: 'Sales',
+  deliveryFee: 'Delivery fee',
+  tip: 'Tip',
+  refund: 'Refunded',
+  earned: 'Earned',
+  paid: 'Paid out',
+  currency: 'Currency',
+};
+
+async function listExportedEntries(db: Database, chef: Chef): Promise<ExportedEntry[]> {
+  const { rows } = await sql<ExportedEntry>`
+    select ledger.*, timezone(${chef.timeZone}::text, at)::date as date, (
+      select string_agg(quantity || ' × ' || name, ', ' order by sort)
+      from order_lines where engagement_id = ledger.source_id and ledger.kind = 'order'
+    ) as meals
+    from ${selectLedger(sql.val(chef.id))} as ledger
+    order by at, paid, refund
+  `.execute(db);
+  return rows;
+}
+
+export async function exportLedgerCsv(db: Database, chef: Chef, currency: string): Promise<string> {
+  const entries = await listExportedEntries(db, chef);
+  return stringify(
+    entries.map((entry) => ({ ...entry, currency })),
+    {
+      header: true,
+      columns: CSV_HEADERS,
+      // Without the byte order mark, Excel does not read the file as UTF-8.
+      bom: true,
+      quoted_string: true,
+      escape_formulas: true,
+      // Every number is an amount. A negative one starts like a formula, but must stay numeric.
+      cast: {
+        number: (amount) => ({
+          value: formatDecimalAmount(amount, currency),
+          escape_formulas: false,
+        }),
+      },
+    },
+  );
+}
+
+/** There is no matching erase function: money records outlive the account. */
+export async function exportEarningsData(db: Database, userId: string): Promise<ExportedEntry[]> {
+  const chef = await findOwnChef(db, userId);
+  return chef ? listExportedEntries(db, chef) : [];
+}

@@ -1,0 +1,87 @@
+import { idParamsSchema, noContentSchema } from '@chef-hire/core/common/scalars';
+import {
+  availabilitySchema,
+  createdItemSchema,
+  mealInputSchema,
+} from '@chef-hire/core/menus/menu-inputs';
+import type { Context } from '../../platform/context';
+import { getViewer } from '../../platform/http/access';
+import type { Api } from '../../platform/http/api';
+import { createMeal, deleteMeal, setMealAvailability, updateMeal } from './edit-meals';
+import { editMenu } from './edit-menu';
+
+export function registerMealRoutes(api: Api, context: Context): void {
+  api.post(
+    '/api/kitchen/meals',
+    {
+      schema: {
+        operationId: 'createMeal',
+        summary: 'Add a meal at the end of a category',
+        tags: ['Menu'],
+        body: mealInputSchema,
+        response: { 200: createdItemSchema },
+      },
+    },
+    (request) =>
+      editMenu(context, getViewer(request), (tx, chef) => createMeal(tx, chef, request.body)),
+  );
+
+  api.put(
+    '/api/kitchen/meals/:id',
+    {
+      schema: {
+        operationId: 'updateMeal',
+        summary: 'Change a meal. Past orders are unaffected',
+        tags: ['Menu'],
+        params: idParamsSchema,
+        body: mealInputSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await editMenu(context, getViewer(request), (tx, chef) =>
+        updateMeal(tx, chef, request.params.id, request.body),
+      );
+      return reply.status(204).send(null);
+    },
+  );
+
+  api.put(
+    '/api/kitchen/meals/:id/availability',
+    {
+      schema: {
+        operationId: 'setMealAvailability',
+        summary: 'Mark a meal sold out, or put it on sale',
+        tags: ['Menu'],
+        params: idParamsSchema,
+        body: availabilitySchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await editMenu(context, getViewer(request), (tx, chef) =>
+        setMealAvailability(tx, chef, request.params.id, request.body.available),
+      );
+      return reply.status(204).send(null);
+    },
+  );
+
+  api.delete(
+    '/api/kitchen/meals/:id',
+    {
+      schema: {
+        operationId: 'deleteMeal',
+        summary: 'Delete a meal. Past orders are unaffected',
+        tags: ['Menu'],
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await editMenu(context, getViewer(request), (tx, chef) =>
+        deleteMeal(tx, chef, request.params.id),
+      );
+      return reply.status(204).send(null);
+    },
+  );
+}
