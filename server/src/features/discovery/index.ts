@@ -1,3 +1,8 @@
 import type { Feature } from '../../platform/feature';
+import { registerFavouriteRoutes, registerSearchRoutes } from './routes';
 
-export const discoveryFeature: Feature = {};
+export { eraseDiscoveryData, exportDiscoveryData } from './personal-data';
+
+export const discoveryFeature: Feature = {
+  routes: [registerSearchRoutes, registerFavouriteRoutes],
+};

@@ -1,3 +1,8 @@
 import type { Feature } from '../../platform/feature';
+import { registerAuthorRoutes } from './author-routes';
+import { registerChefReviewRoutes } from './chef-routes';
 
-export const reviewsFeature: Feature = {};
+export { hideReview } from './hide-review';
+export { eraseReviewData, exportReviewData } from './personal-data';
+
+export const reviewsFeature: Feature = { routes: [registerAuthorRoutes, registerChefReviewRoutes] };

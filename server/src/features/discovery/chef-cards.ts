@@ -1,0 +1,96 @@
+// The casts in this file type the JSON that the SQL function refresh_chef_search writes.
+import { MINUTE_MS } from '@chef-hire/core/common/durations';
+import { memoize } from '@chef-hire/core/common/memoize';
+import type { Allergen, MealTag } from '@chef-hire/core/diet/vocabulary';
+import { previewDeliveryFee } from '@chef-hire/core/discovery/delivery-preview';
+import {
+  hasRestrictions,
+  isMealFitting,
+  type DeclaredMeal,
+  type DietaryProfile,
+} from '@chef-hire/core/discovery/meal-suitability';
+import type { ChefCard, DestinationQuery } from '@chef-hire/core/discovery/schemas';
+import { getOpenState, type KitchenSchedule } from '@chef-hire/core/hours/opening';
+import { getPublicPoint } from '@chef-hire/core/orders/delivery-area';
+import { computeDistanceMeters } from '@chef-hire/core/places/geometry';
+import { sql, type RawBuilder } from 'kysely';
+import type { Context } from '../../platform/context';
+
+export interface CardRow {
+  summary: string;
+  schedule: string;
+  mealCompositions: string;
+  viewerProfile: string | null;
+  /** One name on each line. */
+  matchingDishes?: string | null;
+}
+
+type DerivedField =
+  'openState' | 'distanceMeters' | 'deliveryFee' | 'fittingMealCount' | 'matchingDishes';
+
+interface ChefSummary extends Omit<ChefCard, DerivedField> {
+  deliveryRadiusMeters: number;
+  baseLat: number;
+  baseLng: number;
+  pausedUntilMs: number;
+}
+
+// Both functions are keyed by the content that they read, so a result cannot go stale.
+const parseComposition = memoize((compositionJson: string): DeclaredMeal => {
+  const composition = JSON.parse(compositionJson) as [MealTag[], Allergen[], Allergen[]];
+  const [dietaryTags, containsAllergens, mayContainAllergens] = composition;
+  return { dietaryTags, containsAllergens, mayContainAllergens };
+});
+
+const getOpenStateOfMinute = memoize(
+  (epochMinute: number, pausedUntilMs: number, scheduleJson: string) => {
+    const schedule = JSON.parse(scheduleJson) as Omit<KitchenSchedule, 'pausedUntil'>;
+    const pausedUntil = new Date(pausedUntilMs);
+    return getOpenState({ ...schedule, pausedUntil }, new Date(epochMinute * MINUTE_MS));
+  },
+);
+
+function countFittingMeals(
+  mealCompositions: string,
+  profile: DietaryProfile | null,
+): number | null {
+  if (!profile || !hasRestrictions(profile)) return null;
+  return mealCompositions
+    .split('\n')
+    .filter((line) => line !== '' && isMealFitting(parseComposition(line), profile)).length;
+}
+
+/** The `chef_search` columns of a `CardRow`. The viewer's profile comes along to save a round trip. */
+export function selectCardColumns(viewerId: string | null): RawBuilder<unknown> {
+  return sql`
+    summary, schedule, meal_compositions,
+    (
+      select json_build_object('dietaryTags', dietary_tags, 'allergens', allergens)::text
+      from users where id = ${viewerId}
+    ) as viewer_profile
+  `;
+}
+
+export function presentChefCards(
+  { clock, settings }: Context,
+  rows: CardRow[],
+  { lat, lng }: DestinationQuery,
+): ChefCard[] {
+  const nowMs = clock.now().getTime();
+  const rates = { baseFee: settings.deliveryBaseFee, feePerKm: settings.deliveryFeePerKm };
+  const destination = lat === undefined || lng === undefined ? null : { lat, lng };
+  const profile = JSON.parse(rows[0]?.viewerProfile ?? 'null') as DietaryProfile | null;
+
+  return rows.map((row) => {
+    const chef = JSON.parse(row.summary) as ChefSummary;
+    const pausedUntilMs = chef.pausedUntilMs > nowMs ? chef.pausedUntilMs : 0;
+    return Object.assign(chef, {
+      openState: getOpenStateOfMinute(Math.floor(nowMs / MINUTE_MS), pausedUntilMs, row.schedule),
+      distanceMeters:
+        destination && Math.round(computeDistanceMeters(getPublicPoint(chef), destination)),
+      deliveryFee: destination && previewDeliveryFee(chef, destination, rates),
+      fittingMealCount: countFittingMeals(row.mealCompositions, profile),
+      matchingDishes: row.matchingDishes?.split('\n') ?? [],
+    });
+  });
+}

@@ -1,0 +1,68 @@
+import { idParamsSchema } from '@chef-hire/core/common/scalars';
+import { ownReviewSchema, reviewInputSchema } from '@chef-hire/core/reviews/schemas';
+import * as z from 'zod';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { getViewer } from '../../platform/http/access';
+import type { Api } from '../../platform/http/api';
+import { getAuthorship, presentOwnReview } from './own-review';
+import { editReview, submitReview } from './write-review';
+
+const REVIEW_PATH = '/api/engagements/:id/review';
+const tags = ['Reviews'];
+
+export function registerAuthorRoutes(api: Api, context: Context): void {
+  api.get(
+    REVIEW_PATH,
+    {
+      schema: {
+        operationId: 'getOwnReview',
+        summary: 'Get your review of an order or booking',
+        tags,
+        params: idParamsSchema,
+        response: { 200: z.object({ review: ownReviewSchema.nullable() }) },
+      },
+    },
+    async (request) => {
+      const { userId } = getViewer(request);
+      const { review } = await getAuthorship(context.db, userId, request.params.id);
+      return { review: review ? presentOwnReview(review, context.clock.now()) : null };
+    },
+  );
+
+  api.post(
+    REVIEW_PATH,
+    {
+      schema: {
+        operationId: 'submitReview',
+        summary: 'Review the chef, or as the chef rate the customer',
+        tags,
+        params: idParamsSchema,
+        body: reviewInputSchema,
+        response: { 200: ownReviewSchema },
+      },
+    },
+    (request) =>
+      runTransaction(context, (tx) =>
+        submitReview(tx, getViewer(request).userId, request.params.id, request.body),
+      ),
+  );
+
+  api.put(
+    REVIEW_PATH,
+    {
+      schema: {
+        operationId: 'editReview',
+        summary: 'Edit your review within 14 days of submitting it',
+        tags,
+        params: idParamsSchema,
+        body: reviewInputSchema,
+        response: { 200: ownReviewSchema },
+      },
+    },
+    (request) =>
+      runTransaction(context, (tx) =>
+        editReview(tx, getViewer(request).userId, request.params.id, request.body),
+      ),
+  );
+}

@@ -1,0 +1,49 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../platform/database/connection';
+import type { DB } from '../../platform/database/tables.gen';
+import type { Transaction } from '../../platform/database/transaction';
+
+const NO_REPLY = { reply: null, repliedAt: null };
+
+function selectOwnChefId(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'chefs', { id: string }> {
+  return db.selectFrom('chefs').select('id').where('userId', '=', userId);
+}
+
+/** The stars stay, anonymous. A reply to an erased review goes too, since it can name the customer. */
+export async function eraseReviewData({ db }: Transaction, userId: string): Promise<void> {
+  await db
+    .updateTable('reviews')
+    .set({ text: '', photoIds: [], ...NO_REPLY })
+    .where('customerId', '=', userId)
+    .execute();
+  await db
+    .updateTable('reviews')
+    .set(NO_REPLY)
+    .where('chefId', '=', selectOwnChefId(db, userId))
+    .where('reply', 'is not', null)
+    .execute();
+}
+
+/** What the user wrote. The single ratings that chefs gave them stay private. */
+export async function exportReviewData(db: Database, userId: string): Promise<object> {
+  const reviews = db.selectFrom('reviews').select('engagementId').orderBy('createdAt');
+  const kitchenReviews = reviews.where('chefId', '=', selectOwnChefId(db, userId));
+  return {
+    reviewsOfChefs: await reviews
+      .select(['stars', 'text', 'photoIds', 'createdAt', 'editedAt'])
+      .where('authorRole', '=', 'customer')
+      .where('customerId', '=', userId)
+      .execute(),
+    ratingsOfCustomers: await kitchenReviews
+      .select(['stars', 'createdAt', 'editedAt'])
+      .where('authorRole', '=', 'chef')
+      .execute(),
+    replies: await kitchenReviews
+      .select(['reply', 'repliedAt'])
+      .where('reply', 'is not', null)
+      .execute(),
+  };
+}

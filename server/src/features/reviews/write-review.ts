@@ -1,0 +1,94 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  REVIEW_EDIT_DAYS,
+  type OwnReview,
+  type ReviewInput,
+} from '@chef-hire/core/reviews/schemas';
+import type { Transaction } from '../../platform/database/transaction';
+import { ConflictError, InvalidFieldError, NotFoundError } from '../../platform/errors';
+import { lockUser } from '../accounts';
+import { attachPhotos, deletePhotos } from '../photos';
+import { getAuthorship, presentOwnReview, type Authorship, type Review } from './own-review';
+import { refreshSubjectRating } from './ratings';
+
+function hasSameContent({ stars, text, photoIds }: Review, input: ReviewInput): boolean {
+  return isDeepStrictEqual({ stars, text, photoIds }, input);
+}
+
+/** Nobody can read a chef's review of a customer, so it stores nothing but its stars. */
+function assertAllowedContent({ authorRole }: Authorship, input: ReviewInput): void {
+  if (authorRole === 'customer') return;
+  const message = 'A rating of a customer takes stars only.';
+  if (input.text !== '') throw new InvalidFieldError('text', message);
+  if (input.photoIds.length > 0) throw new InvalidFieldError('photoIds', message);
+}
+
+/** A repeated request returns the saved review. A different second review is refused. */
+export async function submitReview(
+  tx: Transaction,
+  userId: string,
+  engagementId: string,
+  input: ReviewInput,
+): Promise<OwnReview> {
+  await lockUser(tx, userId);
+  const authorship = await getAuthorship(tx.db, userId, engagementId);
+  const { authorRole, chefId, customerId, kind, status, review: savedReview } = authorship;
+  assertAllowedContent(authorship, input);
+  if (status !== 'delivered' && status !== 'completed') {
+    throw new ConflictError(
+      'not_reviewable',
+      'Only a delivered order or a completed booking can be reviewed.',
+    );
+  }
+  if (savedReview) {
+    if (hasSameContent(savedReview, input)) return presentOwnReview(savedReview, tx.now);
+    throw new ConflictError('already_reviewed', `You have already reviewed this ${kind}.`);
+  }
+
+  await attachPhotos(tx, userId, input.photoIds, 'public', 'photoIds');
+  const review = await tx.db
+    .insertInto('reviews')
+    .values({ ...input, engagementId, authorRole, chefId, customerId, createdAt: tx.now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await refreshSubjectRating(tx, review);
+  tx.publishEvent([userId], { type: 'changed', parentType: kind, parentId: engagementId });
+  return presentOwnReview(review, tx.now);
+}
+
+export async function editReview(
+  tx: Transaction,
+  userId: string,
+  engagementId: string,
+  input: ReviewInput,
+): Promise<OwnReview> {
+  await lockUser(tx, userId);
+  const authorship = await getAuthorship(tx.db, userId, engagementId);
+  if (!authorship.review) throw new NotFoundError('review');
+  assertAllowedContent(authorship, input);
+
+  const savedReview = presentOwnReview(authorship.review, tx.now);
+  if (hasSameContent(authorship.review, input)) return savedReview;
+  if (tx.now >= new Date(savedReview.editableUntil)) {
+    throw new ConflictError(
+      'edit_period_over',
+      `A review can be edited for ${REVIEW_EDIT_DAYS} days.`,
+    );
+  }
+
+  const review = await tx.db
+    .updateTable('reviews')
+    .set({ ...input, editedAt: tx.now })
+    .where('id', '=', savedReview.id)
+    .where('hiddenAt', 'is', null)
+    .returningAll()
+    .executeTakeFirst();
+  if (!review)
+    throw new ConflictError('review_hidden', 'This review was hidden and cannot be edited.');
+
+  const removedPhotoIds = savedReview.photoIds.filter((id) => !input.photoIds.includes(id));
+  await attachPhotos(tx, userId, input.photoIds, 'public', 'photoIds');
+  await deletePhotos(tx, removedPhotoIds);
+  await refreshSubjectRating(tx, review);
+  return presentOwnReview(review, tx.now);
+}
