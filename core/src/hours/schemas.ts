@@ -20,6 +20,7 @@ const weeklyPeriodSchema = z.object({
     .max(2 * MINUTES_PER_DAY),
 });
 type WeeklyPeriod = z.infer<typeof weeklyPeriodSchema>;
+export type DayPeriod = Omit<WeeklyPeriod, 'weekday'>;
 
 export const weeklyHoursSchema = z
   .array(weeklyPeriodSchema, 'Check the hours of each day.')

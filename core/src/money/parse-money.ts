@@ -19,8 +19,8 @@ function removeCurrency(text: string, currency: string): string {
   return text
     .normalize('NFKC')
     .toUpperCase()
-    .replace(currency, '')
-    .replace(/[A-Z]*\p{Sc}/u, (symbol) => (formattedZero.includes(symbol) ? '' : symbol))
+    .replace(currency, ' ')
+    .replace(/[A-Z]*\p{Sc}/u, (symbol) => (formattedZero.includes(symbol) ? ' ' : symbol))
     .trim();
 }
 
