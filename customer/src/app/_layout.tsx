@@ -1,0 +1,1 @@
+export { AppShell as default, CrashScreen as ErrorBoundary } from '@chef-hire/kit/shell';

@@ -1,0 +1,17 @@
+import { TabLayout } from '@chef-hire/kit/shell';
+import Compass from 'lucide-react-native/icons/compass';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+
+export function MainTabs(): ReactNode {
+  return (
+    <TabLayout
+      tabs={[
+        { name: 'index', label: 'Discover', icon: Compass },
+        { name: 'orders', label: 'Orders', icon: ReceiptText },
+        { name: 'profile', label: 'Profile', icon: User },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { RedirectAndReturn, ScreenStack, SignInGate } from '@chef-hire/kit/shell';
+import type { ReactNode } from 'react';
+
+function SignedInScreens(): ReactNode {
+  return <ScreenStack />;
+}
+
+/** A new account has no name until profile setup is done. */
+export function SignedInLayout(): ReactNode {
+  return (
+    <SignInGate>
+      {(me) => (me.name === '' ? <RedirectAndReturn pathname="/welcome" /> : <SignedInScreens />)}
+    </SignInGate>
+  );
+}

@@ -1,0 +1,2 @@
+export { clearPlainStorage, getStorageKey, plainStorage } from './plain-storage';
+export { secureStorage } from './secure-storage';

@@ -1,0 +1,13 @@
+export {
+  FormCheckbox,
+  FormChipGroup,
+  FormMultiChipGroup,
+  FormStarInput,
+  FormStepper,
+  FormSwitch,
+} from './choice-fields';
+export type { ControlProps } from './control-props';
+export { SubmitButton } from './submit-button';
+export { FormNumberField, FormTextField } from './text-fields';
+export { useAppForm, type AppForm } from './use-app-form';
+export { useDiscardGuard, useUnsavedChangesGuard } from './use-unsaved-changes-guard';

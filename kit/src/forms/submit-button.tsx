@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { OFFLINE_REASON, useIsOnline } from '../data';
+import { Button, ErrorNotice, Stack, Text, type ButtonProps } from '../ui';
+import type { AppForm } from './use-app-form';
+
+interface SubmitButtonProps<Values extends FieldValues, Output> extends Omit<
+  ButtonProps,
+  'onPress' | 'href' | 'grow'
+> {
+  form: AppForm<Values, Output>;
+  /** Shown while the button is blocked offline. Pass null for a form that needs no server. */
+  offlineReason?: string | null;
+}
+
+/** Shows the form's pending state and its general error, and blocks submission while offline. */
+export function SubmitButton<Values extends FieldValues, Output>({
+  form,
+  offlineReason = OFFLINE_REASON,
+  disabledReason,
+  isPending = false,
+  ...buttonProps
+}: SubmitButtonProps<Values, Output>): ReactNode {
+  const isOnline = useIsOnline();
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
+
+  return (
+    <Stack gap={8}>
+      <ErrorNotice message={errors.root?.message} />
+      {hasFieldErrors && (
+        <Text size="small" color="danger" align="center">
+          Check the marked fields above.
+        </Text>
+      )}
+      <Button
+        {...buttonProps}
+        isPending={isPending || isSubmitting}
+        disabledReason={!isOnline && offlineReason !== null ? offlineReason : disabledReason}
+        onPress={form.submit}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,139 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  Heading,
+  Icon,
+  RADII,
+  Row,
+  Text,
+  Touchable,
+  useIsDesktop,
+} from '../ui';
+
+/** Five labels must fit side by side on a 320-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.2;
+
+export interface TabDefinition {
+  /** The route's file name within the tabs directory. */
+  name: string;
+  label: string;
+  icon: LucideIcon;
+  /** The number of items that wait for the user. */
+  badgeCount?: number;
+}
+
+interface TabButtonProps {
+  tab: TabDefinition;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function TabButton({
+  tab: { label, icon, badgeCount = 0 },
+  isSelected,
+  onPress,
+}: TabButtonProps): ReactNode {
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  const color = isSelected ? 'brand' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={isDesktop ? [styles.sideTab, isSelected && styles.selectedSideTab] : styles.bottomTab}
+    >
+      <View>
+        <Icon icon={icon} size={22} color={color} />
+        {badgeCount > 0 && <View style={styles.badge} />}
+      </View>
+      <Text
+        size={isDesktop ? 'body' : 'caption'}
+        bold={isSelected}
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A bar at the bottom on a phone, and a side bar on a desktop. */
+export function TabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: TabDefinition[] }): ReactNode {
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  const selectedName = state.routes[state.index]?.name;
+  return (
+    <View
+      role="navigation"
+      aria-label="Main"
+      style={
+        isDesktop
+          ? [styles.sideBar, { paddingTop: insets.top }]
+          : [styles.bottomBar, { paddingBottom: insets.bottom }]
+      }
+    >
+      {isDesktop && (
+        <Row paddingHorizontal={12} paddingVertical={20}>
+          <Icon icon={ChefHat} size={26} color="brand" />
+          <Heading size="medium">Chef Hire</Heading>
+        </Row>
+      )}
+      <View role="tablist" style={isDesktop ? styles.sideTabs : styles.bottomTabs}>
+        {tabs.map((tab) => (
+          <TabButton
+            key={tab.name}
+            tab={tab}
+            isSelected={tab.name === selectedName}
+            onPress={() => navigation.navigate(tab.name)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bottomBar: { borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface },
+  bottomTabs: { flexDirection: 'row' },
+  bottomTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 58 },
+  sideBar: {
+    width: 224,
+    paddingHorizontal: 12,
+    borderEndWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  sideTabs: { gap: 4 },
+  sideTab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    borderRadius: RADII.control,
+  },
+  selectedSideTab: { backgroundColor: colors.sunken },
+  badge: {
+    position: 'absolute',
+    top: -3,
+    end: -5,
+    width: 12,
+    height: 12,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.brand,
+  },
+}));

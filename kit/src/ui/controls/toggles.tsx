@@ -1,0 +1,112 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
+import { TitleBlock } from '../content/title-block';
+import { Icon } from '../icon';
+import { MIN_TOUCH_SIZE, useColors, type ColorName } from '../theme';
+import { FieldError } from './field';
+import { Touchable } from './touchable';
+
+export interface ToggleProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  value: boolean;
+  isDisabled?: boolean;
+  /** Matches the toggle to the Notice around it. */
+  color?: ColorName;
+  onChange: (value: boolean) => void;
+}
+
+export function Checkbox({
+  label,
+  hint,
+  error,
+  value,
+  isDisabled,
+  color,
+  onChange,
+}: ToggleProps): ReactNode {
+  return (
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={value}
+        isDisabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
+        <Icon icon={value ? SquareCheck : Square} size={24} color={color} />
+        <TitleBlock title={label} subtitle={hint} color={color} />
+      </Touchable>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+export function SwitchRow({
+  label,
+  hint,
+  error,
+  value,
+  isDisabled,
+  color,
+  onChange,
+}: ToggleProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View>
+      <View style={styles.row}>
+        <TitleBlock title={label} subtitle={hint} color={color} />
+        <Switch
+          aria-label={label}
+          value={value}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          trackColor={{ false: colors.fieldBorder, true: colors.brand }}
+          thumbColor={colors.switchThumb}
+          {...Platform.select({
+            web: { activeThumbColor: colors.switchThumb, style: styles.webSwitch },
+          })}
+        />
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+interface RadioRowProps {
+  label: string;
+  hint?: string;
+  isSelected: boolean;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export function RadioRow({ label, hint, isSelected, trailing, onPress }: RadioRowProps): ReactNode {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
+      <Icon
+        icon={isSelected ? CircleDot : Circle}
+        size={24}
+        color={isSelected ? 'brand' : 'muted'}
+      />
+      <TitleBlock title={label} subtitle={hint} />
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 4,
+  },
+  webSwitch: { height: 26 },
+});

@@ -1,0 +1,10 @@
+// Screen readers only announce changes to a region that is already in the document.
+const region = document.createElement('div');
+region.setAttribute('aria-live', 'polite');
+region.style.cssText =
+  'position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)';
+document.body.append(region);
+
+export function announceMessage(message: string): void {
+  region.textContent = message;
+}

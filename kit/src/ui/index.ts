@@ -1,0 +1,48 @@
+export { Badge } from './content/badge';
+export { Card } from './content/card';
+export { ListGroup, ListRow } from './content/list-row';
+export { Avatar, Photo } from './content/photo';
+export { PriceLines } from './content/price-lines';
+export { Rating, Stars } from './content/rating';
+export { TitleBlock } from './content/title-block';
+export { Button, type ButtonProps } from './controls/button';
+export { Chip, ChipRow } from './controls/chip';
+export { ChipGroup, MultiChipGroup, type ChipFieldProps } from './controls/chip-groups';
+export { Field, FieldError, type FieldProps } from './controls/field';
+export { IconButton } from './controls/icon-button';
+export { createOptions, type Option, type OptionValue } from './controls/option';
+export { StarInput } from './controls/star-input';
+export { Stepper, type StepperProps } from './controls/stepper';
+export { SegmentedControl, Tabs } from './controls/tabs';
+export { SearchField, TextField, type TextFieldProps } from './controls/text-field';
+export { TextLink } from './controls/text-link';
+export { Checkbox, RadioRow, SwitchRow, type ToggleProps } from './controls/toggles';
+export { Touchable } from './controls/touchable';
+export { announceMessage } from './feedback/announce-message';
+export { EmptyState, ErrorState } from './feedback/empty-state';
+export { LiveRegion } from './feedback/live-region';
+export { ErrorNotice, Notice } from './feedback/notice';
+export { Skeleton, SkeletonCards, Spinner } from './feedback/skeleton';
+export { useAnnouncement } from './feedback/use-announcement';
+export { Icon } from './icon';
+export { Columns, Divider, Row, Section, Stack } from './layout';
+export { useConfirm } from './overlays/confirm-dialog';
+export { OverlayHost } from './overlays/overlay-host';
+export { Sheet } from './overlays/sheet';
+export { showErrorToast, showToast } from './overlays/toast';
+export { List, type ListProps, type ListRef } from './screen/list';
+export { ActionBar, Screen, type ScreenProps } from './screen/screen';
+export { navigateBack } from './screen/screen-header';
+export { Heading, Text } from './text';
+export {
+  createThemedStyles,
+  HeadingFontContext,
+  MIN_TOUCH_SIZE,
+  RADII,
+  SCREEN_PADDING,
+  useColors,
+  useIsDarkTheme,
+  useIsDesktop,
+  type ColorName,
+  type Tone,
+} from './theme';

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useColors } from '../theme';
+
+interface ModalFrameProps {
+  label: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal over a scrim. A tap on the scrim, Escape and Android's Back all call `onClose`. */
+export function ModalFrame({ label, onClose, children }: ModalFrameProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      {/* A modal covers the tab bar and the offline banner, so it measures its own insets. */}
+      <SafeAreaProvider>
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        {children}
+      </SafeAreaProvider>
+    </Modal>
+  );
+}

@@ -1,0 +1,93 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView } from '../../device/keyboard';
+import { IconButton } from '../controls/icon-button';
+import { Row, Stack } from '../layout';
+import { Heading } from '../text';
+import { createThemedStyles, MAX_WIDTHS, RADII, SCREEN_PADDING, useIsDesktop } from '../theme';
+import { ModalFrame } from './modal-frame';
+import { OverlayHost } from './overlay-host';
+
+interface SheetProps {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isDesktop = useIsDesktop();
+  return (
+    <View
+      style={[styles.container, isDesktop && styles.desktopContainer, { marginTop: insets.top }]}
+    >
+      <View
+        style={[styles.panel, isDesktop && styles.desktopPanel, { paddingBottom: insets.bottom }]}
+      >
+        <Row style={styles.header}>
+          <Heading size="medium" grow>
+            {title}
+          </Heading>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? (
+          <Stack gap={8} style={styles.footer}>
+            {footer}
+          </Stack>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+/** A bottom sheet on a phone, and a centred dialog on a desktop. Its content mounts when it opens. */
+export function Sheet(props: SheetProps): ReactNode {
+  const styles = useStyles();
+  if (!props.isOpen) return null;
+  return (
+    <ModalFrame label={props.title} onClose={props.onClose}>
+      <KeyboardAvoidingView style={styles.keyboardArea}>
+        <SheetPanel {...props} />
+      </KeyboardAvoidingView>
+      <OverlayHost />
+    </ModalFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  keyboardArea: { flex: 1, pointerEvents: 'box-none' },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: 32,
+    pointerEvents: 'box-none',
+  },
+  desktopContainer: { justifyContent: 'center', paddingBottom: 32 },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_WIDTHS.sheet,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
+  desktopPanel: { borderRadius: RADII.sheet },
+  header: { paddingTop: 12, paddingStart: SCREEN_PADDING, paddingEnd: 8 },
+  content: { gap: 16, padding: SCREEN_PADDING, paddingTop: 8 },
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
+}));

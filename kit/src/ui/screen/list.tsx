@@ -1,0 +1,88 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_PADDING, useIsDesktop, type Space } from '../theme';
+import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
+
+/** Half of the gap between two columns. */
+const CELL_PADDING = 8;
+
+export type ListRef<Item> = FlashListRef<Item>;
+
+type ForwardedProps<Item> = Pick<
+  FlashListProps<Item>,
+  | 'getItemType'
+  | 'maintainVisibleContentPosition'
+  | 'onEndReached'
+  | 'onScroll'
+  | 'onStartReached'
+  | 'onViewableItemsChanged'
+  | 'overrideItemLayout'
+  | 'stickyHeaderIndices'
+>;
+
+export interface ListProps<Item> extends ForwardedProps<Item> {
+  ref?: Ref<ListRef<Item>>;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  /** Rows are recycled: give a row that holds state a `key`. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Reaches the edges, above `header`. */
+  hero?: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  gap?: Space;
+  desktopColumnCount?: number;
+  onRefresh?: RefreshHandler;
+}
+
+/** A virtualised list, for a Screen with `isScrollable={false}`. */
+export function List<Item>({
+  items,
+  getKey,
+  renderItem,
+  hero,
+  header,
+  footer,
+  empty,
+  gap = 12,
+  desktopColumnCount = 1,
+  onRefresh,
+  ...forwardedProps
+}: ListProps<Item>): ReactNode {
+  const isDesktop = useIsDesktop();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
+      )}
+      numColumns={isDesktop ? desktopColumnCount : 1}
+      ListHeaderComponent={
+        <>
+          <View style={styles.hero}>{hero}</View>
+          {header ? <View style={[styles.cell, styles.header]}>{header}</View> : null}
+        </>
+      }
+      ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
+      ListFooterComponent={<View style={[styles.cell, styles.header]}>{footer}</View>}
+      contentContainerStyle={styles.content}
+      refreshControl={refreshControl}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      // By default FlashList keeps a new first row out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...forwardedProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_PADDING - CELL_PADDING },
+  hero: { marginHorizontal: CELL_PADDING - SCREEN_PADDING, paddingBottom: 8 },
+  header: { gap: 12, paddingBottom: 12 },
+  cell: { paddingHorizontal: CELL_PADDING },
+});

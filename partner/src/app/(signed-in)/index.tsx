@@ -1,0 +1,1 @@
+export { FirstTabRedirect as default } from '../../layouts/main-tabs';
