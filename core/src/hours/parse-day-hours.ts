@@ -51,8 +51,8 @@ function resolvePeriod(start: TypedTime, end: TypedTime): DayPeriod {
 }
 
 /** "5-9" could be morning or evening. "10:00-12:30" is accepted, because a 24-hour clock has no other way to write it. */
-function isAmbiguousPeriod(start: TypedTime, end: TypedTime): boolean {
-  const isLateMorning = start.minute >= 10 * 60 && start.minute < end.minute;
+function isAmbiguousPeriod(text: string, start: TypedTime, end: TypedTime): boolean {
+  const isLateMorning = text.includes(':') && start.minute >= 10 * 60 && start.minute < end.minute;
   return start.notation === 'ambiguous' && end.notation === 'ambiguous' && !isLateMorning;
 }
 
@@ -68,7 +68,7 @@ function parsePeriod(text: string): ParseResult<DayPeriod> {
     const invalidText = (start ? endText : startText).trim();
     return { error: `"${invalidText}" isn't a time. Try 5:30pm or 17:30.` };
   }
-  if (isAmbiguousPeriod(start, end)) return { error: `Add am or pm to "${text}".` };
+  if (isAmbiguousPeriod(text, start, end)) return { error: `Add am or pm to "${text}".` };
   return { value: resolvePeriod(start, end) };
 }
 

@@ -1,12 +1,22 @@
 import { courierInvitationSchema, courierSchema } from '@chef-hire/core/chefs/couriers';
+import { DAY_MS } from '@chef-hire/core/common/durations';
 import { createListSchema } from '@chef-hire/core/common/pagination';
 import { idParamsSchema, noContentSchema } from '@chef-hire/core/common/scalars';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
+import type { RateLimit } from '../../platform/rate-limiter';
 import { getOwnChef } from './chef-rows';
 import { inviteCourier, listCouriers, removeCourier } from './manage-couriers';
+
+/** An invitation sends a message to any contact that the chef types. */
+const INVITATION_LIMIT: RateLimit = {
+  name: 'courier_invitations',
+  maxCount: 30,
+  windowMs: DAY_MS,
+  message: 'You have sent many invitations today. Try again tomorrow.',
+};
 
 export function registerCourierRoutes(api: Api, context: Context): void {
   api.get(
@@ -36,8 +46,11 @@ export function registerCourierRoutes(api: Api, context: Context): void {
         response: { 200: courierSchema },
       },
     },
-    (request) =>
-      runTransaction(context, (tx) => inviteCourier(tx, getViewer(request), request.body)),
+    async (request) => {
+      const viewer = getViewer(request);
+      await context.rateLimiter.consumeQuota(INVITATION_LIMIT, viewer.userId);
+      return runTransaction(context, (tx) => inviteCourier(tx, viewer, request.body));
+    },
   );
 
   api.delete(

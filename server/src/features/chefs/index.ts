@@ -1,9 +1,11 @@
 import type { Feature } from '../../platform/feature';
+import { createJobHandler } from '../../platform/jobs/job';
 import { registerApplicationRoutes } from './application-routes';
 import { registerCourierRoutes } from './courier-routes';
 import { eraseExpiredIdentityPhotos } from './identity-photos';
 import { registerProfileRoutes } from './profile-routes';
 import { registerScheduleRoutes } from './schedule-routes';
+import { SEND_COURIER_INVITATION_JOB, sendCourierInvitation } from './send-courier-invitation';
 
 export {
   findOwnChef,
@@ -31,5 +33,6 @@ export const chefsFeature: Feature = {
     registerScheduleRoutes,
     registerCourierRoutes,
   ],
+  jobs: [createJobHandler(SEND_COURIER_INVITATION_JOB, sendCourierInvitation)],
   sweeps: [eraseExpiredIdentityPhotos],
 };

@@ -5,6 +5,7 @@ import { ConflictError, InvalidFieldError, NotFoundError } from '../../platform/
 import type { Viewer } from '../../platform/viewer';
 import { parseContact } from '../accounts';
 import { lockOwnChef } from './chef-rows';
+import { SEND_COURIER_INVITATION_JOB } from './send-courier-invitation';
 
 const MAX_COURIER_COUNT = 20;
 const COURIER_COLUMNS = ['id', 'name', 'authId as contact'] as const;
@@ -44,20 +45,23 @@ export async function inviteCourier(
   }
 
   const couriers = await listCouriers(tx.db, chef.id);
-  if (couriers.filter((courier) => courier.contact !== authId).length >= MAX_COURIER_COUNT) {
+  const isNew = !couriers.some((courier) => courier.contact === authId);
+  if (isNew && couriers.length >= MAX_COURIER_COUNT) {
     throw new ConflictError(
       'too_many_couriers',
       `A kitchen can have ${MAX_COURIER_COUNT} couriers. Remove one first.`,
     );
   }
 
-  await publishRoleChange(tx, authId);
-  return tx.db
+  const courier = await tx.db
     .insertInto('couriers')
     .values({ chefId: chef.id, authId, name, createdAt: tx.now })
     .onConflict((conflict) => conflict.columns(['authId', 'chefId']).doUpdateSet({ name }))
     .returning(COURIER_COLUMNS)
     .executeTakeFirstOrThrow();
+  if (isNew) tx.enqueueJob(SEND_COURIER_INVITATION_JOB, { courierId: courier.id });
+  await publishRoleChange(tx, authId);
+  return courier;
 }
 
 /** The foreign key of `orders.courier_id` unassigns the courier's deliveries. */

@@ -4,7 +4,6 @@ import type { KitchenMeal, KitchenMenu, Menu, MenuMeal } from '@chef-hire/core/m
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import { NotFoundError } from '../../platform/errors';
-import { computePortionsLeft } from './portions';
 
 interface MealRow extends Omit<KitchenMeal, 'portionsLeft'> {
   /** Null when the meal has no daily limit or no reservation. */
@@ -64,11 +63,10 @@ function getNextServiceDate(schedule: KitchenSchedule, now: Date): string {
 }
 
 function presentMeal({ reservations, ...meal }: MealRow, serviceDate: string): KitchenMeal {
+  if (meal.dailyPortions === null) return { ...meal, portionsLeft: null };
   const reservation = reservations?.find((candidate) => candidate.serviceDate === serviceDate);
-  return {
-    ...meal,
-    portionsLeft: computePortionsLeft(meal.dailyPortions, reservation?.quantity ?? 0),
-  };
+  // More can be reserved than dailyPortions if the chef lowered it after selling.
+  return { ...meal, portionsLeft: Math.max(0, meal.dailyPortions - (reservation?.quantity ?? 0)) };
 }
 
 function presentMenu(row: MenuRow, serviceDate: string): KitchenMenu {

@@ -3,7 +3,6 @@ import { registerCategoryRoutes } from './category-routes';
 import { registerMealRoutes } from './meal-routes';
 import { registerMenuRoutes } from './menu-routes';
 
-export { listOrderableMeals, type OrderableMeal } from './list-orderable-meals';
 export { eraseMenuData, exportMenuData } from './personal-data';
 export { takeMealOffSale } from './take-meal-off-sale';
 
