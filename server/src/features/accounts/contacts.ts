@@ -10,7 +10,7 @@ export function isEmailContact(contact: string): boolean {
 
 /** Returns E.164. A number without a country code belongs to the first of `countries`. */
 export function parsePhoneNumber(text: string, countries: string[], fieldName: string): string {
-  const defaultCountry = countries.find(isSupportedCountry);
+  const defaultCountry = countries.find((country) => isSupportedCountry(country));
   const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry });
   if (phoneNumber?.isValid()) return phoneNumber.number;
   throw new InvalidFieldError(fieldName, 'Enter a full phone number, with its area code.');
