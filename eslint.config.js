@@ -5,6 +5,8 @@ import tseslint from 'typescript-eslint';
 
 const APP_SOURCES = ['{kit,customer,partner}/src/**/*.{ts,tsx}', 'dev/customer/**/*.{ts,tsx}'];
 const NODE_SOURCES = ['{core,server,dev,bench}/src/**/*.ts'];
+/** Kysely infers these functions' row types from the columns that they select. */
+const INFERRED_QUERY_BUILDERS = ['selectEngagementDetails'];
 const HERMES_MESSAGE = 'Hermes, the engine on phones, lacks this API.';
 
 export default defineConfig(
@@ -27,7 +29,10 @@ export default defineConfig(
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/array-type': ['error', { default: 'array' }],
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: INFERRED_QUERY_BUILDERS },
+      ],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': [

@@ -11,15 +11,21 @@ create table engagements (
   id uuid primary key,
   kind engagement_kind not null,
   short_code text not null,
+  -- One line for lists: the meals, or the occasion and guests.
+  description text not null default '',
   customer_id uuid not null references users,
   chef_id uuid not null references chefs,
   status engagement_status not null default 'draft',
   -- The sequence of the latest status event.
   sequence integer not null default 0,
+  -- Rises whenever a draft changes. A payment names the revision that the customer saw.
+  revision integer not null default 1,
   currency text not null,
   total integer not null check (total > 0),
   -- The sum of the engagement's refunds. The amount due is total - refund_total.
   refund_total integer not null default 0 check (refund_total between 0 and total),
+  -- How much of refund_total the provider has returned or released.
+  returned_total integer not null default 0,
   -- Snapshots of the customer's data. Account deletion erases them.
   address postal_address,
   dietary_note text not null,
@@ -38,6 +44,8 @@ create table engagements (
 create index on engagements (short_code);
 create index on engagements (customer_id, paid_at desc, id desc);
 create index on engagements (chef_id, paid_at desc, id desc);
+create index engagements_active on engagements (chef_id) where paid_at is not null and ended_at is null;
+create index engagements_drafts on engagements (updated_at) where paid_at is null;
 create index on engagements (deadline_at) where deadline_at is not null;
 
 create table status_events (
@@ -61,3 +69,53 @@ create table refunds (
   created_at timestamptz not null
 );
 create index on refunds (engagement_id);
+
+create type payment_attempt_state as enum ('pending', 'succeeded', 'abandoned');
+
+create table payment_attempts (
+  id uuid primary key default gen_random_uuid(),
+  engagement_id uuid not null references engagements on delete cascade,
+  customer_id uuid not null,
+  state payment_attempt_state not null default 'pending',
+  provider_payment_id text,
+  card_brand text not null,
+  card_last_digits text not null,
+  is_declined boolean not null default false,
+  -- True once an abandoned attempt is known to hold no money.
+  is_cleared boolean not null default false,
+  started_at timestamptz not null
+);
+create index on payment_attempts (engagement_id);
+create unique index payment_attempts_one_live on payment_attempts (engagement_id) where state <> 'abandoned';
+create index payment_attempts_pending on payment_attempts (started_at) where state = 'pending';
+create index on payment_attempts (customer_id, started_at);
+
+create type provider_write_kind as enum ('capture', 'release', 'refund');
+create type provider_write_state as enum ('pending', 'approved', 'declined');
+
+-- Committed before the provider is called, so that a crash repeats the same call with the same key.
+create table provider_writes (
+  engagement_id uuid not null references engagements on delete cascade,
+  sequence integer not null,
+  provider_payment_id text not null,
+  kind provider_write_kind not null,
+  amount integer not null,
+  -- What the provider reported as refunded when this write was planned.
+  refunded_before integer not null,
+  idempotency_key uuid not null default gen_random_uuid(),
+  state provider_write_state not null default 'pending',
+  created_at timestamptz not null,
+  primary key (engagement_id, sequence)
+);
+create unique index provider_writes_one_pending on provider_writes (engagement_id) where state = 'pending';
+
+-- A row exists while an engagement's money still has to be compared with the provider's.
+create table settlements (
+  engagement_id uuid primary key references engagements,
+  -- Replaced by each request, so that a run which started earlier cannot clear a later request.
+  request_id uuid not null,
+  due_at timestamptz not null,
+  failure_count integer not null default 0,
+  failure_reason text not null default ''
+);
+create index on settlements (due_at);

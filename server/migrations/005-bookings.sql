@@ -6,13 +6,19 @@ create type visit_status as enum ('planned', 'done', 'skipped');
 create table bookings (
   engagement_id uuid primary key references engagements on delete cascade,
   occasion occasion not null,
-  start_at timestamptz not null,
-  -- The venue's zone.
+  -- The first visit by the wall clock of time_zone, which is the venue's.
+  start_date date not null,
+  start_minute integer not null,
   time_zone text not null,
   hours integer not null,
   guests integer not null,
   repeat_weeks integer not null,
   menu_wish text not null,
+  -- Snapshots of the chef's terms.
+  hourly_rate integer not null,
+  min_hours integer not null,
+  guest_fee integer not null,
+  includes_ingredients boolean not null,
   visit_price integer not null
 );
 
@@ -28,9 +34,11 @@ create table visits (
   -- end_at plus the chef's travel buffer.
   busy_until timestamptz not null,
   done_at timestamptz,
+  reminded_at timestamptz,
   unique (engagement_id, week_number),
   -- The exclusion constraint would let an empty range through.
   check (start_at < end_at and end_at <= busy_until),
   constraint visits_no_overlap exclude using gist (chef_id with =, tstzrange(start_at, busy_until) with &&)
     where (status <> 'skipped')
 );
+create index visits_to_remind on visits (start_at) where status = 'planned' and reminded_at is null;

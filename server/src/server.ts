@@ -70,10 +70,20 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const sockets = new SocketRegistry();
   const live = startBroadcaster({ db, databaseUrl, sockets, logger });
   const rateLimiter = createRateLimiter(pool, rateLimitMultiplier);
-  const context: Context = { ...ports, settings, db, logger, live, rateLimiter };
+  const stopController = new AbortController();
+  const context: Context = {
+    ...ports,
+    settings,
+    db,
+    logger,
+    live,
+    rateLimiter,
+    stopSignal: stopController.signal,
+  };
 
   const shutdownSteps = [() => pool.end(), () => workerPool.end(), () => live.stop()];
   async function stop(): Promise<void> {
+    stopController.abort();
     for (const runStep of shutdownSteps.splice(0).reverse()) await runStep();
   }
 

@@ -22,3 +22,8 @@ export const queryBooleanSchema = z.stringbool({ error: 'Use true or false.' });
 
 /** The body of a 204 response. */
 export const noContentSchema = z.null();
+
+/** Converts epoch milliseconds, or a timestamp with an offset, to the form of `instantSchema`. */
+export function formatInstant(instant: string | number): string {
+  return new Date(instant).toISOString();
+}

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { formatList } from '../common/text';
-import { ALLERGEN_LABELS, allergenSchema, type Allergen } from './vocabulary';
+import { ALLERGEN_LABELS, ALLERGENS, allergenSchema, type Allergen } from './vocabulary';
 
 export interface AllergenDeclaration {
   containsAllergens: readonly Allergen[];
@@ -27,9 +27,10 @@ export function findAllergenMatches(
   return matches;
 }
 
-/** For use inside a sentence: "peanuts and sesame". */
+/** For use inside a sentence: "peanuts and sesame". The same set always gives the same text. */
 export function formatAllergens(allergens: readonly Allergen[]): string {
-  return formatList(allergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase()));
+  const sortedAllergens = ALLERGENS.filter((allergen) => allergens.includes(allergen));
+  return formatList(sortedAllergens.map((allergen) => ALLERGEN_LABELS[allergen].toLowerCase()));
 }
 
 /** "Contains peanuts" or "May contain sesame". */
@@ -37,10 +38,31 @@ export function formatAllergenMatch({ allergen, certainty }: AllergenMatch): str
   return `${certainty === 'contains' ? 'Contains' : 'May contain'} ${formatAllergens([allergen])}`;
 }
 
-/** `allergens` are the profile's chips, and `allergies` is its free text. */
-export function hasAllergies(profile: {
+/** "Contains soy. May contain sesame." It never calls a meal safe. */
+export function formatAllergenDeclaration({
+  containsAllergens,
+  mayContainAllergens,
+}: AllergenDeclaration): string {
+  const sentences: string[] = [];
+  if (containsAllergens.length > 0)
+    sentences.push(`Contains ${formatAllergens(containsAllergens)}.`);
+  if (mayContainAllergens.length > 0)
+    sentences.push(`May contain ${formatAllergens(mayContainAllergens)}.`);
+  return sentences.join(' ') || `The chef declares none of the ${ALLERGENS.length} main allergens.`;
+}
+
+interface AllergyProfile {
+  /** The chips, which are matched against meals. */
   allergens: readonly Allergen[];
+  /** The free text, which goes to the chef but is not matched. */
   allergies: string;
-}): boolean {
-  return profile.allergens.length > 0 || profile.allergies !== '';
+}
+
+export function hasAllergies({ allergens, allergies }: AllergyProfile): boolean {
+  return allergens.length > 0 || allergies !== '';
+}
+
+/** The chips and the free text together: "peanuts and sesame; kiwi". */
+export function formatAllergies({ allergens, allergies }: AllergyProfile): string {
+  return [formatAllergens(allergens), allergies].filter(Boolean).join('; ');
 }

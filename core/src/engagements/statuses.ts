@@ -35,3 +35,18 @@ export const STATUS_LABELS: Record<Status, string> = {
   declined: 'Declined',
   cancelled: 'Cancelled',
 };
+
+export function isServedStatus(status: Status): boolean {
+  return status === 'delivered' || status === 'completed';
+}
+
+export function isFinalStatus(status: Status): boolean {
+  return isServedStatus(status) || status === 'declined' || status === 'cancelled';
+}
+
+/** How a person relates to an engagement. */
+export const roleSchema = z.enum(['customer', 'chef', 'courier', 'operator']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const actorSchema = z.enum([...roleSchema.options, 'system']);
+export type Actor = z.infer<typeof actorSchema>;

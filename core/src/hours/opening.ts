@@ -36,6 +36,12 @@ export function listOpenIntervals(kitchen: KitchenSchedule, now: Date): Interval
     .map(({ startMs, endMs }) => ({ startMs: Math.max(startMs, fromMs), endMs }));
 }
 
+/** `now` while the kitchen is open. Null when it stays closed for the whole coming week. */
+export function getNextOpenTime(kitchen: KitchenSchedule, now: Date): Date | null {
+  const [interval] = listOpenIntervals(kitchen, now);
+  return interval ? new Date(interval.startMs) : null;
+}
+
 export function getOpenState(kitchen: KitchenSchedule, now: Date): OpenState {
   const { timeZone } = kitchen;
   const [interval] = listOpenIntervals(kitchen, now);

@@ -48,3 +48,14 @@ export function computeOrderTotals(
     total: subtotal + deliveryFee + serviceFee + tip,
   };
 }
+
+export function listOrderPriceLines(
+  totals: Omit<OrderTotals, 'total'>,
+): { label: string; amount: number }[] {
+  return [
+    { label: 'Subtotal', amount: totals.subtotal },
+    { label: 'Delivery', amount: totals.deliveryFee },
+    { label: `Service fee (${SERVICE_FEE_PERCENT}%)`, amount: totals.serviceFee },
+    ...(totals.tip > 0 ? [{ label: 'Tip', amount: totals.tip }] : []),
+  ];
+}

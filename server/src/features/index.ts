@@ -15,7 +15,6 @@ import { messagesFeature } from './messages';
 import { notificationsFeature } from './notifications';
 import { operationsFeature } from './operations';
 import { ordersFeature } from './orders';
-import { paymentsFeature } from './payments';
 import { photosFeature } from './photos';
 import { placesFeature } from './places';
 import { reviewsFeature } from './reviews';
@@ -32,7 +31,6 @@ export const FEATURES: Feature[] = [
   blocksFeature,
   menusFeature,
   engagementsFeature,
-  paymentsFeature,
   ordersFeature,
   bookingsFeature,
   lifecycleFeature,

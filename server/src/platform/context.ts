@@ -30,4 +30,6 @@ export interface Context extends Ports {
   logger: Logger;
   live: LivePublisher;
   rateLimiter: RateLimiter;
+  /** Aborted when the server starts to shut down. */
+  stopSignal: AbortSignal;
 }

@@ -1,3 +1,8 @@
 import type { Feature } from '../../platform/feature';
+import { registerBookingRoutes } from './routes';
 
-export const bookingsFeature: Feature = {};
+export { eraseBookingData } from './personal-data';
+export { recheckBooking, releaseSlots } from './reserve-booking';
+export { followBookingMove, listVisits, markVisitsSkipped, type VisitRecord } from './visits';
+
+export const bookingsFeature: Feature = { routes: [registerBookingRoutes] };

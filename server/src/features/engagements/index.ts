@@ -1,3 +1,34 @@
 import type { Feature } from '../../platform/feature';
+import { deleteExpiredDrafts } from './drafts';
+import { registerEngagementRoutes } from './routes';
 
-export const engagementsFeature: Feature = {};
+export {
+  assertCanRequest,
+  assertNoProblems,
+  createPaymentPendingError,
+  loadDraftParties,
+  reviseDraft,
+  saveDraft,
+  type DraftRecheck,
+  type PayableDraft,
+} from './drafts';
+export {
+  createEngagementNotFoundError,
+  getEngagement,
+  getEngagementForViewer,
+  lockEngagement,
+  lockEngagementForViewer,
+  type EngagementAccess,
+  type EngagementRecord,
+} from './engagement-record';
+export { collectMoveFacts } from './move-facts';
+export { eraseEngagementData, exportEngagementData } from './personal-data';
+export { publishChange, publishStatus } from './publish-events';
+export { getAmountDue, recordRefund, recordSettledMoney, type Refund } from './record-money';
+export { recordStatus } from './record-status';
+export { viewEngagement } from './view-engagement';
+
+export const engagementsFeature: Feature = {
+  routes: [registerEngagementRoutes],
+  sweeps: [deleteExpiredDrafts],
+};

@@ -1,3 +1,8 @@
 import type { Feature } from '../../platform/feature';
+import { registerCartRoutes, registerDeliveryRoutes } from './routes';
 
-export const ordersFeature: Feature = {};
+export { followOrderMove } from './follow-order-move';
+export { eraseOrderData } from './personal-data';
+export { recheckOrder, releasePortions } from './reserve-order';
+
+export const ordersFeature: Feature = { routes: [registerCartRoutes, registerDeliveryRoutes] };

@@ -1,3 +1,20 @@
-import type { Feature } from '../../platform/feature';
-
-export const paymentsFeature: Feature = {};
+export { clearAbandonedAttempts } from './abandoned-holds';
+export {
+  assertBelowDeclineLimit,
+  insertAttempt,
+  listAttempts,
+  listTimedOutAttempts,
+  updatePendingAttempt,
+  type PaymentAttempt,
+} from './attempts';
+export { placeHold, type HoldRequest } from './place-hold';
+export { assertPaymentsConfigured, UnknownOutcomeError } from './provider';
+export { readCard } from './read-card';
+export { DeclinedWriteError, reconcilePayment } from './reconcile-payment';
+export {
+  findSettlement,
+  listDueSettlements,
+  markSettled,
+  markSettlementFailed,
+  markUnsettled,
+} from './settlement-queue';

@@ -49,7 +49,7 @@ export function registerAccessControl(
     await context.rateLimiter.consumeQuota(REQUEST_LIMIT, request.ip);
 
     const access = request.routeOptions.config.access ?? DEFAULT_ACCESS;
-    if (access === 'public') return;
+    if (access === 'public' || request.is404) return;
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (token === undefined && access === 'optional') return;

@@ -12,6 +12,20 @@ export interface Sweeper {
   stop(): Promise<void>;
 }
 
+/** Works through the rows that a sweep found. One row's failure does not hold up the others. */
+export async function processEach<Row>(
+  context: Context,
+  rows: Row[],
+  processRow: (context: Context, row: Row) => Promise<void>,
+): Promise<void> {
+  for (const row of rows) {
+    if (context.stopSignal.aborted) return;
+    await processRow(context, row).catch((error: unknown) => {
+      context.logger.error({ err: error, task: processRow.name }, 'Sweep item failed');
+    });
+  }
+}
+
 export function startSweeper(context: Context, sweeps: Sweep[]): Sweeper {
   const activeRuns = new Map<Sweep, Promise<void>>();
 

@@ -1,0 +1,51 @@
+import { Temporal } from 'temporal-polyfill';
+import { HOUR_MS } from '../common/durations';
+import type { Interval } from '../hours/intervals';
+import { addDays, resolveWallClockMs } from '../hours/wall-clock';
+
+export interface SeriesStart {
+  startDate: string;
+  startMinute: number;
+  /** The venue's zone. */
+  timeZone: string;
+}
+
+export interface Series extends SeriesStart {
+  billedHours: number;
+  repeatWeeks: number;
+}
+
+export interface VisitSlot extends Interval {
+  weekNumber: number;
+  date: string;
+}
+
+/** Visits repeat by wall clock, so their UTC time shifts when the clocks change. */
+export function listVisitSlots(series: Series): VisitSlot[] {
+  return Array.from({ length: series.repeatWeeks }, (_, weekIndex) => {
+    const date = addDays(series.startDate, 7 * weekIndex);
+    const startMs = resolveWallClockMs(date, series.startMinute, series.timeZone);
+    return {
+      weekNumber: weekIndex + 1,
+      date,
+      startMs,
+      endMs: startMs + series.billedHours * HOUR_MS,
+    };
+  });
+}
+
+/** False for a time that the clocks skip when they go forward. */
+export function isExistingWallClock({ startDate, startMinute, timeZone }: SeriesStart): boolean {
+  const wallClock = Temporal.PlainDateTime.from(startDate).add({ minutes: startMinute });
+  return wallClock.toZonedDateTime(timeZone).toPlainDateTime().equals(wallClock);
+}
+
+/** "Sun, Feb 21", for sentences that the server writes. */
+export function formatVisitDate(date: string): string {
+  return new Date(date).toLocaleDateString('en-US', {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    timeZone: 'UTC',
+  });
+}

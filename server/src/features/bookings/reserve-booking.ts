@@ -1,0 +1,61 @@
+import { addTravelBuffer } from '@chef-hire/core/bookings/availability';
+import type { VisitSlot } from '@chef-hire/core/bookings/series';
+import type { Transaction } from '../../platform/database/transaction';
+import type { Chef } from '../chefs';
+import type { DraftRecheck, PayableDraft } from '../engagements';
+import { quoteBooking } from './quote-booking';
+
+async function reserveSlots(
+  { db }: Transaction,
+  engagementId: string,
+  chef: Chef,
+  slots: VisitSlot[],
+): Promise<void> {
+  const visits = slots.map((slot) => ({
+    engagementId,
+    chefId: chef.id,
+    weekNumber: slot.weekNumber,
+    startAt: new Date(slot.startMs),
+    endAt: new Date(slot.endMs),
+    busyUntil: new Date(addTravelBuffer(slot, chef.travelBufferMinutes).endMs),
+  }));
+  await db.insertInto('visits').values(visits).execute();
+}
+
+/**
+ * Prices the draft again, and throws if it can no longer be booked. The caller holds the chef's lock,
+ * without which two overlapping series would deadlock on the exclusion constraint.
+ */
+export async function recheckBooking(
+  tx: Transaction,
+  draft: PayableDraft,
+  chef: Chef,
+): Promise<DraftRecheck> {
+  const booking = await tx.db
+    .selectFrom('bookings')
+    .selectAll()
+    .where('engagementId', '=', draft.id)
+    .executeTakeFirstOrThrow();
+  const { total, terms, slots } = await quoteBooking(
+    tx.db,
+    { ...booking, chef, venue: draft.address },
+    tx.now,
+  );
+
+  const hasLostIngredients = booking.includesIngredients && !terms.includesIngredients;
+  return {
+    total,
+    changes: hasLostIngredients
+      ? { includesIngredients: 'Ingredients are no longer included in the price.' }
+      : {},
+    allergenDeclarations: [],
+    async saveChanges() {
+      await tx.db.updateTable('bookings').set(terms).where('engagementId', '=', draft.id).execute();
+    },
+    reserveCapacity: () => reserveSlots(tx, draft.id, chef, slots),
+  };
+}
+
+export async function releaseSlots({ db }: Transaction, engagementId: string): Promise<void> {
+  await db.deleteFrom('visits').where('engagementId', '=', engagementId).execute();
+}

@@ -1,0 +1,45 @@
+import { OCCASION_LABELS, type BookingDraft } from '@chef-hire/core/bookings/schemas';
+import { formatCount } from '@chef-hire/core/common/text';
+import type { Context } from '../../platform/context';
+import { runTransaction } from '../../platform/database/transaction';
+import { loadDraftParties, saveDraft } from '../engagements';
+import { quoteBooking } from './quote-booking';
+
+function describeBooking({ occasion, guests, repeatWeeks }: BookingDraft): string {
+  const description = `${OCCASION_LABELS[occasion]} for ${formatCount(guests, 'guest')}`;
+  return repeatWeeks > 1 ? `${description}, ${repeatWeeks} weeks` : description;
+}
+
+export async function saveBookingDraft(
+  context: Context,
+  customerId: string,
+  id: string,
+  draft: BookingDraft,
+): Promise<void> {
+  const { chefId, addressId, dietaryNote, ...request } = draft;
+  const { chef, address } = await loadDraftParties(context.db, customerId, { chefId, addressId });
+  const { total, terms } = await quoteBooking(
+    context.db,
+    { ...request, chef, venue: address },
+    context.clock.now(),
+  );
+
+  await runTransaction(context, async (tx) => {
+    await saveDraft(tx, {
+      id,
+      kind: 'booking',
+      customerId,
+      chefId,
+      description: describeBooking(draft),
+      total,
+      address,
+      dietaryNote,
+    });
+    const columns = { ...request, ...terms, timeZone: address.timeZone };
+    await tx.db
+      .insertInto('bookings')
+      .values({ engagementId: id, ...columns })
+      .onConflict((conflict) => conflict.column('engagementId').doUpdateSet(columns))
+      .execute();
+  });
+}

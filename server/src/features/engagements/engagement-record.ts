@@ -1,0 +1,87 @@
+import type { Role } from '@chef-hire/core/engagements/statuses';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../platform/database/connection';
+import type { DB, Engagements } from '../../platform/database/tables.gen';
+import type { Transaction } from '../../platform/database/transaction';
+import { NotFoundError } from '../../platform/errors';
+import type { Viewer } from '../../platform/viewer';
+
+/** The `engagements` row, with the accounts of its other parties. */
+export interface EngagementRecord extends Selectable<Engagements> {
+  chefUserId: string;
+  chefName: string;
+  courierUserId: string | null;
+}
+
+export interface EngagementAccess {
+  engagement: EngagementRecord;
+  role: Role;
+}
+
+export function selectEngagementRecords(
+  db: Database,
+): SelectQueryBuilder<DB, 'engagements' | 'chefs', EngagementRecord> {
+  return db
+    .selectFrom('engagements')
+    .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
+    .selectAll('engagements')
+    .select(({ selectFrom }) => [
+      'chefs.userId as chefUserId',
+      'chefs.displayName as chefName',
+      selectFrom('orders')
+        .innerJoin('couriers', 'couriers.id', 'orders.courierId')
+        .innerJoin('users', 'users.authId', 'couriers.authId')
+        .select('users.id')
+        .whereRef('orders.engagementId', '=', 'engagements.id')
+        .as('courierUserId'),
+    ]);
+}
+
+export function createEngagementNotFoundError(): NotFoundError {
+  return new NotFoundError('order or booking');
+}
+
+export function getEngagement(db: Database, engagementId: string): Promise<EngagementRecord> {
+  return selectEngagementRecords(db)
+    .where('engagements.id', '=', engagementId)
+    .executeTakeFirstOrThrow(createEngagementNotFoundError);
+}
+
+export function lockEngagement(tx: Transaction, engagementId: string): Promise<EngagementRecord> {
+  return selectEngagementRecords(tx.db)
+    .where('engagements.id', '=', engagementId)
+    .forNoKeyUpdate('engagements')
+    .executeTakeFirstOrThrow(createEngagementNotFoundError);
+}
+
+/** Throws `NotFoundError` for a stranger. An operator who is also a party acts as that party. */
+export function getViewerRole(
+  engagement: EngagementRecord,
+  viewer: Pick<Viewer, 'userId' | 'isOperator'>,
+): Role {
+  if (engagement.customerId === viewer.userId) return 'customer';
+  if (engagement.status !== 'draft') {
+    if (engagement.chefUserId === viewer.userId) return 'chef';
+    if (engagement.courierUserId === viewer.userId) return 'courier';
+    if (viewer.isOperator) return 'operator';
+  }
+  throw createEngagementNotFoundError();
+}
+
+export async function getEngagementForViewer(
+  db: Database,
+  engagementId: string,
+  viewer: Viewer,
+): Promise<EngagementAccess> {
+  const engagement = await getEngagement(db, engagementId);
+  return { engagement, role: getViewerRole(engagement, viewer) };
+}
+
+export async function lockEngagementForViewer(
+  tx: Transaction,
+  engagementId: string,
+  viewer: Viewer,
+): Promise<EngagementAccess> {
+  const engagement = await lockEngagement(tx, engagementId);
+  return { engagement, role: getViewerRole(engagement, viewer) };
+}

@@ -1,0 +1,40 @@
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
+import type { Viewer } from '../../platform/viewer';
+import { selectEngagementDetails, type EngagementDetailRow } from './detail-query';
+import { createEngagementNotFoundError, getViewerRole } from './engagement-record';
+import { matchParty } from './party-filter';
+import { presentEngagement } from './present-engagement';
+
+function getDetailRow(db: Database, engagementId: string): Promise<EngagementDetailRow> {
+  return selectEngagementDetails(db)
+    .where('engagements.id', '=', engagementId)
+    .executeTakeFirstOrThrow(createEngagementNotFoundError);
+}
+
+export async function viewEngagement(
+  { db, clock }: Context,
+  viewer: Pick<Viewer, 'userId' | 'isOperator'>,
+  engagementId: string,
+): Promise<Engagement> {
+  const row = await getDetailRow(db, engagementId);
+  return presentEngagement(row, getViewerRole(row, viewer), clock.now());
+}
+
+/** All of a chef's or courier's active engagements, unanswered ones first. Not paged, so that none can be overlooked. */
+export async function viewInbox(
+  { db, clock }: Context,
+  viewer: Viewer,
+  role: 'chef' | 'courier',
+): Promise<Engagement[]> {
+  const rows = await selectEngagementDetails(db)
+    .where(matchParty(viewer, role))
+    .where('engagements.paidAt', 'is not', null)
+    .where('engagements.endedAt', 'is', null)
+    .orderBy('engagements.deadlineAt')
+    .orderBy('engagements.paidAt')
+    .execute();
+  const now = clock.now();
+  return rows.map((row) => presentEngagement(row, role, now));
+}

@@ -1,0 +1,87 @@
+import type { PaymentRequest } from '@chef-hire/core/payments/card';
+import type { Context } from '../../platform/context';
+import { runTransaction, type Transaction } from '../../platform/database/transaction';
+import { ApiError, ConflictError } from '../../platform/errors';
+import type { Card } from '../../ports/payment-provider';
+import { lockChef } from '../chefs';
+import { lockEngagement } from '../engagements';
+import { assertPaymentsConfigured, placeHold, readCard, updatePendingAttempt } from '../payments';
+import { abandonAttempt } from './abandon-attempt';
+import { applyMove } from './apply-move';
+import { startPayment, type StartedPayment } from './start-payment';
+
+const PAYMENT_REQUIRED_STATUS = 402;
+
+/** Returns false when the attempt timed out, or the chef was suspended, while the provider was answering. */
+async function completePayment(
+  tx: Transaction,
+  { attempt, chefId, answerPeriodStart }: StartedPayment,
+): Promise<boolean> {
+  const chef = await lockChef(tx, chefId);
+  const draft = await lockEngagement(tx, attempt.engagementId);
+  if (!chef.active || !(await updatePendingAttempt(tx.db, attempt.id, { state: 'succeeded' })))
+    return false;
+
+  await applyMove(tx, draft, {
+    action: 'pay',
+    actor: 'system',
+    answerPeriodStart: answerPeriodStart > tx.now ? answerPeriodStart : tx.now,
+  });
+  return true;
+}
+
+async function collectPayment(
+  context: Context,
+  payment: StartedPayment,
+  card: Card,
+): Promise<void> {
+  const hold = await placeHold(context, payment, card);
+  if (
+    hold.status === 'held' &&
+    (await runTransaction(context, (tx) => completePayment(tx, payment)))
+  )
+    return;
+
+  if (hold.status === 'unknown') {
+    throw new ApiError(
+      PAYMENT_REQUIRED_STATUS,
+      'payment_unconfirmed',
+      "We couldn't confirm your payment. You won't be charged, and you can try again in two minutes.",
+    );
+  }
+  await abandonAttempt(context, payment.attempt, { isDeclined: hold.status === 'declined' });
+  if (hold.status === 'declined')
+    throw new ApiError(
+      PAYMENT_REQUIRED_STATUS,
+      'card_declined',
+      `${hold.reason} Nothing was charged. Try another card.`,
+    );
+  throw new ApiError(
+    PAYMENT_REQUIRED_STATUS,
+    'payment_failed',
+    "Your payment didn't go through. You won't be charged. Try again.",
+  );
+}
+
+/** Places the hold and moves the draft to paid or requested. Repeating it after success changes nothing. */
+export async function payEngagement(
+  context: Context,
+  customerId: string,
+  engagementId: string,
+  request: PaymentRequest,
+): Promise<void> {
+  assertPaymentsConfigured(context.payments);
+  const card = readCard(request.card, context.clock.now());
+
+  const start = await runTransaction(context, (tx) =>
+    startPayment(tx, { ...request, customerId, engagementId, card }),
+  );
+  if (start.status === 'changed') {
+    throw new ConflictError(
+      'draft_changed',
+      'Something has changed, so nothing was charged. Check the details and pay again.',
+      start.changes,
+    );
+  }
+  if (start.status === 'started') await collectPayment(context, start, card);
+}

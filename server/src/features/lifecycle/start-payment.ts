@@ -1,0 +1,121 @@
+import { findAllergenMatches, formatAllergens } from '@chef-hire/core/diet/allergen-matches';
+import { formatMoney } from '@chef-hire/core/money/format-money';
+import type { PaymentRequest } from '@chef-hire/core/payments/card';
+import type { Transaction } from '../../platform/database/transaction';
+import { InvalidFieldError } from '../../platform/errors';
+import type { Card } from '../../ports/payment-provider';
+import { lockUser } from '../accounts';
+import { lockChef } from '../chefs';
+import {
+  assertCanRequest,
+  createEngagementNotFoundError,
+  createPaymentPendingError,
+  getEngagement,
+  lockEngagement,
+  reviseDraft,
+  type DraftRecheck,
+  type EngagementRecord,
+} from '../engagements';
+import {
+  assertBelowDeclineLimit,
+  insertAttempt,
+  listAttempts,
+  type HoldRequest,
+} from '../payments';
+import { OPERATIONS_BY_KIND } from './kinds';
+
+export interface PaymentCommand extends Omit<PaymentRequest, 'card'> {
+  customerId: string;
+  engagementId: string;
+  card: Card;
+}
+
+export interface StartedPayment extends HoldRequest {
+  status: 'started';
+  chefId: string;
+  answerPeriodStart: Date;
+}
+
+type PaymentStart =
+  | StartedPayment
+  | { status: 'already_paid' }
+  | { status: 'changed'; changes: DraftRecheck['changes'] };
+
+type Allergies = Pick<EngagementRecord, 'allergens' | 'allergies'>;
+
+function listChanges(
+  draft: EngagementRecord,
+  recheck: DraftRecheck,
+  profile: Allergies,
+): DraftRecheck['changes'] {
+  const changes = { ...recheck.changes };
+  if (recheck.total !== draft.total) {
+    changes.total = `The total is now ${formatMoney(recheck.total, draft.currency)} (was ${formatMoney(draft.total, draft.currency)}).`;
+  }
+  if (
+    profile.allergies !== draft.allergies ||
+    formatAllergens(profile.allergens) !== formatAllergens(draft.allergens)
+  ) {
+    changes.allergies = 'The allergies in your profile have changed.';
+  }
+  return changes;
+}
+
+function assertMatchesConfirmed(
+  draft: EngagementRecord,
+  recheck: DraftRecheck,
+  command: PaymentCommand,
+): void {
+  const hasMatch = recheck.allergenDeclarations.some(
+    (declaration) => findAllergenMatches(declaration, draft.allergens).length > 0,
+  );
+  if (hasMatch && !command.allergenMatchesConfirmed) {
+    throw new InvalidFieldError(
+      'allergenMatchesConfirmed',
+      'This order matches your allergies. Confirm that you still want it.',
+      'allergen_match_not_confirmed',
+    );
+  }
+}
+
+/** Rechecks the draft, reserves its portions or slots, and records the attempt. No money moves. */
+export async function startPayment(
+  tx: Transaction,
+  command: PaymentCommand,
+): Promise<PaymentStart> {
+  const { customerId, engagementId } = command;
+  const { allergens, allergies } = await lockUser(tx, customerId);
+  // Editing a draft takes the user's lock, so its chef cannot change after this read.
+  const { chefId, customerId: ownerId, address } = await getEngagement(tx.db, engagementId);
+  if (ownerId !== customerId || !address) throw createEngagementNotFoundError();
+  const chef = await lockChef(tx, chefId);
+  const draft = await lockEngagement(tx, engagementId);
+  if (draft.status !== 'draft') return { status: 'already_paid' };
+
+  const earlierAttempts = await listAttempts(tx.db, engagementId);
+  if (earlierAttempts.some(({ state }) => state === 'pending')) throw createPaymentPendingError();
+  if (command.revision !== draft.revision) return { status: 'changed', changes: {} };
+  await assertBelowDeclineLimit(tx, customerId);
+  await assertCanRequest(tx.db, customerId, chef);
+
+  const operations = OPERATIONS_BY_KIND[draft.kind];
+  const recheck = await operations.recheckDraft(tx, { ...draft, address }, chef);
+  const changes = listChanges(draft, recheck, { allergens, allergies });
+  if (Object.keys(changes).length > 0) {
+    await reviseDraft(tx, engagementId, { total: recheck.total, allergens, allergies });
+    await recheck.saveChanges();
+    return { status: 'changed', changes };
+  }
+
+  assertMatchesConfirmed(draft, recheck, command);
+  await recheck.reserveCapacity();
+  return {
+    status: 'started',
+    attempt: await insertAttempt(tx, draft, command.card),
+    earlierAttempts,
+    total: draft.total,
+    currency: draft.currency,
+    chefId,
+    answerPeriodStart: operations.getAnswerPeriodStart(chef, tx.now),
+  };
+}

@@ -1,0 +1,56 @@
+import type { Transaction } from '../../platform/database/transaction';
+import { InvalidFieldError } from '../../platform/errors';
+import type { Viewer } from '../../platform/viewer';
+import { lockEngagementForViewer, publishChange, type EngagementRecord } from '../engagements';
+import { notifyUser } from '../notifications';
+import { assertOrderPermission } from './order-permission';
+
+/** Null for a courier who has not signed in yet. */
+async function getCourierUserId(
+  tx: Transaction,
+  engagement: EngagementRecord,
+  courierId: string,
+): Promise<string | null> {
+  const courier = await tx.db
+    .selectFrom('couriers')
+    .leftJoin('users', 'users.authId', 'couriers.authId')
+    .select('users.id as userId')
+    .where('couriers.id', '=', courierId)
+    .where('couriers.chefId', '=', engagement.chefId)
+    .forKeyShare('couriers')
+    .executeTakeFirst();
+  if (!courier) throw new InvalidFieldError('courierId', 'Choose one of your couriers.');
+  if (courier.userId === engagement.customerId)
+    throw new InvalidFieldError('courierId', "A courier can't deliver their own order.");
+  return courier.userId;
+}
+
+export async function assignCourier(
+  tx: Transaction,
+  viewer: Viewer,
+  engagementId: string,
+  courierId: string | null,
+): Promise<void> {
+  const access = await lockEngagementForViewer(tx, engagementId, viewer);
+  assertOrderPermission(access, 'canAssignCourier');
+  const { engagement } = access;
+
+  const courierUserId = courierId && (await getCourierUserId(tx, engagement, courierId));
+  await tx.db
+    .updateTable('orders')
+    .set({ courierId })
+    .where('engagementId', '=', engagementId)
+    .execute();
+  publishChange(tx, engagement);
+  if (!courierUserId || courierUserId === engagement.courierUserId) return;
+
+  const parent = { parentType: engagement.kind, parentId: engagementId };
+  tx.publishEvent([courierUserId], { type: 'changed', ...parent });
+  notifyUser(tx, courierUserId, {
+    app: 'partner',
+    channels: ['push'],
+    title: 'New delivery',
+    body: `${engagement.chefName} has given you order ${engagement.shortCode}.`,
+    data: { ...parent, status: engagement.status },
+  });
+}

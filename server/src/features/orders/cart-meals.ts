@@ -1,0 +1,72 @@
+import { addDays, getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import type { Allergen } from '@chef-hire/core/diet/vocabulary';
+import type { OrderLineInput } from '@chef-hire/core/orders/schemas';
+import { sql, type NotNull } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Database } from '../../platform/database/connection';
+import type { Chef } from '../chefs';
+
+/** A meal that is on sale, with what the cart and other orders need of it. */
+export interface CartMeal {
+  id: string;
+  name: string;
+  categoryName: string;
+  price: number;
+  prepMinutes: number;
+  containsAllergens: Allergen[];
+  mayContainAllergens: Allergen[];
+  dailyPortions: number | null;
+  /** Empty for a meal without a daily limit. */
+  reservations: { serviceDate: string; quantity: number }[];
+  /** The sum over the cart's lines. */
+  cartQuantity: number;
+}
+
+export async function loadCartMeals(
+  db: Database,
+  chef: Chef,
+  lines: OrderLineInput[],
+  now: Date,
+): Promise<CartMeal[]> {
+  const earliestServiceDate = addDays(getLocalDate(now, chef.timeZone), -1);
+  const meals = await db
+    .selectFrom('meals')
+    .innerJoin('categories', 'categories.id', 'meals.categoryId')
+    .select(({ selectFrom }) => [
+      'meals.id',
+      'meals.name',
+      'categories.name as categoryName',
+      'price',
+      'prepMinutes',
+      'containsAllergens',
+      'mayContainAllergens',
+      'dailyPortions',
+      jsonArrayFrom(
+        selectFrom('portionReservations')
+          .select(({ fn }) => ['serviceDate', fn.sum<number>('quantity').as('quantity')])
+          .whereRef('mealId', '=', 'meals.id')
+          .where('meals.dailyPortions', 'is not', null)
+          .where('serviceDate', '>=', earliestServiceDate)
+          .groupBy('serviceDate'),
+      ).as('reservations'),
+    ])
+    .where('meals.id', '=', sql<string>`any(${lines.map(({ mealId }) => mealId)})`)
+    .where('meals.chefId', '=', chef.id)
+    .where('available', '=', true)
+    .$narrowType<{ containsAllergens: NotNull }>()
+    .execute();
+
+  return meals.map((meal) => ({
+    ...meal,
+    cartQuantity: lines
+      .filter(({ mealId }) => mealId === meal.id)
+      .reduce((sum, { quantity }) => sum + quantity, 0),
+  }));
+}
+
+export function countPortionsLeft(meal: CartMeal, serviceDate: string): number {
+  if (meal.dailyPortions === null) return Infinity;
+  const reservedCount =
+    meal.reservations.find((reservation) => reservation.serviceDate === serviceDate)?.quantity ?? 0;
+  return Math.max(0, meal.dailyPortions - reservedCount);
+}

@@ -1,0 +1,72 @@
+import { getServiceDate } from '@chef-hire/core/hours/opening';
+import { getCookingStart, type OrderTiming } from '@chef-hire/core/orders/delivery-windows';
+import type { OrderLine, OrderLineInput } from '@chef-hire/core/orders/schemas';
+import {
+  computeDeliveryFee,
+  computeOrderTotals,
+  type OrderTotals,
+} from '@chef-hire/core/orders/totals';
+import type { Travel } from '@chef-hire/core/orders/travel';
+import type { Point } from '@chef-hire/core/places/geometry';
+import type { Transaction } from '../../platform/database/transaction';
+import type { Chef } from '../chefs';
+import { loadCartMeals, type CartMeal } from './cart-meals';
+
+interface Cart {
+  chef: Chef;
+  destination: Point;
+  travel: Travel;
+  lines: OrderLineInput[];
+  tip: number;
+  windowStartAt: Date | null;
+}
+
+export type LineSnapshot = Omit<OrderLine, 'id' | 'allergenMatches'>;
+
+export interface PricedCart extends Cart {
+  meals: CartMeal[];
+  /** One for each line whose meal is on sale. */
+  snapshots: LineSnapshot[];
+  totals: OrderTotals;
+  timing: OrderTiming;
+  serviceDate: string;
+}
+
+function createSnapshot({ mealId, quantity, note }: OrderLineInput, meal: CartMeal): LineSnapshot {
+  const { name, categoryName, price, containsAllergens, mayContainAllergens } = meal;
+  return {
+    mealId,
+    quantity,
+    note,
+    name,
+    categoryName,
+    unitPrice: price,
+    containsAllergens,
+    mayContainAllergens,
+  };
+}
+
+/** Prices a cart from the menu as it is now. The quote, the draft and the payment all use this function. */
+export async function priceCart(
+  { db, now, settings }: Pick<Transaction, 'db' | 'now' | 'settings'>,
+  cart: Cart,
+): Promise<PricedCart> {
+  const meals = await loadCartMeals(db, cart.chef, cart.lines, now);
+  const snapshots = cart.lines.flatMap((line) => {
+    const meal = meals.find(({ id }) => id === line.mealId);
+    return meal ? [createSnapshot(line, meal)] : [];
+  });
+
+  const rates = { baseFee: settings.deliveryBaseFee, feePerKm: settings.deliveryFeePerKm };
+  const totals = computeOrderTotals(
+    snapshots,
+    computeDeliveryFee(rates, cart.travel.roadDistanceMeters),
+    cart.tip,
+  );
+  const timing = {
+    prepMinutes: Math.max(0, ...meals.map(({ prepMinutes }) => prepMinutes)),
+    travelMinutes: cart.travel.travelMinutes,
+  };
+  const serviceDate = getServiceDate(cart.chef, getCookingStart(timing, cart.windowStartAt, now));
+  return { ...cart, meals, snapshots, totals, timing, serviceDate };
+}
