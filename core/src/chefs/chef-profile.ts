@@ -15,6 +15,7 @@ export const chefProfileSchema = z
     dietaryTags: z.array(dietSchema),
     portraitPhotoId: idSchema.nullable(),
     photoIds: z.array(idSchema).describe('The first one is the cover'),
+    permitNumber: z.string(),
     verifiedAt: instantSchema.nullable(),
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),

@@ -34,6 +34,7 @@ export const kitchenProfileSchema = z.object({
   ).min(1, 'Add at least one specialty.'),
   dietaryTags: createUniqueListSchema(dietSchema, DIETS.length),
 });
+export type KitchenProfile = z.infer<typeof kitchenProfileSchema>;
 
 export const kitchenPhotosSchema = z.object({
   portraitPhotoId: z.uuid('Add a portrait that shows your face.').toLowerCase(),
@@ -42,6 +43,7 @@ export const kitchenPhotosSchema = z.object({
 export type KitchenPhotos = z.infer<typeof kitchenPhotosSchema>;
 
 export const kitchenAddressSchema = newKitchenSchema.pick({ address: true });
+export type KitchenAddress = z.infer<typeof kitchenAddressSchema>;
 
 export const serviceAreaSchema = z.object({
   serviceRegions: createUniqueListSchema(regionCodeSchema, MAX_REGION_COUNT).min(
@@ -62,6 +64,7 @@ export const kitchenDocumentsSchema = z.object({
 export type KitchenDocuments = z.infer<typeof kitchenDocumentsSchema>;
 
 export const openingHoursSchema = z.object({ openingHours: weeklyHoursInputSchema });
+export type OpeningHours = z.infer<typeof openingHoursSchema>;
 
 export const pauseSchema = z.object({
   minutes: z

@@ -1,0 +1,66 @@
+import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
+import type {
+  KitchenAddress,
+  KitchenDocuments,
+  KitchenPhotos,
+  KitchenProfile,
+  NewKitchen,
+  OpeningHours,
+  ServiceArea,
+} from '@chef-hire/core/chefs/kitchen-settings';
+import type { ErrorBody } from '@chef-hire/core/common/errors';
+import { api, fetchClient, invalidatePaths, queryClient, readData } from '@chef-hire/kit/data';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+const kitchenQuery = api.queryOptions('get', '/api/kitchen', undefined, {
+  meta: { isPersisted: true, liveTopics: ['account'] },
+});
+
+export function useKitchen(): UseQueryResult<Kitchen, ErrorBody> {
+  return useQuery(kitchenQuery);
+}
+
+/** Every write responds with the whole kitchen, which replaces the cached one. */
+export async function storeKitchen(pendingResponse: Promise<{ data?: Kitchen }>): Promise<void> {
+  const kitchen = await readData(pendingResponse);
+  await queryClient.cancelQueries({ queryKey: kitchenQuery.queryKey });
+  queryClient.setQueryData(kitchenQuery.queryKey, kitchen);
+}
+
+export async function createKitchen(body: NewKitchen): Promise<void> {
+  await storeKitchen(fetchClient.POST('/api/kitchen', { body }));
+  await invalidatePaths('/api/me');
+}
+
+export function submitApplication(): Promise<void> {
+  return storeKitchen(fetchClient.POST('/api/kitchen/application'));
+}
+
+export function saveProfile(body: KitchenProfile): Promise<void> {
+  return storeKitchen(fetchClient.PUT('/api/kitchen/profile', { body }));
+}
+
+export function savePhotos(body: KitchenPhotos): Promise<void> {
+  return storeKitchen(fetchClient.PUT('/api/kitchen/photos', { body }));
+}
+
+export function saveAddress(body: KitchenAddress): Promise<void> {
+  return storeKitchen(fetchClient.PUT('/api/kitchen/address', { body }));
+}
+
+export function saveServiceArea(body: ServiceArea): Promise<void> {
+  return storeKitchen(fetchClient.PUT('/api/kitchen/service-area', { body }));
+}
+
+export function saveDocuments(body: KitchenDocuments): Promise<void> {
+  return storeKitchen(fetchClient.PUT('/api/kitchen/documents', { body }));
+}
+
+export function saveOpeningHours(body: OpeningHours): Promise<void> {
+  return storeKitchen(fetchClient.PUT('/api/kitchen/opening-hours', { body }));
+}
+
+/** Zero `minutes` ends the pause. */
+export function pauseKitchen(minutes: number): Promise<void> {
+  return storeKitchen(fetchClient.PUT('/api/kitchen/pause', { body: { minutes } }));
+}
