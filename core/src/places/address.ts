@@ -11,7 +11,7 @@ export const regionCodeSchema = z
 export const postalAddressInputSchema = pointSchema.extend({
   line1: createSingleLineSchema(120).min(1, 'Enter the street and number.'),
   line2: createSingleLineSchema(120).default(''),
-  city: createSingleLineSchema(120).min(1, 'Choose a city or postcode.'),
+  city: createSingleLineSchema(120).min(1, 'Choose a city or postcode from the list.'),
   region: regionCodeSchema,
   postcode: createSingleLineSchema(16).default(''),
   instructions: createMultilineSchema(300).default(''),

@@ -1,0 +1,2 @@
+export { PhotoPicker } from './photo-picker';
+export { PrivatePhoto } from './private-photo';
