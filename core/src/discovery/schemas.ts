@@ -13,7 +13,11 @@ export const MAX_SEARCH_TEXT_LENGTH = 100;
 const searchModeSchema = z.enum(['delivery', 'booking'], 'Choose delivery or booking.');
 export type SearchMode = z.infer<typeof searchModeSchema>;
 
-const queryNumberSchema = z.coerce.number<number>('Enter a number.');
+/** An empty parameter is refused. Coercion alone would read it as 0. */
+const queryNumberSchema = z.preprocess(
+  (text) => (text === '' ? NaN : Number(text)),
+  z.number('Enter a number.'),
+);
 
 /** Where the customer is. Distances and delivery fees are measured to this point. */
 export const destinationQuerySchema = z
@@ -39,6 +43,7 @@ export const chefSearchQuerySchema = destinationQuerySchema
       .pipe(z.number('Choose 1 to 5 stars, in half stars.').min(1).max(5).multipleOf(0.5))
       .optional(),
     verifiedOnly: queryBooleanSchema.default(true),
+    freeOn: dateSchema.optional().describe('Only chefs who can be booked on this date'),
     ...pageQuerySchema.shape,
   })
   .refine(({ lat, region }) => lat !== undefined || region !== undefined, {
