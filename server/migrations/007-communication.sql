@@ -23,10 +23,9 @@ create table messages (
   text text not null,
   is_read boolean not null default false,
   created_at timestamptz not null,
-  primary key (engagement_id, id),
+  primary key (author_id, engagement_id, id),
   unique (engagement_id, sequence)
 );
-create index on messages (author_id);
 create index on messages (recipient_id, is_read);
 
 create type blocked_role as enum ('customer', 'chef');

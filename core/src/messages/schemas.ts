@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { createPageSchema } from '../common/pagination';
 import { idSchema, instantSchema } from '../common/scalars';
 import { createMultilineSchema } from '../common/text';
+import { appNameSchema } from '../notifications/schemas';
 
 const MAX_MESSAGE_LENGTH = 1000;
 
@@ -15,10 +17,7 @@ export const COURIER_NOTICE_TEXTS: Record<CourierNotice, string> = {
   delayed: "I'm held up in traffic",
 };
 
-export const messageTextSchema = createMultilineSchema(MAX_MESSAGE_LENGTH).min(
-  1,
-  'Write a message.',
-);
+const messageTextSchema = createMultilineSchema(MAX_MESSAGE_LENGTH).min(1, 'Write a message.');
 
 /** The app generates `id`, so that a retry is the same message. */
 export const messageInputSchema = z.object({ id: idSchema, text: messageTextSchema });
@@ -28,6 +27,7 @@ export const courierNoticeInputSchema = z.object({
   id: idSchema,
   notice: z.enum(COURIER_NOTICES, 'Choose a notice from the list.'),
 });
+export type CourierNoticeInput = z.infer<typeof courierNoticeInputSchema>;
 
 export const messageSequenceSchema = z.int32('Send the number of a message.').min(1);
 
@@ -46,6 +46,13 @@ export const messageSchema = z
   })
   .meta({ id: 'Message' });
 export type Message = z.infer<typeof messageSchema>;
+
+export const conversationPageSchema = createPageSchema(messageSchema).extend({
+  sendRefusal: z.string().nullable().describe('Why the viewer cannot write. Null if they can'),
+});
+export type ConversationPage = z.infer<typeof conversationPageSchema>;
+
+export const unreadCountQuerySchema = z.object({ app: appNameSchema.default('customer') });
 
 export const unreadCountSchema = z.object({ engagementId: idSchema, unreadCount: z.int() });
 export type UnreadCount = z.infer<typeof unreadCountSchema>;

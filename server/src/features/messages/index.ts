@@ -1,3 +1,6 @@
 import type { Feature } from '../../platform/feature';
+import { registerReadingRoutes, registerSendingRoutes } from './routes';
 
-export const messagesFeature: Feature = {};
+export { eraseMessageData, exportMessageData } from './personal-data';
+
+export const messagesFeature: Feature = { routes: [registerReadingRoutes, registerSendingRoutes] };
