@@ -1,0 +1,2 @@
+export { CourierMap } from './courier-map';
+export { PinMap } from './pin-map';

@@ -1,0 +1,1 @@
+export { requestPushPermission, usePushNotifications } from './push-notifications';
