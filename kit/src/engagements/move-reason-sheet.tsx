@@ -1,0 +1,75 @@
+import { reasonSchema, type AllowedMove } from '@chef-hire/core/engagements/moves';
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import type { EngagementKind } from '@chef-hire/core/engagements/statuses';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+import { FormTextField, SubmitButton, useAppForm, useDiscardGuard } from '../forms';
+import { Chip, ChipRow, Sheet, Text } from '../ui';
+
+const formSchema = z.object({ reason: reasonSchema.min(1, 'Give a reason.') });
+
+const DECLINE_SUGGESTIONS: Record<EngagementKind, string[]> = {
+  order: ['Too busy right now', 'Out of an ingredient', "Can't cook for this allergy"],
+  booking: ['Not free at that time', 'Too far to travel', "Can't cook for this allergy"],
+};
+
+interface MoveReasonSheetProps {
+  engagement: Engagement;
+  move: AllowedMove;
+  onSubmit: (reason: string) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function MoveReasonSheet({
+  engagement,
+  move,
+  onSubmit,
+  onClose,
+}: MoveReasonSheetProps): ReactNode {
+  const form = useAppForm({
+    schema: formSchema,
+    defaultValues: { reason: '' },
+    async onSubmit({ reason }) {
+      await onSubmit(reason);
+      onClose();
+    },
+  });
+  const guardDiscard = useDiscardGuard(form.formState.isDirty);
+
+  return (
+    <Sheet
+      isOpen
+      title={`${move.label} ${engagement.shortCode}`}
+      onClose={() => guardDiscard(onClose)}
+      footer={
+        <SubmitButton
+          form={form}
+          label={move.label}
+          variant={move.endsEarly ? 'danger' : 'primary'}
+        />
+      }
+    >
+      {move.endsEarly && (
+        <Text color="muted">The customer is refunded for all that has not been served.</Text>
+      )}
+      {engagement.viewerRole === 'chef' && (
+        <ChipRow>
+          {DECLINE_SUGGESTIONS[engagement.kind].map((reason) => (
+            <Chip
+              key={reason}
+              label={reason}
+              onPress={() => form.setValue('reason', reason, { shouldValidate: true })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        hint="The customer and the chef both see it."
+        onSubmitEditing={form.submit}
+      />
+    </Sheet>
+  );
+}
