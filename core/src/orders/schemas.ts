@@ -10,11 +10,12 @@ import { pointSchema } from '../places/geometry';
 
 export const MAX_LINE_COUNT = 50;
 export const MAX_QUANTITY = 99;
+export const MAX_LINE_NOTE_LENGTH = 200;
 
 const orderLineInputSchema = z.object({
   mealId: idSchema,
   quantity: z.int(`Choose 1 to ${MAX_QUANTITY} portions.`).min(1).max(MAX_QUANTITY),
-  note: createSingleLineSchema(200).default(''),
+  note: createSingleLineSchema(MAX_LINE_NOTE_LENGTH).default(''),
 });
 export type OrderLineInput = z.infer<typeof orderLineInputSchema>;
 
