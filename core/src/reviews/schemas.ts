@@ -7,6 +7,9 @@ export const REVIEW_EDIT_DAYS = 14;
 export const MAX_REVIEW_LENGTH = 1000;
 export const MAX_REVIEW_PHOTO_COUNT = 3;
 
+export const NOT_REVIEWABLE_MESSAGE =
+  'Only a delivered order or a completed booking can be reviewed.';
+
 export const reviewInputSchema = z.object({
   stars: z.int('Choose from 1 to 5 stars.').min(1).max(5),
   text: createMultilineSchema(MAX_REVIEW_LENGTH).default(''),

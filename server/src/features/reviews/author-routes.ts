@@ -24,8 +24,7 @@ export function registerAuthorRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      const { userId } = getViewer(request);
-      const { review } = await getAuthorship(context.db, userId, request.params.id);
+      const { review } = await getAuthorship(context.db, getViewer(request), request.params.id);
       return { review: review ? presentOwnReview(review, context.clock.now()) : null };
     },
   );
@@ -44,7 +43,7 @@ export function registerAuthorRoutes(api: Api, context: Context): void {
     },
     (request) =>
       runTransaction(context, (tx) =>
-        submitReview(tx, getViewer(request).userId, request.params.id, request.body),
+        submitReview(tx, getViewer(request), request.params.id, request.body),
       ),
   );
 
@@ -62,7 +61,7 @@ export function registerAuthorRoutes(api: Api, context: Context): void {
     },
     (request) =>
       runTransaction(context, (tx) =>
-        editReview(tx, getViewer(request).userId, request.params.id, request.body),
+        editReview(tx, getViewer(request), request.params.id, request.body),
       ),
   );
 }

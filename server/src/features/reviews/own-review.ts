@@ -1,45 +1,39 @@
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
-import type { EngagementKind, Status } from '@chef-hire/core/engagements/statuses';
 import { REVIEW_EDIT_DAYS, type OwnReview } from '@chef-hire/core/reviews/schemas';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import type { Reviews } from '../../platform/database/tables.gen';
-import { NotFoundError } from '../../platform/errors';
-import type { ReviewParties } from './ratings';
+import type { Viewer } from '../../platform/viewer';
+import {
+  createEngagementNotFoundError,
+  getEngagementForViewer,
+  type EngagementRecord,
+} from '../engagements';
 
 export type Review = Selectable<Reviews>;
 
-/** An engagement as one of its two parties sees it, with that party's review. */
-export interface Authorship extends ReviewParties {
-  engagementId: string;
-  kind: EngagementKind;
-  status: Status;
+/** An engagement as its customer or its chef sees it, with that party's review. */
+export interface Authorship {
+  engagement: EngagementRecord;
+  authorRole: Review['authorRole'];
   review: Review | undefined;
 }
 
 export async function getAuthorship(
   db: Database,
-  userId: string,
+  viewer: Viewer,
   engagementId: string,
 ): Promise<Authorship> {
-  const engagement = await db
-    .selectFrom('engagements')
-    .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
-    .select(['kind', 'engagements.status', 'customerId', 'chefId'])
-    .where('engagements.id', '=', engagementId)
-    .where((builder) => builder.or({ customerId: userId, 'chefs.userId': userId }))
-    .where('engagements.status', '<>', 'draft')
-    .executeTakeFirst();
-  if (!engagement) throw new NotFoundError('order');
+  const { engagement, role } = await getEngagementForViewer(db, engagementId, viewer);
+  if (role !== 'customer' && role !== 'chef') throw createEngagementNotFoundError();
 
-  const authorRole = engagement.customerId === userId ? 'customer' : 'chef';
   const review = await db
     .selectFrom('reviews')
     .selectAll()
     .where('engagementId', '=', engagementId)
-    .where('authorRole', '=', authorRole)
+    .where('authorRole', '=', role)
     .executeTakeFirst();
-  return { ...engagement, engagementId, authorRole, review };
+  return { engagement, authorRole: role, review };
 }
 
 export function presentOwnReview(review: Review, now: Date): OwnReview {

@@ -1,12 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
+import { isServedStatus } from '@chef-hire/core/engagements/statuses';
 import {
+  NOT_REVIEWABLE_MESSAGE,
   REVIEW_EDIT_DAYS,
   type OwnReview,
   type ReviewInput,
 } from '@chef-hire/core/reviews/schemas';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../platform/errors';
+import type { Viewer } from '../../platform/viewer';
 import { lockUser } from '../accounts';
+import { publishChange } from '../engagements';
 import { attachPhotos, deletePhotos } from '../photos';
 import { getAuthorship, presentOwnReview, type Authorship, type Review } from './own-review';
 import { refreshSubjectRating } from './ratings';
@@ -26,44 +30,42 @@ function assertAllowedContent({ authorRole }: Authorship, input: ReviewInput): v
 /** A repeated request returns the saved review. A different second review is refused. */
 export async function submitReview(
   tx: Transaction,
-  userId: string,
+  viewer: Viewer,
   engagementId: string,
   input: ReviewInput,
 ): Promise<OwnReview> {
-  await lockUser(tx, userId);
-  const authorship = await getAuthorship(tx.db, userId, engagementId);
-  const { authorRole, chefId, customerId, kind, status, review: savedReview } = authorship;
+  await lockUser(tx, viewer.userId);
+  const authorship = await getAuthorship(tx.db, viewer, engagementId);
+  const { engagement, authorRole, review: savedReview } = authorship;
+  const { chefId, customerId, kind } = engagement;
   assertAllowedContent(authorship, input);
-  if (status !== 'delivered' && status !== 'completed') {
-    throw new ConflictError(
-      'not_reviewable',
-      'Only a delivered order or a completed booking can be reviewed.',
-    );
+  if (!isServedStatus(engagement.status)) {
+    throw new ConflictError('not_reviewable', NOT_REVIEWABLE_MESSAGE);
   }
   if (savedReview) {
     if (hasSameContent(savedReview, input)) return presentOwnReview(savedReview, tx.now);
     throw new ConflictError('already_reviewed', `You have already reviewed this ${kind}.`);
   }
 
-  await attachPhotos(tx, userId, input.photoIds, 'public', 'photoIds');
+  await attachPhotos(tx, viewer.userId, input.photoIds, 'public', 'photoIds');
   const review = await tx.db
     .insertInto('reviews')
     .values({ ...input, engagementId, authorRole, chefId, customerId, createdAt: tx.now })
     .returningAll()
     .executeTakeFirstOrThrow();
   await refreshSubjectRating(tx, review);
-  tx.publishEvent([userId], { type: 'changed', parentType: kind, parentId: engagementId });
+  publishChange(tx, engagement);
   return presentOwnReview(review, tx.now);
 }
 
 export async function editReview(
   tx: Transaction,
-  userId: string,
+  viewer: Viewer,
   engagementId: string,
   input: ReviewInput,
 ): Promise<OwnReview> {
-  await lockUser(tx, userId);
-  const authorship = await getAuthorship(tx.db, userId, engagementId);
+  await lockUser(tx, viewer.userId);
+  const authorship = await getAuthorship(tx.db, viewer, engagementId);
   if (!authorship.review) throw new NotFoundError('review');
   assertAllowedContent(authorship, input);
 
@@ -87,7 +89,7 @@ export async function editReview(
     throw new ConflictError('review_hidden', 'This review was hidden and cannot be edited.');
 
   const removedPhotoIds = savedReview.photoIds.filter((id) => !input.photoIds.includes(id));
-  await attachPhotos(tx, userId, input.photoIds, 'public', 'photoIds');
+  await attachPhotos(tx, viewer.userId, input.photoIds, 'public', 'photoIds');
   await deletePhotos(tx, removedPhotoIds);
   await refreshSubjectRating(tx, review);
   return presentOwnReview(review, tx.now);
