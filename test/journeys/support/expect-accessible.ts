@@ -1,0 +1,26 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+const BACKGROUND_COLORS = { dark: 'rgb(23, 19, 16)', light: 'rgb(251, 247, 241)' };
+
+/** Runs axe on the current screen in both themes, and leaves the page in the light one. */
+export async function expectAccessible(page: Page) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.getByRole('main')).toHaveCSS(
+      'background-color',
+      BACKGROUND_COLORS[colorScheme],
+    );
+    // A modal takes the dialog role when it has faded in.
+    await expect(page.locator('[aria-modal]').last().and(page.locator(':not([role])'))).toHaveCount(
+      0,
+    );
+
+    // Legacy mode saves opening a second page, which only cross-origin frames need.
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+    const summaries = violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
+    );
+    expect(summaries, `axe violations in the ${colorScheme} theme`).toEqual([]);
+  }
+}

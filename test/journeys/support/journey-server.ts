@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import { createWebAppsFeature } from '@chef-hire/server/platform/http/web-apps';
+import { DEFAULT_START_TIME } from '../../support/test-clock';
+import { startTestServer, type TestServerOptions } from '../../support/test-server';
+import { getBuildDirectory } from './web-builds';
+
+const LOOPBACK_HOST = '127.0.0.1';
+
+/** Runs in real time from DEFAULT_START_TIME, as the browser's clock does. */
+function createRunningClock() {
+  let offsetMs = Date.parse(DEFAULT_START_TIME) - Date.now();
+  return {
+    now: () => new Date(Date.now() + offsetMs),
+    setTime(time: string | Date) {
+      offsetMs = new Date(time).getTime() - Date.now();
+    },
+    advanceBy(durationMs: number) {
+      offsetMs += durationMs;
+    },
+  };
+}
+
+async function findFreePort() {
+  const listener = createServer().listen(0, LOOPBACK_HOST);
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}
+
+/** Starts a test server that also serves both web builds. PUBLIC_URL needs the port before it listens. */
+export async function startJourneyServer(
+  databaseUrl: string,
+  { variables, extraFeatures = [], ...overrides }: TestServerOptions,
+) {
+  const port = await findFreePort();
+  const webApps = createWebAppsFeature({
+    customerDirectory: getBuildDirectory('customer'),
+    partnerDirectory: getBuildDirectory('partner'),
+  });
+  return startTestServer(databaseUrl, {
+    clock: createRunningClock(),
+    variables: {
+      HOST: LOOPBACK_HOST,
+      PORT: String(port),
+      PUBLIC_URL: `http://${LOOPBACK_HOST}:${port}`,
+      ...variables,
+    },
+    extraFeatures: [webApps, ...extraFeatures],
+    ...overrides,
+  });
+}

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import type { AppName } from '@chef-hire/core/notifications/schemas';
+import { createTemporaryDatabase, dropDatabase } from '@chef-hire/dev/databases';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import type { TestServer, TestServerOptions } from '../../support/test-server';
+import { startJourneyServer } from './journey-server';
+
+export { expect };
+export { expectAccessible } from './expect-accessible';
+
+const APPS = {
+  customer: { basePath: '', sessionKey: 'chef-hire.secure.session' },
+  partner: { basePath: '/partner', sessionKey: 'chef-hire-partner.secure.session' },
+};
+
+/** Chromium itself logs each request that the API refuses, and each one that is made offline. */
+const NETWORK_LOG_PATTERNS = [
+  /responded with a status of 4\d\d .*\/api\//,
+  /net::ERR_INTERNET_DISCONNECTED/,
+];
+
+/** Opens `path` in a new browser context, signed in as `user` unless that is null. */
+type OpenApp = (
+  user: { token: string } | null,
+  path?: string,
+  contextOptions?: BrowserContextOptions,
+) => Promise<Page>;
+
+interface JourneyFixtures {
+  serverOptions: TestServerOptions;
+  server: TestServer;
+  /** A console error fails the test unless it matches one of these. A test may add to them. */
+  allowedConsoleErrors: RegExp[];
+  createAppOpener: (app: AppName) => OpenApp;
+  openCustomerApp: OpenApp;
+  openPartnerApp: OpenApp;
+  /** Moves the clocks of the server and of every open browser, then runs the server's sweeps. */
+  advanceClock: (durationMs: number) => Promise<void>;
+}
+
+function createSignedInState(origin: string, app: AppName, token: string) {
+  const value = JSON.stringify({ state: { token, cacheId: randomUUID() }, version: 0 });
+  return {
+    cookies: [],
+    origins: [{ origin, localStorage: [{ name: APPS[app].sessionKey, value }] }],
+  };
+}
+
+function recordErrors(context: BrowserContext, errors: string[]) {
+  context.on('weberror', (webError) =>
+    errors.push(webError.error().stack ?? webError.error().message),
+  );
+  context.on('console', (message) => {
+    if (message.type() === 'error') errors.push(`${message.text()} (${message.location().url})`);
+  });
+}
+
+export const test = baseTest.extend<JourneyFixtures>({
+  serverOptions: [{}, { option: true }],
+
+  async server({ serverOptions }, use) {
+    const databaseUrl = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
+    const server = await startJourneyServer(databaseUrl, serverOptions);
+    await use(server);
+    await server.stop();
+    await dropDatabase(databaseUrl);
+  },
+
+  allowedConsoleErrors: ({}, use) => use([...NETWORK_LOG_PATTERNS]),
+
+  async createAppOpener({ browser, server, allowedConsoleErrors }, use) {
+    const contexts: BrowserContext[] = [];
+    const errors: string[] = [];
+
+    await use((app) => async (user, path = '/', contextOptions) => {
+      const storageState = user ? createSignedInState(server.url, app, user.token) : undefined;
+      const context = await browser.newContext({
+        baseURL: server.url,
+        storageState,
+        ...contextOptions,
+      });
+      contexts.push(context);
+      recordErrors(context, errors);
+      await context.clock.setSystemTime(server.clock.now());
+      const page = await context.newPage();
+      await page.goto(APPS[app].basePath + path);
+      return page;
+    });
+
+    const unexpectedErrors = errors.filter(
+      (error) => !allowedConsoleErrors.some((pattern) => pattern.test(error)),
+    );
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(unexpectedErrors, 'console errors').toEqual([]);
+  },
+
+  openCustomerApp: ({ createAppOpener }, use) => use(createAppOpener('customer')),
+  openPartnerApp: ({ createAppOpener }, use) => use(createAppOpener('partner')),
+
+  advanceClock: ({ browser, server }, use) =>
+    use(async (durationMs) => {
+      server.clock.advanceBy(durationMs);
+      for (const context of browser.contexts())
+        await context.clock.setSystemTime(server.clock.now());
+      await server.runSweeps();
+    }),
+});

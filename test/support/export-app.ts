@@ -1,0 +1,36 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
+
+interface ExportOptions {
+  /** The Expo project's directory, relative to the repository. */
+  project: string;
+  platforms: ('web' | 'ios' | 'android')[];
+  outputDirectory: string;
+  /** Without it a web build calls its own origin. */
+  serverUrl?: string;
+}
+
+/** Runs `expo export` without a network. A failure throws with the bundler's output. */
+export function exportApp({ project, platforms, outputDirectory, serverUrl = '' }: ExportOptions) {
+  console.log(`Exporting ${project} for ${platforms.join(' and ')}`);
+  const platformArguments = platforms.flatMap((platform) => ['--platform', platform]);
+  // The Hermes compiler has no build for Linux on Arm, and the bundle checks read plain text.
+  execFileSync(
+    'npx',
+    ['expo', 'export', ...platformArguments, '--no-bytecode', '--output-dir', outputDirectory],
+    {
+      cwd: path.join(REPOSITORY_DIRECTORY, project),
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_DOTENV: '1',
+        EXPO_PUBLIC_API_URL: serverUrl,
+      },
+      encoding: 'utf8',
+      stdio: 'pipe',
+    },
+  );
+}
