@@ -42,6 +42,8 @@ interface NumberConversionProps {
   /** Receives trimmed, non-empty text. Returns NaN or undefined if it is not a number. */
   parseNumber?: (text: string) => number | undefined;
   formatNumber?: (value: number) => string;
+  /** Explains why non-empty text cannot be parsed. It replaces the schema's message. */
+  getParseError?: (text: string) => string | undefined;
 }
 
 /** The form's value is null for empty text and NaN for invalid text, which the schema then reports. */
@@ -50,6 +52,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   name,
   parseNumber = parseDecimal,
   formatNumber = String,
+  getParseError,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output> & NumberConversionProps): ReactNode {
   const {
@@ -65,6 +68,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   // The typed text, such as "1.", is shown for as long as it stands for the form's value.
   const isTypedTextCurrent = Object.is(parseText(typedText), value);
   const formattedValue = Number.isFinite(value) ? formatNumber(value) : '';
+  const parseError = Number.isNaN(value) ? getParseError?.(typedText.trim()) : undefined;
 
   return (
     <TextField
@@ -72,7 +76,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
       {...textFieldProps}
       ref={ref}
       value={isTypedTextCurrent ? typedText : formattedValue}
-      error={fieldState.error?.message}
+      error={fieldState.error && (parseError ?? fieldState.error.message)}
       onChangeText={(text) => {
         setTypedText(text);
         onChange(parseText(text));

@@ -33,6 +33,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = Boolean(error);
+  const isTextArea = inputProps.multiline === true && inputProps.submitBehavior !== 'submit';
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
@@ -52,7 +53,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           cursorColor={colors.brand}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, isTextArea && styles.textArea]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -133,6 +134,6 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 92, textAlignVertical: 'top' },
+  textArea: { minHeight: 92, textAlignVertical: 'top' },
   unit: { flexShrink: 0, paddingEnd: 12 },
 }));
