@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useColors } from '../theme';
 
@@ -18,7 +18,8 @@ export function ModalFrame({ label, onClose, children }: ModalFrameProps): React
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // On the web a modal has no role and traps no focus until its animation ends.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
       {/* A modal covers the tab bar and the offline banner, so it measures its own insets. */}
