@@ -4,7 +4,7 @@ import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable, type PressProps } from '../controls/touchable';
 import { Icon } from '../icon';
-import { Divider } from '../layout';
+import { Divider, Stack } from '../layout';
 import { Text } from '../text';
 import type { ColorName } from '../theme';
 import { Card } from './card';
@@ -60,13 +60,15 @@ export function ListRow({
 export function ListGroup({ children }: { children: ReactNode }): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card gap={0} style={styles.group}>
-      {rows.map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Divider />}
-          {row}
-        </Fragment>
-      ))}
+    <Card padding={0}>
+      <Stack gap={0} paddingHorizontal={16}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Stack>
     </Card>
   );
 }
@@ -74,5 +76,4 @@ export function ListGroup({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 12 },
   detail: { maxWidth: '45%' },
-  group: { paddingTop: 0, paddingBottom: 0 },
 });
