@@ -1,3 +1,6 @@
 import type { Feature } from '../../platform/feature';
+import { registerReportRoutes } from './report-routes';
 
-export const operationsFeature: Feature = {};
+export { eraseOperationsData, exportOperationsData } from './personal-data';
+
+export const operationsFeature: Feature = { routes: [registerReportRoutes] };

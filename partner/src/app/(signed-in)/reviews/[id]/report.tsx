@@ -1,0 +1,1 @@
+export { ReportReviewScreen as default } from '@chef-hire/kit/problems';
