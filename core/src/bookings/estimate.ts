@@ -6,22 +6,28 @@ export interface BookingRates {
   guestFee: number;
 }
 
-interface BookingSize {
+export interface BookingSize {
   hours: number;
   guests: number;
   repeatWeeks: number;
 }
 
-export interface BookingEstimate {
+/** Every field but `total` describes one visit. */
+interface BookingEstimate {
   billedHours: number;
+  hoursPrice: number;
   extraGuestCount: number;
+  extraGuestsPrice: number;
   visitPrice: number;
   total: number;
 }
 
 export function estimateBooking(rates: BookingRates, size: BookingSize): BookingEstimate {
   const billedHours = Math.max(size.hours, rates.minHours);
+  const hoursPrice = rates.hourlyRate * billedHours;
   const extraGuestCount = Math.max(0, size.guests - INCLUDED_GUEST_COUNT);
-  const visitPrice = rates.hourlyRate * billedHours + rates.guestFee * extraGuestCount;
-  return { billedHours, extraGuestCount, visitPrice, total: visitPrice * size.repeatWeeks };
+  const extraGuestsPrice = rates.guestFee * extraGuestCount;
+  const visitPrice = hoursPrice + extraGuestsPrice;
+  const total = visitPrice * size.repeatWeeks;
+  return { billedHours, hoursPrice, extraGuestCount, extraGuestsPrice, visitPrice, total };
 }

@@ -1,11 +1,13 @@
 import { availabilitySchema, bookingDraftSchema } from '@chef-hire/core/bookings/schemas';
 import { idParamsSchema } from '@chef-hire/core/common/scalars';
 import { engagementSchema } from '@chef-hire/core/engagements/schemas';
+import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
 import { getActiveChef } from '../chefs';
 import { viewEngagement } from '../engagements';
+import { createCalendarFile } from './create-calendar-file';
 import { loadBookingCalendar } from './load-calendar';
 import { saveBookingDraft } from './save-booking-draft';
 
@@ -49,6 +51,32 @@ export function registerBookingRoutes(api: Api, context: Context): void {
       const viewer = getViewer(request);
       await saveBookingDraft(context, viewer.userId, request.params.id, request.body);
       return viewEngagement(context, viewer, request.params.id);
+    },
+  );
+
+  api.get(
+    '/api/bookings/:id/visits.ics',
+    {
+      schema: {
+        operationId: 'exportVisits',
+        summary: "Download a booking's visits as an iCalendar file",
+        tags,
+        params: idParamsSchema,
+        response: {
+          200: {
+            description: 'One event for each visit',
+            content: { 'text/calendar': { schema: z.string() } },
+          },
+        },
+      },
+    },
+    async (request, reply) => {
+      const engagement = await viewEngagement(context, getViewer(request), request.params.id);
+      const calendarFile = createCalendarFile(engagement);
+      return reply
+        .type('text/calendar; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="visits.ics"')
+        .send(calendarFile);
     },
   );
 }

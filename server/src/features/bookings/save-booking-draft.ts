@@ -1,13 +1,13 @@
-import { OCCASION_LABELS, type BookingDraft } from '@chef-hire/core/bookings/schemas';
-import { formatCount } from '@chef-hire/core/common/text';
+import { describeOccasion } from '@chef-hire/core/bookings/describe-occasion';
+import type { BookingDraft } from '@chef-hire/core/bookings/schemas';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { loadDraftParties, saveDraft } from '../engagements';
 import { quoteBooking } from './quote-booking';
 
-function describeBooking({ occasion, guests, repeatWeeks }: BookingDraft): string {
-  const description = `${OCCASION_LABELS[occasion]} for ${formatCount(guests, 'guest')}`;
-  return repeatWeeks > 1 ? `${description}, ${repeatWeeks} weeks` : description;
+function describeBooking(draft: BookingDraft): string {
+  const occasion = describeOccasion(draft);
+  return draft.repeatWeeks > 1 ? `${occasion}, ${draft.repeatWeeks} weeks` : occasion;
 }
 
 export async function saveBookingDraft(

@@ -1,0 +1,91 @@
+import { INCLUDED_GUEST_COUNT } from '@chef-hire/core/bookings/estimate';
+import { MAX_WEEKS } from '@chef-hire/core/bookings/schemas';
+import { FREE_CANCELLATION_HOURS, MIN_NOTICE_HOURS } from '@chef-hire/core/bookings/time-limits';
+import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
+import { formatCount, formatList } from '@chef-hire/core/common/text';
+import { describeIngredients } from '@chef-hire/kit/bookings';
+import { useMoneyFormatter } from '@chef-hire/kit/data';
+import { formatDistance } from '@chef-hire/kit/format';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Heading,
+  ListGroup,
+  ListRow,
+  Stack,
+  Text,
+} from '@chef-hire/kit/ui';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+
+function describeServiceArea({ serviceRegions, travelLimitMeters }: ChefProfile): string {
+  const regions = formatList(serviceRegions.map(({ name }) => name));
+  if (travelLimitMeters === null) return `Anywhere in ${regions}`;
+  return `In ${regions}, up to ${formatDistance(travelLimitMeters)} from the kitchen`;
+}
+
+function BookingTerms({ chef }: { chef: ChefProfile }): ReactNode {
+  const formatAmount = useMoneyFormatter();
+  const hasGuestFee = chef.guestFee > 0;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Users}
+        title={hasGuestFee ? `${INCLUDED_GUEST_COUNT} guests included` : 'All guests included'}
+        subtitle={hasGuestFee ? `${formatAmount(chef.guestFee)} for each extra guest` : undefined}
+      />
+      <ListRow
+        icon={ShoppingBasket}
+        title={chef.includesIngredients ? 'Ingredients included' : 'Ingredients not included'}
+        subtitle={describeIngredients(chef.includesIngredients)}
+      />
+      <ListRow icon={MapPin} title="Cooks at your place" subtitle={describeServiceArea(chef)} />
+      <ListRow
+        icon={CalendarCheck}
+        title={`Once, or weekly for up to ${MAX_WEEKS} weeks`}
+        subtitle={`Book from ${MIN_NOTICE_HOURS} hours to a year ahead`}
+      />
+      <ListRow
+        icon={Undo2}
+        title="Free cancellation"
+        subtitle={`Until ${FREE_CANCELLATION_HOURS} hours before a visit`}
+      />
+    </ListGroup>
+  );
+}
+
+export function BookingsNotOffered(): ReactNode {
+  return (
+    <EmptyState
+      icon={CalendarOff}
+      title="This chef doesn't take bookings"
+      message="Choose “Book a chef” in Discover to find one who does."
+    />
+  );
+}
+
+export function BookingTab({ chef }: { chef: ChefProfile }): ReactNode {
+  const formatAmount = useMoneyFormatter();
+  if (!chef.offersBooking) return <BookingsNotOffered />;
+
+  return (
+    <Stack gap={16}>
+      <Card gap={16}>
+        <Stack gap={2}>
+          <Heading size="medium">{formatAmount(chef.hourlyRate)} an hour</Heading>
+          <Text color="muted">
+            {formatCount(chef.minHours, 'hour')} minimum, for a dinner, party, event or meal prep
+          </Text>
+        </Stack>
+        <Button label="Request a booking" href={`/book/${chef.id}`} />
+      </Card>
+      <BookingTerms chef={chef} />
+    </Stack>
+  );
+}

@@ -1,0 +1,84 @@
+import type { SkipRequest, Visit } from '@chef-hire/core/bookings/schemas';
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import { useMutation } from '@tanstack/react-query';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useState, type ReactNode } from 'react';
+import { Button, ListGroup, Row, Section, showErrorToast } from '../ui';
+import { saveCalendarFile, skipVisits } from './booking-queries';
+import { findNextVisit } from './format-booking';
+import { SkipSheet } from './skip-sheet';
+import { VisitRow } from './visit-row';
+
+interface VisitListProps {
+  engagement: Engagement;
+  /** Replaces the parties' route, which an operator cannot use. */
+  sendSkip?: (request: SkipRequest) => Promise<unknown>;
+}
+
+function AddToCalendarButton({ engagement }: { engagement: Engagement }): ReactNode {
+  const download = useMutation({ mutationFn: saveCalendarFile, onError: showErrorToast });
+  return (
+    <Button
+      variant="outline"
+      size="small"
+      icon={CalendarPlus}
+      label="Add to calendar"
+      isPending={download.isPending}
+      onPress={() => download.mutate(engagement)}
+    />
+  );
+}
+
+/** A section with each visit of a paid booking, and the actions that the viewer has on them. */
+export function VisitList({
+  engagement,
+  sendSkip = (request) => skipVisits(engagement.id, request),
+}: VisitListProps): ReactNode {
+  const [visitsToSkip, setVisitsToSkip] = useState<Visit[]>([]);
+  const { booking } = engagement;
+  if (!booking || engagement.status === 'draft') return null;
+
+  const isSeries = booking.visits.length > 1;
+  const nextVisit = findNextVisit(booking);
+  const skippableVisits = booking.visits.filter(({ canSkip }) => canSkip);
+
+  return (
+    <Section title={isSeries ? 'Visits' : 'Visit'}>
+      <ListGroup>
+        {booking.visits.map((visit) => (
+          <VisitRow
+            key={visit.weekNumber}
+            engagement={engagement}
+            visit={visit}
+            timeZone={booking.timeZone}
+            isInSeries={isSeries}
+            isNext={visit === nextVisit}
+            onSkip={() => setVisitsToSkip([visit])}
+          />
+        ))}
+      </ListGroup>
+      {nextVisit && (
+        <Row wrap justify="space-between">
+          <AddToCalendarButton engagement={engagement} />
+          {skippableVisits.length > 1 && (
+            <Button
+              variant="plain"
+              size="small"
+              label="Cancel the rest"
+              onPress={() => setVisitsToSkip(skippableVisits)}
+            />
+          )}
+        </Row>
+      )}
+      {visitsToSkip.length > 0 && (
+        <SkipSheet
+          engagement={engagement}
+          booking={booking}
+          visits={visitsToSkip}
+          sendSkip={sendSkip}
+          onClose={() => setVisitsToSkip([])}
+        />
+      )}
+    </Section>
+  );
+}
