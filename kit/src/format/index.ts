@@ -10,6 +10,8 @@ export {
   getTimeZoneLabel,
 } from './dates';
 export { formatCountdown, formatDuration } from './durations';
+export { joinFacts } from './join-facts';
 export { DEVICE_LOCALE, DEVICE_TIME_ZONE } from './locale';
 export { DISTANCE_UNIT, formatDistance, formatNumber, formatPrice } from './numbers';
+export { formatOpenState } from './open-state';
 export { useNow } from './use-now';

@@ -1,0 +1,4 @@
+/** "1.1 mi · $4.20 delivery". Absent facts are left out. */
+export function joinFacts(facts: readonly (string | false | null)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,1 @@
+export { RateCustomerScreen as default } from '../../../../features/reviews/rate-customer-screen';
