@@ -1,0 +1,102 @@
+import type { SavedAddress } from '@chef-hire/core/accounts/saved-address';
+import { QueryScreen, useIsOnline } from '@chef-hire/kit/data';
+import { SubmitButton, useUnsavedChangesGuard } from '@chef-hire/kit/forms';
+import { NotFoundScreen } from '@chef-hire/kit/shell';
+import { Button, navigateBack, Screen, showErrorToast, useConfirm } from '@chef-hire/kit/ui';
+import { useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { AddressFormFields, useAddressForm } from './address-form';
+import { deleteAddress, useAddresses } from './address-queries';
+
+function closeScreen(): void {
+  navigateBack('/profile');
+}
+
+interface DeleteAddressButtonProps {
+  address: SavedAddress;
+  onConfirm: () => void;
+}
+
+function DeleteAddressButton({ address, onConfirm }: DeleteAddressButtonProps): ReactNode {
+  const confirm = useConfirm();
+  const isOnline = useIsOnline();
+  const deletion = useMutation({
+    mutationFn: deleteAddress,
+    onSuccess: closeScreen,
+    onError: showErrorToast,
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete ${address.label}?`,
+      message: 'Orders and bookings that you have already placed still go to this address.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onConfirm();
+    deletion.mutate(address.id);
+  }
+
+  return (
+    <Button
+      label="Delete address"
+      variant="danger"
+      icon={Trash}
+      isDisabled={!isOnline}
+      isPending={deletion.isPending}
+      onPress={() => void confirmDeletion()}
+    />
+  );
+}
+
+function AddressEditor({
+  title,
+  savedAddress,
+}: {
+  title: string;
+  savedAddress?: SavedAddress;
+}): ReactNode {
+  const form = useAddressForm({ savedAddress, onSaved: closeScreen });
+  useUnsavedChangesGuard(form);
+  return (
+    <Screen
+      title={title}
+      backHref="/profile"
+      footer={<SubmitButton form={form} label="Save address" />}
+    >
+      <AddressFormFields form={form} />
+      {savedAddress && (
+        <DeleteAddressButton address={savedAddress} onConfirm={() => form.reset()} />
+      )}
+    </Screen>
+  );
+}
+
+export function NewAddressScreen(): ReactNode {
+  const title = 'New address';
+  return (
+    <QueryScreen query={useAddresses()} title={title} backHref="/profile">
+      {() => <AddressEditor title={title} />}
+    </QueryScreen>
+  );
+}
+
+export function EditAddressScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const title = 'Edit address';
+  return (
+    <QueryScreen query={useAddresses()} title={title} backHref="/profile">
+      {({ items }) => {
+        const address = items.find((item) => item.id === id);
+        return address ? (
+          <AddressEditor title={title} savedAddress={address} />
+        ) : (
+          <NotFoundScreen />
+        );
+      }}
+    </QueryScreen>
+  );
+}
