@@ -8,7 +8,6 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { isSoldOut } from './menu-rows';
 import { useDietaryProfile } from './use-dietary-profile';
 
 const LOW_STOCK_PORTION_COUNT = 5;
@@ -46,7 +45,8 @@ export function DietaryBadges({ meal }: { meal: DeclaredMeal }): ReactNode {
 }
 
 export function StockBadge({ meal }: { meal: MenuMeal }): ReactNode {
-  if (isSoldOut(meal)) return <Badge label="Sold out" />;
+  if (!meal.available) return <Badge label="Sold out" />;
+  if (meal.portionsLeft === 0) return <Badge label="Sold out · order for a later day" />;
   if (meal.portionsLeft === null || meal.portionsLeft > LOW_STOCK_PORTION_COUNT) return null;
   return <Badge label={`${meal.portionsLeft} left`} />;
 }

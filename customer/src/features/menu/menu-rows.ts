@@ -16,7 +16,3 @@ export function buildMenuRows(
     return mealRows.length === 0 ? [] : [{ kind: 'category', id, name }, ...mealRows];
   });
 }
-
-export function isSoldOut(meal: MenuMeal): boolean {
-  return !meal.available || meal.portionsLeft === 0;
-}

@@ -1,0 +1,1 @@
+export { ChefProfileScreen as default } from '../../../features/chef-profile/chef-profile-screen';

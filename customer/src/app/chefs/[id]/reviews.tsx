@@ -1,0 +1,1 @@
+export { ChefReviewsScreen as default } from '../../../features/reviews/chef-reviews-screen';

@@ -1,0 +1,37 @@
+import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
+import { getPhotoUrl } from '@chef-hire/kit/data';
+import { Avatar, Photo, SCREEN_PADDING, useIsDesktop } from '@chef-hire/kit/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const AVATAR_SIZE = 72;
+const PHONE_COVER_HEIGHT = 190;
+const DESKTOP_COVER_HEIGHT = 280;
+
+export function ChefHero({ chef }: { chef: ChefProfile }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isDesktop = useIsDesktop();
+  return (
+    <View>
+      <Photo
+        uri={getPhotoUrl(chef.photoIds[0], isDesktop ? 'full' : 'card')}
+        seed={chef.id}
+        height={insets.top + (isDesktop ? DESKTOP_COVER_HEIGHT : PHONE_COVER_HEIGHT)}
+        isRounded={false}
+      />
+      <View style={styles.avatar}>
+        <Avatar
+          uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')}
+          name={chef.displayName}
+          size={AVATAR_SIZE}
+          hasRing
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { marginTop: -AVATAR_SIZE * 0.65, marginStart: SCREEN_PADDING },
+});

@@ -1,0 +1,127 @@
+import { formatCount } from '@chef-hire/core/common/text';
+import type { ChefCard, SearchMode } from '@chef-hire/core/discovery/schemas';
+import { getPhotoUrl, useMoneyFormatter } from '@chef-hire/kit/data';
+import { formatDistance, formatOpenState, joinFacts } from '@chef-hire/kit/format';
+import {
+  Avatar,
+  Badge,
+  Card,
+  Heading,
+  Icon,
+  Photo,
+  Rating,
+  Row,
+  SkeletonCards,
+  Stack,
+  Text,
+} from '@chef-hire/kit/ui';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const AVATAR_SIZE = 56;
+
+interface ChefCardViewProps {
+  chef: ChefCard;
+  mode: SearchMode;
+}
+
+function formatOffer(
+  { chef, mode }: ChefCardViewProps,
+  formatMoney: (amount: number) => string,
+): string | null {
+  if (mode === 'booking') {
+    return chef.hourlyRate === null ? null : `${formatMoney(chef.hourlyRate)} an hour`;
+  }
+  if (chef.deliveryFee !== null) return `${formatMoney(chef.deliveryFee)} delivery`;
+  return chef.distanceMeters === null ? null : "Doesn't deliver to you";
+}
+
+function DeliveryBadges({ chef }: { chef: ChefCard }): ReactNode {
+  const { openState, fittingMealCount, mealCount } = chef;
+  return (
+    <Row wrap gap={4} style={styles.badges}>
+      <Badge
+        icon={Clock}
+        tone={openState.isOpen ? 'neutral' : 'caution'}
+        label={formatOpenState(openState)}
+      />
+      {fittingMealCount !== null && (
+        <Badge
+          icon={Leaf}
+          tone={fittingMealCount > 0 ? 'good' : 'caution'}
+          label={`${fittingMealCount} of ${formatCount(mealCount, 'meal')} ${fittingMealCount === 1 ? 'fits' : 'fit'} you`}
+        />
+      )}
+    </Row>
+  );
+}
+
+export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps): ReactNode {
+  const { chef, mode } = props;
+  const formatMoney = useMoneyFormatter();
+  const distance = chef.distanceMeters === null ? null : formatDistance(chef.distanceMeters);
+  const facts = joinFacts([distance, formatOffer(props, formatMoney)]);
+
+  return (
+    <Card
+      padding={0}
+      gap={0}
+      href={mode === 'booking' ? `/chefs/${chef.id}?tab=book` : `/chefs/${chef.id}`}
+    >
+      <Photo
+        uri={getPhotoUrl(chef.coverPhotoId, 'card')}
+        seed={chef.id}
+        aspectRatio={2.4}
+        isRounded={false}
+      />
+      <Stack gap={4} padding={12}>
+        <View style={styles.avatar}>
+          <Avatar
+            uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')}
+            name={chef.displayName}
+            size={AVATAR_SIZE}
+            hasRing
+          />
+        </View>
+        <Row wrap style={styles.title}>
+          <Heading numberOfLines={2}>{chef.displayName}</Heading>
+          {chef.isVerified && <Badge icon={BadgeCheck} tone="good" label="Verified" />}
+        </Row>
+        <Text size="small" color="muted" numberOfLines={1}>
+          {joinFacts(chef.specialties)}
+        </Text>
+        <Row wrap gap={4}>
+          <Rating average={chef.ratingAvg} count={chef.ratingCount} emptyLabel="New" />
+          {facts !== '' && (
+            <Text size="small" color="muted">
+              · {facts}
+            </Text>
+          )}
+        </Row>
+        {chef.matchingDishes.length > 0 && (
+          <Row gap={4}>
+            <Icon icon={Utensils} size={14} color="brand" />
+            <Text size="small" bold color="brand" numberOfLines={2}>
+              {joinFacts(chef.matchingDishes)}
+            </Text>
+          </Row>
+        )}
+        {mode === 'delivery' && <DeliveryBadges chef={chef} />}
+      </Stack>
+    </Card>
+  );
+});
+
+export function ChefCardSkeletons(): ReactNode {
+  return <SkeletonCards photoHeight={132} />;
+}
+
+const styles = StyleSheet.create({
+  avatar: { position: 'absolute', top: -AVATAR_SIZE * 0.6, end: 12 },
+  title: { paddingEnd: AVATAR_SIZE, rowGap: 2 },
+  badges: { paddingTop: 4 },
+});

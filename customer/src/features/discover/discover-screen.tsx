@@ -1,0 +1,73 @@
+import { MAX_SEARCH_TEXT_LENGTH } from '@chef-hire/core/discovery/schemas';
+import { PagedList } from '@chef-hire/kit/data';
+import { IconButton, Row, Screen, SearchField, Text } from '@chef-hire/kit/ui';
+import Heart from 'lucide-react-native/icons/heart';
+import { useState, type ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
+import { CartBar } from '../cart/cart-bar';
+import { AreaPicker } from './area-picker';
+import { AreaSelector } from './area-selector';
+import { useArea } from './area-store';
+import { ChefCardSkeletons, ChefCardView } from './chef-card-view';
+import { FilterBar } from './filter-bar';
+import { NoChefsInArea, NoMatches } from './no-results';
+import { CLEARED_FILTERS, DEFAULT_FILTERS, hasClearableFilters } from './search-filters';
+import { useChefSearch } from './search-queries';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+function RegionPrompt(): ReactNode {
+  return (
+    <Screen title="Choose your region" header="large">
+      <Text color="muted">We don’t have your location. Tell us where to look for chefs.</Text>
+      <AreaPicker />
+    </Screen>
+  );
+}
+
+export function DiscoverScreen(): ReactNode {
+  const area = useArea({ canRequestLocation: true });
+  const [typedText, setTypedText] = useState('');
+  const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const search = useChefSearch(area, searchText, filters);
+
+  function clearSearch(): void {
+    setTypedText('');
+    setFilters({ ...filters, ...CLEARED_FILTERS });
+  }
+
+  if (area === null) return <RegionPrompt />;
+  const isNarrowed = searchText !== '' || hasClearableFilters(filters);
+  return (
+    <Screen title="Discover" header="none" width="wide" isScrollable={false}>
+      <PagedList
+        query={search}
+        getKey={(chef) => chef.id}
+        renderItem={(chef) => <ChefCardView chef={chef} mode={filters.mode} />}
+        desktopColumnCount={3}
+        header={
+          <>
+            <Row paddingVertical={4}>
+              <AreaSelector area={area} />
+              <IconButton icon={Heart} label="Favourites" variant="outline" href="/favourites" />
+            </Row>
+            <SearchField
+              label="Chef, dish or specialty"
+              maxLength={MAX_SEARCH_TEXT_LENGTH}
+              value={typedText}
+              onChangeText={setTypedText}
+            />
+            <FilterBar
+              filters={filters}
+              onChange={(changes) => setFilters({ ...filters, ...changes })}
+            />
+          </>
+        }
+        skeleton={<ChefCardSkeletons />}
+        empty={isNarrowed ? <NoMatches onClear={clearSearch} /> : <NoChefsInArea />}
+      />
+      <CartBar />
+    </Screen>
+  );
+}

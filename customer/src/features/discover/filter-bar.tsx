@@ -1,0 +1,58 @@
+import { DIETS, MEAL_TAG_LABELS } from '@chef-hire/core/diet/vocabulary';
+import { formatNumber } from '@chef-hire/kit/format';
+import { Chip, ChipRow, createOptions, SegmentedControl, Stack } from '@chef-hire/kit/ui';
+import type { ReactNode } from 'react';
+import { DateFilter } from './date-filter';
+import { ChoiceFilter } from './filter-chip';
+import type { SearchFilters } from './search-filters';
+
+const MODE_OPTIONS = createOptions(['delivery', 'booking'], {
+  delivery: 'Delivery',
+  booking: 'Book a chef',
+});
+const DIET_OPTIONS = createOptions(DIETS, MEAL_TAG_LABELS);
+const RATING_OPTIONS = [4.5, 4, 3.5, 3].map((value) => ({
+  value,
+  label: `${formatNumber(value, 1)} and up`,
+}));
+
+interface FilterBarProps {
+  filters: SearchFilters;
+  onChange: (changes: Partial<SearchFilters>) => void;
+}
+
+export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
+  return (
+    <Stack gap={8}>
+      <SegmentedControl
+        label="Service"
+        options={MODE_OPTIONS}
+        value={filters.mode}
+        onChange={(mode) => onChange({ mode, freeOn: null })}
+      />
+      <ChipRow isScrollable role="group" aria-label="Filters">
+        {filters.mode === 'booking' && (
+          <DateFilter value={filters.freeOn} onChange={(freeOn) => onChange({ freeOn })} />
+        )}
+        <Chip
+          role="checkbox"
+          label="Verified only"
+          isSelected={filters.verifiedOnly}
+          onPress={() => onChange({ verifiedOnly: !filters.verifiedOnly })}
+        />
+        <ChoiceFilter
+          label="Diet"
+          options={DIET_OPTIONS}
+          value={filters.diet}
+          onChange={(diet) => onChange({ diet })}
+        />
+        <ChoiceFilter
+          label="Rating"
+          options={RATING_OPTIONS}
+          value={filters.minRating}
+          onChange={(minRating) => onChange({ minRating })}
+        />
+      </ChipRow>
+    </Stack>
+  );
+}

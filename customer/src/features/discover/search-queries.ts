@@ -1,0 +1,47 @@
+import type { ErrorBody } from '@chef-hire/core/common/errors';
+import type { Page } from '@chef-hire/core/common/pagination';
+import type { ChefCard } from '@chef-hire/core/discovery/schemas';
+import type { Region } from '@chef-hire/core/places/place';
+import { api, PAGING_OPTIONS } from '@chef-hire/kit/data';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { Area } from './area-store';
+import type { SearchFilters } from './search-filters';
+
+export function useServedRegions(): Region[] {
+  const query = api.useQuery('get', '/api/regions', undefined, { meta: { isPersisted: true } });
+  return query.data?.items ?? [];
+}
+
+export function useChefSearch(
+  area: Area | null | undefined,
+  text: string,
+  filters: SearchFilters,
+): UseInfiniteQueryResult<InfiniteData<Page<ChefCard>>, ErrorBody> {
+  const query = {
+    ...area?.point,
+    region: area?.region,
+    q: text || undefined,
+    mode: filters.mode,
+    verifiedOnly: String(filters.verifiedOnly),
+    diet: filters.diet ?? undefined,
+    minRating: filters.minRating ?? undefined,
+    freeOn: filters.freeOn ?? undefined,
+  };
+  const search = api.useInfiniteQuery(
+    'get',
+    '/api/chefs',
+    { params: { query } },
+    { ...PAGING_OPTIONS, enabled: Boolean(area), meta: { isPersisted: true } },
+  );
+
+  // The date filter can empty a page. The list then does not grow, so it never asks for the next.
+  const { data, hasNextPage, fetchStatus, isError, fetchNextPage } = search;
+  const lastPage = data?.pages.at(-1);
+  const canFetchNextPage = hasNextPage && fetchStatus === 'idle' && !isError;
+  useEffect(() => {
+    if (canFetchNextPage && lastPage?.items.length === 0) void fetchNextPage();
+  }, [canFetchNextPage, lastPage, fetchNextPage]);
+
+  return search;
+}

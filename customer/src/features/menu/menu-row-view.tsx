@@ -1,0 +1,63 @@
+import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
+import { getPhotoUrl } from '@chef-hire/kit/data';
+import { Divider, Heading, Photo, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MealQuantityControl } from '../cart/meal-quantity-control';
+import { MealFacts } from './meal-facts';
+import type { MenuRow } from './menu-rows';
+
+const PHOTO_SIZE = 116;
+
+interface MenuRowViewProps {
+  row: MenuRow;
+  chef: ChefProfile;
+  onOpenMeal: (mealId: string) => void;
+}
+
+export const MenuRowView = memo(function MenuRowView({
+  row,
+  chef,
+  onOpenMeal,
+}: MenuRowViewProps): ReactNode {
+  if (row.kind === 'category') return <Heading size="medium">{row.name}</Heading>;
+
+  const { meal } = row;
+  return (
+    <Stack role="article" aria-label={meal.name}>
+      <Touchable onPress={() => onOpenMeal(meal.id)} style={styles.meal}>
+        <Stack gap={4} grow>
+          <Text bold size="control">
+            {meal.name}
+          </Text>
+          {meal.description !== '' && (
+            <Text size="small" color="muted" numberOfLines={2}>
+              {meal.description}
+            </Text>
+          )}
+          <MealFacts meal={meal} />
+        </Stack>
+        <Photo uri={getPhotoUrl(meal.photoId, 'thumbnail')} seed={meal.name} width={PHOTO_SIZE} />
+      </Touchable>
+      {meal.available && (
+        <View style={styles.photoOverlay}>
+          <MealQuantityControl chef={chef} meal={meal} />
+        </View>
+      )}
+      <Divider />
+    </Stack>
+  );
+});
+
+const styles = StyleSheet.create({
+  meal: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  photoOverlay: {
+    position: 'absolute',
+    top: 0,
+    end: 0,
+    height: PHOTO_SIZE,
+    justifyContent: 'flex-end',
+    padding: 6,
+    pointerEvents: 'box-none',
+  },
+});
