@@ -6,7 +6,8 @@ import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { SettingsError, type Settings } from '../../platform/settings';
 import { generatePlaceRows, listRegionRows, type PlaceRow } from './place-rows';
-import { readCities, type City } from './read-cities';
+import { readCities } from './read-cities';
+import type { City } from './read-cities.worker';
 import { readPostcodes } from './read-postcodes';
 
 /** Increment it after a change to the search keys or the bundled data, so that deployments import again. */

@@ -1,7 +1,6 @@
 import { expandAbbreviation, splitSearchWords } from './search-keys';
 
-/** One way to read a query. */
-export interface SearchTerm {
+interface SearchTerm {
   searchKey: string;
   /** The start of a region's key, or an empty string for any region. */
   regionKey: string;
@@ -11,20 +10,24 @@ export interface SearchTerm {
 /** Bounds the number of terms. The longest names with their region have about this many words. */
 const MAX_WORD_COUNT = 10;
 
+/** A shorter word at the end of an unfinished address, such as "N" or "Ct", is not its city. */
+const MIN_CITY_KEY_LENGTH = 3;
+
 const COUNTRY_NAMES = new Intl.DisplayNames('en', { type: 'region' });
-const COUNTRY_ALIASES = ['usa', 'us', 'u s a', 'u s', 'united states of america', 'uk'];
+/** The ways to end a query that name no place of their own. */
+const IGNORED_SUFFIXES = ['state', 'usa', 'us', 'u s a', 'u s', 'united states of america', 'uk'];
 
 function hasDigit(word: string): boolean {
   return /\d/.test(word);
 }
 
-function removeCountry(words: string[], countries: string[]): string[] {
+function removeIgnoredSuffix(words: string[], countries: string[]): string[] {
   const text = words.join(' ');
-  const countryName = countries
+  const suffix = countries
     .map((country) => splitSearchWords(COUNTRY_NAMES.of(country) ?? country).join(' '))
-    .concat(COUNTRY_ALIASES)
+    .concat(IGNORED_SUFFIXES)
     .find((name) => text.endsWith(` ${name}`));
-  return countryName ? splitSearchWords(text.slice(0, -countryName.length)) : words;
+  return suffix ? splitSearchWords(text.slice(0, -suffix.length)) : words;
 }
 
 /** "mt" is Mount or Montana, and a final "st" is Saint or the start of Stockton. */
@@ -57,26 +60,30 @@ function listPostcodeTerms(words: string[], allowsPrefix: boolean): SearchTerm[]
   ];
 }
 
-/**
- * Returns groups of terms, the most literal reading first. Each later group skips one more leading word,
- * which finds the city in "1500 N Damen Ave, Chicago".
- */
+/** Each reading skips one more leading word, which finds the city in "1500 N Damen Ave, Chicago". */
+function listStreetlessReadings(words: string[]): SearchTerm[][] {
+  return words
+    .map((_word, index) => words.slice(index))
+    .slice(1)
+    .filter((tail) => tail.join('').length >= MIN_CITY_KEY_LENGTH)
+    .map((tail) => listNameTerms(tail).map((term) => ({ ...term, allowsPrefix: false })));
+}
+
+/** Returns the readings of `query`, the most literal first. The first one that matches is used. */
 export function parsePlaceQuery(query: string, countries: string[]): SearchTerm[][] {
-  const words = removeCountry(splitSearchWords(query), countries).slice(-MAX_WORD_COUNT);
+  const words = removeIgnoredSuffix(splitSearchWords(query), countries).slice(-MAX_WORD_COUNT);
   const nameEndIndex = words.findLastIndex((word) => !hasDigit(word)) + 1;
   const nameWords = words.slice(0, nameEndIndex);
-  const [literalTerms = [], ...fallbackGroups] = nameWords.map((_word, index) =>
-    listNameTerms(nameWords.slice(index)),
-  );
+  const nameTerms = listNameTerms(nameWords);
+  const nameStartIndex = nameWords.findIndex((word) => !hasDigit(word));
+  const mayHaveStreet = /[\d,]/.test(query);
 
-  // A leading number is a postcode in "10115 Berlin" and a house number in "1500 N Damen Ave".
-  const leadingWords = nameWords.slice(
-    0,
-    nameWords.findIndex((word) => !hasDigit(word)),
-  );
   return [
-    [...literalTerms, ...listPostcodeTerms(words.slice(nameEndIndex), true)],
-    ...fallbackGroups.map((terms) => terms.map((term) => ({ ...term, allowsPrefix: false }))),
-    listPostcodeTerms(leadingWords, false),
+    [...nameTerms, ...listPostcodeTerms(words.slice(nameEndIndex), true)],
+    // A shortened name before its region: "San Fran, CA".
+    nameTerms.filter((term) => !term.allowsPrefix).map((term) => ({ ...term, allowsPrefix: true })),
+    ...(mayHaveStreet ? listStreetlessReadings(nameWords) : []),
+    // A leading number is more often a house number than a postcode, as it is in "10115 Berlin".
+    listPostcodeTerms(nameWords.slice(0, nameStartIndex), false),
   ];
 }

@@ -1,7 +1,7 @@
 import { computeDistanceMeters, findNearest } from '@chef-hire/core/places/geometry';
 import type { Insertable } from 'kysely';
 import type { Places, Regions } from '../../platform/database/tables.gen';
-import type { City } from './read-cities';
+import type { City } from './read-cities.worker';
 import type { PostcodeRecord } from './read-postcodes';
 import { createSearchKey, listCityKeys, listRegionKeys, splitSearchWords } from './search-keys';
 

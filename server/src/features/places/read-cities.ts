@@ -1,23 +1,17 @@
-import type { Point } from '@chef-hire/core/places/geometry';
-import { Piscina } from 'piscina';
+import { Tinypool } from 'tinypool';
+import type { City } from './read-cities.worker';
 
-export interface City extends Point {
-  name: string;
-  region: string;
-  regionName: string;
-  population: number;
-}
-
-/** Parses the world's cities in a worker thread, whose memory is returned when it ends. */
+/** Parses the world's cities in a child process, so that the server never holds them. */
 export async function readCities(countries: string[]): Promise<City[]> {
-  const pool = new Piscina<string[], City[]>({
-    filename: new URL('read-cities.worker.js', import.meta.url).href,
-    minThreads: 0,
+  const pool = new Tinypool({
+    filename: new URL('read-cities.worker.ts', import.meta.url).href,
+    runtime: 'child_process',
+    execArgv: ['--import', 'tsx'],
     maxThreads: 1,
-    execArgv: [],
   });
   try {
-    return await pool.run(countries);
+    // Tinypool does not carry the worker's return type.
+    return (await pool.run(countries)) as City[];
   } finally {
     await pool.destroy();
   }

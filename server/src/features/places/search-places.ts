@@ -8,14 +8,14 @@ const MAX_RESULT_COUNT = 8;
 
 /** Ranks whole names before prefixes, then larger places first. */
 export async function searchPlaces({ db, settings }: Context, query: string): Promise<Place[]> {
-  const terms = parsePlaceQuery(query, settings.countries).flatMap((group, groupIndex) =>
-    group.map((term) => ({ ...term, groupIndex })),
+  const terms = parsePlaceQuery(query, settings.countries).flatMap((reading, readingIndex) =>
+    reading.map((term) => ({ ...term, readingIndex })),
   );
   const { rows } = await sql<PlaceColumns>`
     with matches as (
-      select match.*, term."groupIndex" as group_index
+      select match.*, term."readingIndex" as reading_index
       from json_to_recordset(${JSON.stringify(terms)})
-        as term ("searchKey" text, "regionKey" text, "allowsPrefix" boolean, "groupIndex" integer)
+        as term ("searchKey" text, "regionKey" text, "allowsPrefix" boolean, "readingIndex" integer)
       cross join lateral (
         select places.*, regions.name as region_name,
           case
@@ -37,7 +37,7 @@ export async function searchPlaces({ db, settings }: Context, query: string): Pr
     ), distinct_matches as (
       select distinct on (region, city, postcode) *
       from matches
-      where group_index = (select min(group_index) from matches)
+      where reading_index = (select min(reading_index) from matches)
       order by region, city, postcode, match_rank
     )
     select kind, city, region, postcode, lat, lng, region_name
