@@ -1,18 +1,15 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/scalars';
 import { createMultilineSchema, createSingleLineSchema } from '../common/text';
+import { createUniqueListSchema } from '../common/unique-list';
 import { ALLERGENS, allergenSchema, DIETS, dietSchema } from '../diet/vocabulary';
-
-function removeDuplicates<Item>(items: Item[]): Item[] {
-  return [...new Set(items)];
-}
 
 export const profileInputSchema = z.object({
   name: createSingleLineSchema(80).min(1, 'Enter your name.'),
   /** The server checks the number, because the numbering plans are too large for the app bundles. */
   phone: createSingleLineSchema(40),
-  dietaryTags: z.array(dietSchema).max(DIETS.length).overwrite(removeDuplicates),
-  allergens: z.array(allergenSchema).max(ALLERGENS.length).overwrite(removeDuplicates),
+  dietaryTags: createUniqueListSchema(dietSchema, DIETS.length),
+  allergens: createUniqueListSchema(allergenSchema, ALLERGENS.length),
   allergies: createMultilineSchema(300),
   preferences: createMultilineSchema(300),
 });

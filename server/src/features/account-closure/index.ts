@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature';
+import { registerAccountClosureRoutes } from './routes';
 
-export const accountClosureFeature: Feature = {};
+export const accountClosureFeature: Feature = { routes: [registerAccountClosureRoutes] };

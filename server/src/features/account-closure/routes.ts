@@ -1,0 +1,53 @@
+import { HOUR_MS } from '@chef-hire/core/common/durations';
+import { noContentSchema } from '@chef-hire/core/common/scalars';
+import * as z from 'zod';
+import type { Context } from '../../platform/context';
+import { getViewer } from '../../platform/http/access';
+import type { Api } from '../../platform/http/api';
+import type { RateLimit } from '../../platform/rate-limiter';
+import { deleteAccount } from './delete-account';
+import { exportPersonalData } from './export-personal-data';
+
+const tags = ['Account'];
+
+const DOWNLOAD_LIMIT: RateLimit = {
+  name: 'data_downloads',
+  maxCount: 10,
+  windowMs: HOUR_MS,
+  message: "You've downloaded your data several times. Try again in an hour.",
+};
+
+export function registerAccountClosureRoutes(api: Api, context: Context): void {
+  api.get(
+    '/api/me/data',
+    {
+      schema: {
+        operationId: 'downloadPersonalData',
+        summary: 'Get everything that is stored about the caller',
+        tags,
+        response: { 200: z.record(z.string(), z.unknown()) },
+      },
+    },
+    async (request) => {
+      const { userId } = getViewer(request);
+      await context.rateLimiter.consumeQuota(DOWNLOAD_LIMIT, userId);
+      return exportPersonalData(context, userId);
+    },
+  );
+
+  api.delete(
+    '/api/me',
+    {
+      schema: {
+        operationId: 'deleteAccount',
+        summary: "Erase the caller's account, unless it has active work or a pending payment",
+        tags,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await deleteAccount(context, getViewer(request));
+      return reply.status(204).send(null);
+    },
+  );
+}
