@@ -6,8 +6,8 @@ import { useState, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { PinMap } from '../device/map';
 import { FormTextField } from '../forms';
+import { PlaceSearch } from '../place-search';
 import { CurrentLocationButton } from './current-location-button';
-import { PlaceSearch } from './place-search';
 
 /** A pin that the person has placed stays when they correct the city or postcode to one this near. */
 const MAX_CORRECTION_DISTANCE_METERS = 10_000;

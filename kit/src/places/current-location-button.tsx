@@ -5,8 +5,8 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../data';
 import { getCurrentPosition } from '../device/location';
+import { fetchNearestPlace } from '../place-search';
 import { Button, FieldError, Stack } from '../ui';
-import { fetchNearestPlace } from './place-queries';
 
 interface CurrentLocationButtonProps {
   onLocate: (position: Point, nearestPlace: Place) => void;

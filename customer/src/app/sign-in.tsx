@@ -1,0 +1,1 @@
+export { CustomerSignInScreen as default } from '../features/sign-in/customer-sign-in-screen';

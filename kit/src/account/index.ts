@@ -1,0 +1,2 @@
+export { AccountActions } from './account-actions';
+export { useLegalLinks } from './use-legal-links';

@@ -1,0 +1,2 @@
+export { fetchNearestPlace } from './place-queries';
+export { PlaceSearch } from './place-search';

@@ -1,0 +1,77 @@
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MINUTES,
+  codeEntrySchema,
+} from '@chef-hire/core/accounts/sign-in';
+import { useMutation } from '@tanstack/react-query';
+import Mail from 'lucide-react-native/icons/mail';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { FormTextField, SubmitButton, useAppForm } from '../forms';
+import { Button, ListGroup, ListRow, Screen, showErrorToast, showToast } from '../ui';
+import { requestCode, signInWithCode, type Challenge } from './sign-in-requests';
+
+interface CodeStepProps {
+  challenge: Challenge;
+  onCodeSent: (challenge: Challenge) => void;
+  onEditContact: () => void;
+}
+
+export function CodeStep({ challenge, onCodeSent, onEditContact }: CodeStepProps): ReactNode {
+  const isEmail = challenge.contact.includes('@');
+  const form = useAppForm({
+    schema: codeEntrySchema,
+    defaultValues: { code: '' },
+    onSubmit: ({ code }) => signInWithCode(challenge.id, code),
+  });
+  const resend = useMutation({
+    mutationFn: () => requestCode(challenge.contact),
+    onSuccess(newChallenge) {
+      showToast('We sent you a new code.');
+      onCodeSent(newChallenge);
+    },
+    onError: showErrorToast,
+  });
+
+  // A complete code is submitted without a tap, which makes autofill one step.
+  const completeCode = codeEntrySchema.safeParse(useWatch({ control: form.control })).data?.code;
+  const submitForm = useEffectEvent(form.submit);
+  useEffect(() => {
+    if (completeCode) submitForm();
+  }, [completeCode]);
+
+  return (
+    <Screen
+      title={isEmail ? 'Check your e-mail' : 'Check your texts'}
+      header="large"
+      footer={<SubmitButton form={form} label="Sign in" offlineReason={null} />}
+    >
+      <ListGroup>
+        <ListRow
+          icon={isEmail ? Mail : MessageSquare}
+          title={challenge.contact}
+          subtitle={`We sent a ${CODE_LENGTH}-digit code`}
+          detail="Change"
+          onPress={onEditContact}
+        />
+      </ListGroup>
+      <FormTextField
+        control={form.control}
+        name="code"
+        label="Code"
+        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes.`}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      <Button
+        label="Send a new code"
+        variant="plain"
+        isPending={resend.isPending}
+        onPress={resend.mutate}
+      />
+    </Screen>
+  );
+}

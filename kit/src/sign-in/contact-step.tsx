@@ -1,0 +1,72 @@
+import { codeRequestSchema } from '@chef-hire/core/accounts/sign-in';
+import { useNavigation } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { useConfig } from '../data';
+import { FormTextField, SubmitButton, useAppForm } from '../forms';
+import { Heading, Row, Screen, Stack, Text, TextLink } from '../ui';
+import { useLegalLinks } from '../account';
+import { DinnerTableIllustration } from './dinner-table-illustration';
+import { requestCode, type Challenge } from './sign-in-requests';
+
+export interface Greeting {
+  headline: string;
+  tagline: string;
+}
+
+function LegalLinks(): ReactNode {
+  return (
+    <Row gap={24} wrap>
+      {useLegalLinks().map(({ label, url }) => (
+        <TextLink key={label} label={label} onPress={() => void Linking.openURL(url)} />
+      ))}
+    </Row>
+  );
+}
+
+interface ContactStepProps extends Greeting {
+  initialContact: string;
+  onCodeSent: (challenge: Challenge) => void;
+}
+
+export function ContactStep({
+  headline,
+  tagline,
+  initialContact,
+  onCodeSent,
+}: ContactStepProps): ReactNode {
+  const canGoBack = useNavigation().canGoBack();
+  const isSmsEnabled = useConfig().data?.isSmsEnabled ?? true;
+  const form = useAppForm({
+    schema: codeRequestSchema,
+    defaultValues: { contact: initialContact },
+    onSubmit: async ({ contact }) => onCodeSent(await requestCode(contact)),
+  });
+
+  return (
+    <Screen
+      title="Chef Hire"
+      header={canGoBack ? 'back' : 'large'}
+      footer={<SubmitButton form={form} label="Send code" offlineReason={null} />}
+    >
+      <DinnerTableIllustration />
+      <Stack gap={8} paddingVertical={8}>
+        <Heading size="large">{headline}</Heading>
+        <Text color="muted">{tagline}</Text>
+      </Stack>
+      <FormTextField
+        control={form.control}
+        name="contact"
+        label={isSmsEnabled ? 'Phone or e-mail' : 'E-mail'}
+        hint="We'll send you a code to sign in or sign up."
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <LegalLinks />
+    </Screen>
+  );
+}

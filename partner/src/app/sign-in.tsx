@@ -1,0 +1,1 @@
+export { PartnerSignInScreen as default } from '../features/sign-in/partner-sign-in-screen';
