@@ -1,0 +1,1 @@
+export { KitchenTab as default } from '../../../features/kitchen/kitchen-tab';

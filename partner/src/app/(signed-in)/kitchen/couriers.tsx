@@ -1,0 +1,1 @@
+export { CouriersScreen as default } from '../../../features/couriers/couriers-screen';

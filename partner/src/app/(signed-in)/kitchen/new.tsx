@@ -1,0 +1,1 @@
+export { NewKitchenScreen as default } from '../../../features/application/new-kitchen-screen';

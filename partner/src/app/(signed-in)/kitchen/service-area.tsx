@@ -1,0 +1,1 @@
+export { ServiceAreaScreen as default } from '../../../features/kitchen/service-area-screen';
