@@ -19,6 +19,7 @@ export function MoneyField<Values extends FieldValues, Output>(
       {...props}
       unit={currency}
       parseNumber={(text) => parseMoney(text, currency).value}
+      getParseError={(text) => parseMoney(text, currency).error}
       formatNumber={(amount) => formatDecimalAmount(amount, currency)}
     />
   );

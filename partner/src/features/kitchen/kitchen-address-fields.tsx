@@ -10,7 +10,7 @@ export function KitchenAddressFields(): ReactNode {
         icon={Lock}
         message="Only you, your couriers and our team see this address. Customers see just your neighborhood."
       />
-      <AddressFields instructionsLabel="Pickup instructions" />
+      <AddressFields instructionsLabel="Pickup instructions (optional)" />
     </>
   );
 }

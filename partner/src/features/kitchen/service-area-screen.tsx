@@ -51,7 +51,7 @@ function RegionsSection({ control, initialRegions }: RegionsSectionProps): React
       </ChipRow>
       <PlaceSearch
         label="Add a region"
-        placeholder="State or province"
+
         kinds={['region']}
         error={fieldState.error?.message}
         onSelect={addRegion}

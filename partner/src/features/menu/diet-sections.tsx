@@ -4,6 +4,7 @@ import {
   CONTENT_TAGS,
   DIETS,
   MEAL_TAG_LABELS,
+  type MealTag,
 } from '@chef-hire/core/diet/vocabulary';
 import type { MealInput } from '@chef-hire/core/menus/menu-inputs';
 import { FormMultiChipGroup } from '@chef-hire/kit/forms';
@@ -57,14 +58,14 @@ export function TagSection({ control }: { control: Control<MealInput> }): ReactN
     <Section title="Diet">
       <MultiChipGroup
         label="Suits"
-        options={createOptions(DIETS, MEAL_TAG_LABELS)}
+        options={createOptions<MealTag>(DIETS, MEAL_TAG_LABELS)}
         values={field.value}
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
       <MultiChipGroup
         label="What's in it"
-        options={createOptions(CONTENT_TAGS, MEAL_TAG_LABELS)}
+        options={createOptions<MealTag>(CONTENT_TAGS, MEAL_TAG_LABELS)}
         values={field.value}
         onChange={field.onChange}
       />

@@ -1,18 +1,21 @@
 import { getOpenState, getServiceDate, type KitchenSchedule } from '@chef-hire/core/hours/opening';
 import { addDays, getLocalDate } from '@chef-hire/core/hours/wall-clock';
-import type { KitchenMeal, KitchenMenu, Menu, MenuMeal } from '@chef-hire/core/menus/menu';
+import type {
+  KitchenCategory,
+  KitchenMeal,
+  KitchenMenu,
+  Menu,
+  MenuMeal,
+} from '@chef-hire/core/menus/menu';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import { NotFoundError } from '../../platform/errors';
 
-interface MealRow extends Omit<KitchenMeal, 'portionsLeft'> {
-  /** Null when the meal has no daily limit or no reservation. */
-  reservations: { serviceDate: string; quantity: number }[] | null;
-}
-
 interface MenuRow extends KitchenSchedule {
   active: boolean;
-  categories: { id: string; name: string; meals: MealRow[] }[];
+  /** Each meal's `portionsLeft` is its daily limit, before reservations. */
+  categories: KitchenCategory[];
+  reservations: { mealId: string; serviceDate: string; quantity: number }[];
 }
 
 /** A zone behind UTC and hours past midnight each put the service date one day before the UTC date. */
@@ -27,28 +30,34 @@ async function findMenuRow(
   chefId: string,
   firstDate: string,
 ): Promise<MenuRow | undefined> {
+  // The query names its own keys, because CamelCasePlugin would copy every meal in order to rename them.
   const { rows } = await sql<MenuRow>`
-    select active, time_zone, opening_hours, days_off, paused_until, array_to_json(array(
-      select category from (
-        select id, name, array(
-          select meal from (
-            select id, name, description, price, dietary_tags, contains_allergens,
-              may_contain_allergens, prep_minutes, photo_id, available, daily_portions,
-              case when daily_portions is not null then (
-                select json_agg(reservation) from (
-                  select service_date, sum(quantity) as quantity from portion_reservations
-                  where meal_id = meals.id and service_date >= ${firstDate}
-                  group by service_date
-                ) as reservation
-              ) end as reservations
-            from meals where category_id = categories.id order by sort, id
-          ) as meal
-        ) as meals
-        from categories where chef_id = chefs.id order by sort, id
-      ) as category
-    )) as categories
+    select active, time_zone as "timeZone", opening_hours as "openingHours",
+      days_off as "daysOff", paused_until as "pausedUntil",
+      to_json(array(
+        select category from (
+          select id, name, array(
+            select meal from (
+              select id, name, description, price, available, dietary_tags as "dietaryTags",
+                contains_allergens as "containsAllergens", may_contain_allergens as "mayContainAllergens",
+                prep_minutes as "prepMinutes", photo_id as "photoId",
+                daily_portions as "dailyPortions", daily_portions as "portionsLeft"
+              from meals where category_id = categories.id order by sort, id
+            ) as meal
+          ) as meals
+          from categories where chef_id = chefs.id order by sort, id
+        ) as category
+      )) as categories,
+      to_json(array(
+        select reservation from meals, lateral (
+          select meals.id as "mealId", service_date as "serviceDate", sum(quantity) as quantity
+          from portion_reservations where meal_id = meals.id and service_date >= ${firstDate}
+          group by service_date
+        ) as reservation
+        where chef_id = chefs.id and daily_portions is not null
+      )) as reservations
     from chefs where id = ${chefId}
-  `.execute(db);
+  `.execute(db.withoutPlugins());
   return rows[0];
 }
 
@@ -62,17 +71,21 @@ function getNextServiceDate(schedule: KitchenSchedule, now: Date): string {
   return getServiceDate(schedule, opensAt ? new Date(opensAt) : now);
 }
 
-function presentMeal({ reservations, ...meal }: MealRow, serviceDate: string): KitchenMeal {
-  if (meal.dailyPortions === null) return { ...meal, portionsLeft: null };
-  const reservation = reservations?.find((candidate) => candidate.serviceDate === serviceDate);
-  // More can be reserved than dailyPortions if the chef lowered it after selling.
-  return { ...meal, portionsLeft: Math.max(0, meal.dailyPortions - (reservation?.quantity ?? 0)) };
+function subtractPortions(meal: KitchenMeal, reservedCount: number | undefined): KitchenMeal {
+  if (meal.portionsLeft === null || reservedCount === undefined) return meal;
+  // reservedCount exceeds the limit if the chef lowered it after selling.
+  return { ...meal, portionsLeft: Math.max(0, meal.portionsLeft - reservedCount) };
 }
 
 function presentMenu(row: MenuRow, serviceDate: string): KitchenMenu {
+  const reservedCounts = new Map(
+    row.reservations
+      .filter((reservation) => reservation.serviceDate === serviceDate)
+      .map(({ mealId, quantity }) => [mealId, quantity]),
+  );
   const categories = row.categories.map((category) => ({
     ...category,
-    meals: category.meals.map((meal) => presentMeal(meal, serviceDate)),
+    meals: category.meals.map((meal) => subtractPortions(meal, reservedCounts.get(meal.id))),
   }));
   return { serviceDate, categories };
 }
