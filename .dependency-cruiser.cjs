@@ -7,7 +7,8 @@ const FEATURE_LEVELS = [
   ['orders', 'bookings'],
   ['lifecycle'],
   ['discovery', 'reviews', 'messages', 'earnings'],
-  ['operations', 'account-closure'],
+  ['operations'],
+  ['account-closure'],
 ];
 
 const FEATURES = '^server/src/features';

@@ -9,7 +9,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['core/src/**/*.test.ts', 'test/{unit,adapters}/**/*.test.ts'],
+          include: ['core/src/**/*.test.ts', 'test/{unit,adapters,conformance}/**/*.test.ts'],
           isolate: false,
           setupFiles: ['test/support/seed-properties.ts'],
           testTimeout: 30_000,

@@ -8,6 +8,7 @@ import type { Feature } from './platform/feature';
 import { registerAccessControl } from './platform/http/access';
 import type { Api } from './platform/http/api';
 import { createHttpServer } from './platform/http/http-server';
+import { createMetricsServer } from './platform/http/metrics';
 import { registerOpenApi } from './platform/http/openapi';
 import { registerSystemRoutes } from './platform/http/system-routes';
 import { startSweeper } from './platform/jobs/sweeper';
@@ -109,7 +110,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
     const http = await createHttpServer(context);
     shutdownSteps.push(() => http.close());
-    await http.register((api: Api) => registerApi(api, context, features, sockets));
+    await registerApi(http, context, features, sockets);
+
+    if (settings.metricsPort !== undefined) {
+      const metricsServer = createMetricsServer(http, context);
+      shutdownSteps.push(() => metricsServer.close());
+      await metricsServer.listen({ host: settings.metricsHost, port: settings.metricsPort });
+    }
     const url = await http.listen({ host: settings.host, port: settings.port });
 
     return { url, context, runSweeps: () => sweeper.runSweeps(), stop };

@@ -1,15 +1,12 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createTemporaryDatabase } from '@chef-hire/dev/databases';
 import { createLocalSettings } from '@chef-hire/dev/local-settings';
 import { FakePaymentProvider } from '@chef-hire/dev/stand-ins/fake-payment-provider';
 import { createRecordingSenders } from '@chef-hire/dev/stand-ins/recording-senders';
+import { waitForJobs } from '@chef-hire/dev/wait-for-jobs';
 import type { PushMessage } from '@chef-hire/server/ports/push-sender';
 import { startServer, type ServerOptions } from '@chef-hire/server/server';
-import { sql } from 'kysely';
 import { createApiClient } from './api-client';
 import { createManualClock } from './test-clock';
-
-const JOB_POLL_INTERVAL_MS = 15;
 
 export interface TestServerOptions extends Partial<Omit<ServerOptions, 'settings'>> {
   /** Settings, named as in the environment. */
@@ -42,14 +39,6 @@ export async function startTestServer(
   const server = await startServer(options);
   const { db } = server.context;
 
-  /** Waits for every job that is due, but not for delayed jobs or retries. */
-  async function waitForJobs() {
-    const dueJobs = sql`
-      select from graphile_worker.jobs where locked_at is not null or (attempts = 0 and run_at <= now()) limit 1
-    `;
-    while ((await dueJobs.execute(db)).rows.length > 0) await sleep(JOB_POLL_INTERVAL_MS);
-  }
-
   return {
     ...server,
     databaseUrl,
@@ -60,10 +49,10 @@ export async function startTestServer(
     messages,
     pushes,
     anonymous: createApiClient(server.url),
-    waitForJobs,
+    waitForJobs: () => waitForJobs(db),
     async runSweeps() {
       await server.runSweeps();
-      await waitForJobs();
+      await waitForJobs(db);
     },
   };
 }

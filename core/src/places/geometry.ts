@@ -9,7 +9,7 @@ export const pointSchema = z.object({
 });
 export type Point = z.infer<typeof pointSchema>;
 
-/** Equals `earth()` of PostgreSQL's earthdistance, so that SQL and TypeScript agree at the edge of a radius. */
+/** The SQL function `compute_earth_point` uses the same radius, so that both agree on a distance. */
 const EARTH_RADIUS_METERS = 6_378_168;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -10,97 +10,116 @@ import type {
 export const APPROVED_CARD_NUMBER = '4242424242424242';
 export const DECLINED_CARD_NUMBER = '4000000000000002';
 
-const APPROVED: PaymentOutcome = { status: 'approved' };
-
-export interface Ledger {
-  payments: Record<string, Payment>;
-  resultsByIdempotencyKey: Record<string, unknown>;
+/** One write, with the payment as that write left it. */
+export interface LedgerEntry {
+  idempotencyKey: string;
+  payment: Payment;
+  outcome: PaymentOutcome;
 }
 
-function createDecline(reason: string): PaymentOutcome {
-  return { status: 'declined', reason };
+type WriteResult = Omit<LedgerEntry, 'idempotencyKey'>;
+
+function approveWrite(payment: Payment): WriteResult {
+  return { payment, outcome: { status: 'approved' } };
+}
+
+function declineWrite(payment: Payment, reason: string): WriteResult {
+  return { payment, outcome: { status: 'declined', reason } };
 }
 
 /** Approves every card except `DECLINED_CARD_NUMBER`. */
 export class FakePaymentProvider implements PaymentProvider {
-  constructor(
-    readonly ledger: Ledger = { payments: {}, resultsByIdempotencyKey: {} },
-    private readonly saveLedger?: (ledger: Ledger) => void,
-  ) {}
+  readonly ledger = {
+    payments: {} as Record<string, Payment>,
+    entries: new Map<string, LedgerEntry>(),
+  };
 
-  createPayment(total: number, _currency: string, options: WriteOptions): Promise<{ id: string }> {
-    const result = this.writeOnce(options, () => {
-      const id = `fake_${randomUUID()}`;
-      this.ledger.payments[id] = { id, status: 'created', amount: total, refundedAmount: 0 };
-      return { id };
-    });
-    return Promise.resolve(result);
+  constructor(private readonly saveEntry?: (entry: LedgerEntry) => Promise<void>) {}
+
+  async createPayment(
+    total: number,
+    _currency: string,
+    options: WriteOptions,
+  ): Promise<{ id: string }> {
+    const { payment } = await this.writeOnce(options, () =>
+      approveWrite({
+        id: `fake_${randomUUID()}`,
+        status: 'created',
+        amount: total,
+        refundedAmount: 0,
+      }),
+    );
+    return { id: payment.id };
   }
 
-  async confirm(
-    paymentId: string,
-    options: WriteOptions & { card: Card },
-  ): Promise<PaymentOutcome> {
-    const payment = await this.findPayment(paymentId);
-    return this.writeOnce(options, () => {
+  confirm(paymentId: string, options: WriteOptions & { card: Card }): Promise<PaymentOutcome> {
+    return this.updatePayment(paymentId, options, (payment) => {
       if (payment.status !== 'created')
-        return createDecline(`The payment is already ${payment.status}.`);
-      if (options.card.number === DECLINED_CARD_NUMBER) {
-        payment.status = 'declined';
-        return createDecline('Your card was declined.');
-      }
-      payment.status = 'held';
-      return APPROVED;
+        return declineWrite(payment, `The payment is already ${payment.status}.`);
+      if (options.card.number === DECLINED_CARD_NUMBER)
+        return declineWrite({ ...payment, status: 'declined' }, 'Your card was declined.');
+      return approveWrite({ ...payment, status: 'held' });
     });
   }
 
-  async capture(paymentId: string, options: WriteOptions): Promise<PaymentOutcome> {
-    const payment = await this.findPayment(paymentId);
-    return this.writeOnce(options, () => {
+  capture(paymentId: string, options: WriteOptions): Promise<PaymentOutcome> {
+    return this.updatePayment(paymentId, options, (payment) => {
       if (payment.status !== 'held')
-        return createDecline(`A ${payment.status} payment cannot be captured.`);
-      payment.status = 'captured';
-      return APPROVED;
+        return declineWrite(payment, `A ${payment.status} payment cannot be captured.`);
+      return approveWrite({ ...payment, status: 'captured' });
     });
   }
 
-  async refund(
-    paymentId: string,
-    options: WriteOptions & { amount?: number },
-  ): Promise<PaymentOutcome> {
-    const payment = await this.findPayment(paymentId);
-    return this.writeOnce(options, () => {
-      if (payment.status === 'held') {
-        payment.status = 'released';
-        return APPROVED;
-      }
+  refund(paymentId: string, options: WriteOptions & { amount?: number }): Promise<PaymentOutcome> {
+    return this.updatePayment(paymentId, options, (payment) => {
+      if (payment.status === 'held') return approveWrite({ ...payment, status: 'released' });
       if (payment.status !== 'captured')
-        return createDecline(`A ${payment.status} payment cannot be refunded.`);
+        return declineWrite(payment, `A ${payment.status} payment cannot be refunded.`);
 
-      const remainingAmount = payment.amount - payment.refundedAmount;
-      const amount = options.amount ?? remainingAmount;
-      if (amount > remainingAmount)
-        return createDecline('The refund exceeds what remains of the capture.');
-      payment.refundedAmount += amount;
-      return APPROVED;
+      const refundedAmount =
+        options.amount === undefined ? payment.amount : payment.refundedAmount + options.amount;
+      if (refundedAmount > payment.amount)
+        return declineWrite(payment, 'The refund exceeds what remains of the capture.');
+      return approveWrite({ ...payment, refundedAmount });
     });
   }
 
-  async getPayment(paymentId: string): Promise<Payment> {
-    return { ...(await this.findPayment(paymentId)) };
+  getPayment(paymentId: string): Promise<Payment> {
+    return Promise.resolve({ ...this.readPayment(paymentId) });
   }
 
-  private findPayment(paymentId: string): Promise<Payment> {
+  applyEntry(entry: LedgerEntry): void {
+    this.ledger.entries.set(entry.idempotencyKey, entry);
+    this.ledger.payments[entry.payment.id] = entry.payment;
+  }
+
+  private readPayment(paymentId: string): Payment {
     const payment = this.ledger.payments[paymentId];
-    return payment
-      ? Promise.resolve(payment)
-      : Promise.reject(new Error(`Unknown paymentId: ${paymentId}`));
+    if (!payment) throw new Error(`Unknown paymentId: ${paymentId}`);
+    return payment;
   }
 
-  private writeOnce<Result>({ idempotencyKey }: WriteOptions, applyWrite: () => Result): Result {
-    const results = this.ledger.resultsByIdempotencyKey;
-    results[idempotencyKey] ??= applyWrite();
-    this.saveLedger?.(this.ledger);
-    return results[idempotencyKey] as Result;
+  private async updatePayment(
+    paymentId: string,
+    options: WriteOptions,
+    decideWrite: (payment: Payment) => WriteResult,
+  ): Promise<PaymentOutcome> {
+    const { outcome } = await this.writeOnce(options, () =>
+      decideWrite(this.readPayment(paymentId)),
+    );
+    return outcome;
+  }
+
+  private async writeOnce(
+    { idempotencyKey }: WriteOptions,
+    decideWrite: () => WriteResult,
+  ): Promise<LedgerEntry> {
+    const earlierEntry = this.ledger.entries.get(idempotencyKey);
+    if (earlierEntry) return earlierEntry;
+
+    const entry = { idempotencyKey, ...decideWrite() };
+    this.applyEntry(entry);
+    await this.saveEntry?.(entry);
+    return entry;
   }
 }

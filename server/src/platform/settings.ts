@@ -61,6 +61,7 @@ const settingsSchema = z.object({
   trustedProxies: createCommaListSchema(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges'),
   ).default([]),
+  requestsPerMinute: z.coerce.number('must be a number').int().min(1).default(6000),
   metricsHost: z.string().default('127.0.0.1'),
   metricsPort: portSchema.optional(),
   logLevel: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

@@ -11,10 +11,13 @@ import { matchParty } from './party-filter';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
-/** An order's ETA, or else a booking's next planned visit, or else its first. */
+/** An order's ETA, or a booking's next visit. An ended booking shows its last served visit, or its first. */
 const SCHEDULED_AT = sql<Date | null>`case engagements.kind
   when 'order' then (select eta_at from orders where engagement_id = engagements.id)
-  else (select start_at from visits where engagement_id = engagements.id order by status <> 'planned', start_at limit 1)
+  else (
+    select coalesce(min(start_at) filter (where status = 'planned'), max(start_at) filter (where status = 'done'), min(start_at))
+    from visits where engagement_id = engagements.id
+  )
 end`;
 
 export async function listEngagements(

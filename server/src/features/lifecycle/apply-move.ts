@@ -20,6 +20,8 @@ import { refundUnserved } from './refund-engagement';
 interface MoveCommand {
   action: Action;
   actor: Actor;
+  /** The person whose action caused a move of the system. The timeline names them. */
+  onBehalfOf?: Actor;
   reason?: string;
   allergiesConfirmed?: boolean;
   /** For a move that sets a deadline. The default is now. */
@@ -69,7 +71,8 @@ export async function applyMove(
   engagement: EngagementRecord,
   command: MoveCommand,
 ): Promise<EngagementRecord> {
-  const { action, actor, reason = '', answerPeriodStart = tx.now } = command;
+  const { action, reason = '', answerPeriodStart = tx.now } = command;
+  const actor = command.onBehalfOf ?? command.actor;
   const engagementId = engagement.id;
   const operations = OPERATIONS_BY_KIND[engagement.kind];
 

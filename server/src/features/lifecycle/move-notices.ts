@@ -14,7 +14,17 @@ interface NoticeText {
   isImportant?: boolean;
 }
 
-function getCustomerText({ kind, chefName }: EngagementRecord, action: Action): NoticeText | null {
+function getCustomerText(
+  { kind, status, chefName }: EngagementRecord,
+  action: Action,
+): NoticeText | null {
+  if (isEarlyEnd(action) && status === 'completed') {
+    return {
+      title: 'Your remaining visits were cancelled',
+      body: `You pay only for the visits that ${chefName} has made.`,
+      isImportant: true,
+    };
+  }
   switch (action) {
     case 'accept':
       return kind === 'order'

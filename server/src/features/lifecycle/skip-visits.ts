@@ -79,7 +79,8 @@ export async function skipVisits(
     await applyMove(tx, engagement, {
       action: 'cancel',
       actor: 'system',
-      reason: 'No planned visit is left.',
+      onBehalfOf: access.role,
+      reason,
     });
     return;
   }
@@ -89,7 +90,8 @@ export async function skipVisits(
     engagement = await applyMove(tx, engagement, {
       action: 'abort_visit',
       actor: 'system',
-      reason: 'The visit was skipped.',
+      onBehalfOf: access.role,
+      reason: reason || 'The visit was skipped.',
     });
   notifyOfSkip(tx, { ...access, engagement }, visitsToSkip);
 }

@@ -23,15 +23,6 @@ declare module 'fastify' {
   }
 }
 
-/** Set for many people behind one carrier's address, each loading a screen of photos. */
-const REQUEST_LIMIT: RateLimit = {
-  name: 'requests',
-  maxCount: 6000,
-  windowMs: MINUTE_MS,
-  message: 'Too many requests. Wait a minute and try again.',
-  isPerServer: true,
-};
-
 export function getViewer(request: Pick<FastifyRequest, 'viewer'>): Viewer {
   if (!request.viewer) throw new UnauthorizedError();
   return request.viewer;
@@ -42,11 +33,19 @@ export function registerAccessControl(
   context: Context,
   authenticateToken: Authenticator,
 ): void {
+  const requestLimit: RateLimit = {
+    name: 'requests',
+    maxCount: context.settings.requestsPerMinute,
+    windowMs: MINUTE_MS,
+    message: 'Too many requests. Wait a minute and try again.',
+    isPerServer: true,
+  };
+
   api.decorateRequest('viewer', null);
   api.addHook('onRequest', async (request, reply) => {
     // A route that serves something cacheable overrides this header.
     reply.header('cache-control', 'no-store');
-    await context.rateLimiter.consumeQuota(REQUEST_LIMIT, request.ip);
+    await context.rateLimiter.consumeQuota(requestLimit, request.ip);
 
     const access = request.routeOptions.config.access ?? DEFAULT_ACCESS;
     if (access === 'public' || request.is404) return;

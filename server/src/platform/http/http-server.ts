@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
+import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import {
@@ -11,6 +12,7 @@ import type { Context } from '../context';
 import { NotFoundError } from '../errors';
 import type { Api } from './api';
 import { handleError } from './error-handler';
+import { registerSecurityHeaders } from './security-headers';
 
 const MAX_BODY_BYTES = 128 * 1024;
 
@@ -56,6 +58,8 @@ export async function createHttpServer({ settings, logger }: Context): Promise<A
     done();
   });
 
+  await registerSecurityHeaders(http, settings);
+  await http.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
   if (settings.allowedOrigins.length > 0) {
     await http.register(fastifyCors, {
       origin: settings.allowedOrigins,
