@@ -1,5 +1,7 @@
+import { formatCount } from '@chef-hire/core/common/text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { WINDOW_DURATION_MS } from '@chef-hire/core/orders/delivery-windows';
+import type { OrderDetails } from '@chef-hire/core/orders/schemas';
 import {
   formatDate,
   formatDateTime,
@@ -27,4 +29,10 @@ export function formatEngagementTitle({
   shortCode,
 }: Pick<Engagement, 'kind' | 'shortCode'>): string {
   return `${kind === 'order' ? 'Order' : 'Booking'} ${shortCode}`;
+}
+
+/** "3 items". */
+export function formatItemCount({ lines }: OrderDetails): string {
+  const itemCount = lines.reduce((count, line) => count + line.quantity, 0);
+  return formatCount(itemCount, 'item');
 }

@@ -1,5 +1,10 @@
 export { cacheEngagement, useEngagement, useEngagementList, useInbox } from './engagement-queries';
-export { formatDeliveryWindow, formatEngagementTitle, formatTimestamp } from './format-engagement';
+export {
+  formatDeliveryWindow,
+  formatEngagementTitle,
+  formatItemCount,
+  formatTimestamp,
+} from './format-engagement';
 export { MoveButtons } from './move-buttons';
 export { RefundNotice } from './refund-notice';
 export { StatusBadge } from './status-badge';

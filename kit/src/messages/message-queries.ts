@@ -1,6 +1,5 @@
 import type { ErrorBody } from '@chef-hire/core/common/errors';
 import type { Message, MessageInput } from '@chef-hire/core/messages/schemas';
-import type { AppName } from '@chef-hire/core/notifications/schemas';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { api, fetchClient, invalidatePaths, PAGING_OPTIONS } from '../data';
 
@@ -26,17 +25,6 @@ export function useConversation(engagementId: string): ConversationQuery {
       }),
     },
   );
-}
-
-/** Unread message counts by engagement id. An engagement without any is absent. */
-export function useUnreadCounts(app: AppName = 'customer'): Map<string, number> {
-  const { data } = api.useQuery(
-    'get',
-    '/api/me/unread-counts',
-    { params: { query: { app } } },
-    { staleTime: Infinity, meta: { liveTopics: ['messages'] } },
-  );
-  return new Map(data?.items.map((item) => [item.engagementId, item.unreadCount]));
 }
 
 export async function sendMessage(engagementId: string, message: MessageInput): Promise<void> {

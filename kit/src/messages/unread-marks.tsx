@@ -4,7 +4,7 @@ import type { AppName } from '@chef-hire/core/notifications/schemas';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { Badge, Button } from '../ui';
-import { useUnreadCounts } from './message-queries';
+import { useUnreadCounts } from '../unread';
 
 interface UnreadBadgeProps {
   engagementId: string;

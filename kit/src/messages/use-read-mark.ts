@@ -1,14 +1,11 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { Message } from '@chef-hire/core/messages/schemas';
-import { focusManager, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useIsOnline } from '../data';
+import { useIsAppActive } from '../device/app-state';
 import { markMessagesRead } from './message-queries';
-
-function subscribeToAppFocus(onChange: () => void): () => void {
-  return focusManager.subscribe(onChange);
-}
 
 function getRecipientRole({ authorRole }: Message): 'customer' | 'chef' {
   return authorRole === 'customer' ? 'chef' : 'customer';
@@ -17,9 +14,9 @@ function getRecipientRole({ authorRole }: Message): 'customer' | 'chef' {
 /** Marks incoming `messages` as read while this screen is in front of the user. */
 export function useReadMark({ id, viewerRole }: Engagement, messages: Message[]): void {
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
-  const canMark = isScreenFocused && isAppFocused && isOnline;
+  const canMark = isScreenFocused && isAppActive && isOnline;
 
   const unreadSequence = messages
     .filter((message) => !message.isRead && getRecipientRole(message) === viewerRole)
