@@ -1,0 +1,1 @@
+export { ConversationScreen as default } from '@chef-hire/kit/messages';

@@ -1,0 +1,1 @@
+export { PastOrdersScreen as default } from '../../features/inbox/past-orders-screen';

@@ -1,0 +1,78 @@
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import {
+  COURIER_NOTICE_TEXTS,
+  COURIER_NOTICES,
+  type CourierNotice,
+} from '@chef-hire/core/messages/schemas';
+import { createId } from '@chef-hire/kit/data';
+import {
+  Chip,
+  ChipRow,
+  Divider,
+  Field,
+  showErrorToast,
+  showToast,
+  SwitchRow,
+} from '@chef-hire/kit/ui';
+import { useMutation } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+import { sendCourierNotice } from './delivery-queries';
+import { isViewerDelivering, usePositionSharingStore } from './position-sharing';
+
+function NoticeChip({ orderId, notice }: { orderId: string; notice: CourierNotice }): ReactNode {
+  // The id changes only after a success, so that a retry or a double tap sends one notice.
+  const [noticeId, setNoticeId] = useState(createId);
+  const mutation = useMutation({
+    mutationFn: () => sendCourierNotice(orderId, { id: noticeId, notice }),
+    onError: showErrorToast,
+    onSuccess() {
+      setNoticeId(createId());
+      showToast('Sent to the customer.');
+    },
+  });
+  return (
+    <Chip
+      label={COURIER_NOTICE_TEXTS[notice]}
+      icon={mutation.isSuccess ? Check : undefined}
+      onPress={() => mutation.mutate()}
+    />
+  );
+}
+
+function PositionSwitch(): ReactNode {
+  const { isEnabled, isUnavailable } = usePositionSharingStore();
+  return (
+    <SwitchRow
+      label="Share my position"
+      hint="The customer sees it while this app is open."
+      error={
+        isEnabled && isUnavailable
+          ? "We can't get your position. Allow location in your settings, then turn this off and on."
+          : undefined
+      }
+      value={isEnabled}
+      onChange={(value) =>
+        usePositionSharingStore.setState({ isEnabled: value, isUnavailable: false })
+      }
+    />
+  );
+}
+
+/** Renders nothing unless the viewer is on the way with this order. */
+export function DeliveryControls({ engagement }: { engagement: Engagement }): ReactNode {
+  if (!isViewerDelivering(engagement)) return null;
+  return (
+    <>
+      <Divider />
+      <Field label={`Tell ${engagement.customer.firstName}`}>
+        <ChipRow>
+          {COURIER_NOTICES.map((notice) => (
+            <NoticeChip key={notice} orderId={engagement.id} notice={notice} />
+          ))}
+        </ChipRow>
+      </Field>
+      <PositionSwitch />
+    </>
+  );
+}

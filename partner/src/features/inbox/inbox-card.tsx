@@ -1,0 +1,45 @@
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import { BookingSummary } from '@chef-hire/kit/bookings';
+import { formatEngagementTitle, MoveButtons } from '@chef-hire/kit/engagements';
+import { formatPrice, useNow } from '@chef-hire/kit/format';
+import { UnreadBadge } from '@chef-hire/kit/messages';
+import { Card, Heading, Icon, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { DietaryPanel } from '../ticket/dietary-panel';
+import { OrderLines } from '../ticket/order-lines';
+import { ProgressBadge } from '../ticket/progress-badge';
+import { describeCustomer, describeSchedule } from '../ticket/ticket-texts';
+
+export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode {
+  const { id, shortCode, total, currency, order } = engagement;
+  const [allergiesConfirmed, setAllergiesConfirmed] = useState(false);
+  const now = useNow();
+
+  return (
+    <Card role="article" aria-label={formatEngagementTitle(engagement)}>
+      <Touchable href={`/orders/${id}`}>
+        <Stack gap={8}>
+          <Row wrap justify="space-between">
+            <Heading>{`${shortCode} · ${formatPrice(total, currency)}`}</Heading>
+            <ProgressBadge engagement={engagement} />
+          </Row>
+          <Row>
+            <Text size="small" color="muted" grow>
+              {`${describeSchedule(engagement, now)}\n${describeCustomer(engagement)}`}
+            </Text>
+            <Icon icon={ChevronRight} size={18} color="muted" />
+          </Row>
+          <UnreadBadge engagementId={id} app="partner" />
+        </Stack>
+      </Touchable>
+      <DietaryPanel
+        engagement={engagement}
+        isConfirmed={allergiesConfirmed}
+        onConfirmedChange={setAllergiesConfirmed}
+      />
+      {order ? <OrderLines lines={order.lines} /> : <BookingSummary engagement={engagement} />}
+      <MoveButtons engagement={engagement} allergiesConfirmed={allergiesConfirmed} />
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import { QueryScreen } from '@chef-hire/kit/data';
+import { useEngagement } from '@chef-hire/kit/engagements';
+import { Screen } from '@chef-hire/kit/ui';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { DeliveryCard } from '../deliveries/delivery-card';
+import { ChefTicket } from './chef-ticket';
+
+function renderForRole(engagement: Engagement): ReactNode {
+  switch (engagement.viewerRole) {
+    case 'chef':
+      // The key keeps one ticket's allergy confirmation from carrying over to another.
+      return <ChefTicket key={engagement.id} engagement={engagement} />;
+    case 'courier':
+      return (
+        <Screen title="Delivery" backHref="/deliveries">
+          <DeliveryCard engagement={engagement} />
+        </Screen>
+      );
+    case 'customer':
+    case 'operator':
+      return <Redirect href="/" />;
+  }
+}
+
+export function TicketScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryScreen query={useEngagement(id)} title="Ticket">
+      {renderForRole}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import { formatAllergenMatch } from '@chef-hire/core/diet/allergen-matches';
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import type { OrderLine } from '@chef-hire/core/orders/schemas';
+import { getDueAt, isUnanswered } from '@chef-hire/core/tracking/schedule';
+import { formatDeliveryWindow, formatTimestamp } from '@chef-hire/kit/engagements';
+import { formatNumber } from '@chef-hire/kit/format';
+
+/** "As soon as possible", "Due 7:05 PM" or "Tomorrow, 6:00 PM – 6:30 PM". */
+export function describeSchedule(engagement: Engagement, now: Date): string {
+  const { order, booking } = engagement;
+  const timeZone = booking?.timeZone ?? order?.pickupAddress?.timeZone;
+  if (order?.windowStartAt) return formatDeliveryWindow(order.windowStartAt, now, timeZone);
+  if (order && isUnanswered(engagement)) return 'As soon as possible';
+
+  const dueAt = getDueAt(engagement);
+  return dueAt ? `Due ${formatTimestamp(dueAt, now, timeZone)}` : 'Nothing due';
+}
+
+/** "Pat · rated 4.9 · Chicago 60622". */
+export function describeCustomer({ customer: { firstName, ratingAvg, area } }: Engagement): string {
+  const rating = ratingAvg === null ? 'not rated yet' : `rated ${formatNumber(ratingAvg, 1)}`;
+  return [firstName, rating, area].filter(Boolean).join(' · ');
+}
+
+export function formatLine({ quantity, name }: OrderLine): string {
+  return `${quantity} × ${name}`;
+}
+
+/** One sentence for each meal that the customer knowingly ordered despite an allergen match. */
+export function listMatchWarnings({ order }: Engagement): string[] {
+  const warnings = (order?.lines ?? [])
+    .filter((line) => line.allergenMatches.length > 0)
+    .map(({ name, allergenMatches }) => {
+      const matches = allergenMatches.map(formatAllergenMatch).join(', ').toLowerCase();
+      return `Ordered despite the allergy: ${name} (${matches}).`;
+    });
+  return [...new Set(warnings)];
+}

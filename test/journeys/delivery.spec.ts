@@ -1,0 +1,191 @@
+import { MINUTE_MS, SECOND_MS } from '@chef-hire/core/common/durations';
+import { LIVE_PATH } from '@chef-hire/core/common/live-events';
+import type { WebSocketRoute } from '@playwright/test';
+import { createParties, makeMoves, placeOrder } from '../support/engagements';
+import { createCourier, createMeal } from '../support/kitchens';
+import {
+  assignCourier,
+  declineRequest,
+  getCard,
+  openTicket,
+  pressMoveButtons,
+} from './steps/partner-steps';
+import { expectStatus, getReachedSteps } from './steps/tracking-steps';
+import { expect, expectAccessible, test } from './support/journey-test';
+
+/** Both are over 1 km from the kitchen. */
+const EAST_OF_HOME = { latitude: 41.9105, longitude: -87.665 };
+const WEST_OF_HOME = { latitude: 41.9105, longitude: -87.685 };
+
+test('the customer follows an assigned courier on the map until the delivery', async ({
+  server,
+  openCustomerApp,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  const courier = await createCourier(server, parties.kitchen.id);
+  const order = await placeOrder(parties);
+  await makeMoves(server, parties.chef, order.id, ['accept', 'prepare']);
+  const page = await openCustomerApp(parties.customer, `/orders/${order.id}`);
+  const courierPage = await openPartnerApp(courier, '/deliveries', {
+    geolocation: EAST_OF_HOME,
+    permissions: ['geolocation'],
+  });
+  const courierPin = page.getByRole('img', { name: 'Courier' });
+  const homePin = page.getByRole('img', { name: 'Your address' });
+  const getEastwardOffset = async () =>
+    Number((await courierPin.boundingBox())?.x) - Number((await homePin.boundingBox())?.x);
+
+  await assignCourier(await openPartnerApp(parties.chef, `/orders/${order.id}`), 'Test Courier');
+  await expect(courierPage.getByRole('group', { name: 'Pickup' })).toContainText(
+    '500 W Armitage Ave',
+  );
+  await expect(courierPage.getByRole('group', { name: 'Drop-off' })).toContainText('Side door');
+
+  await pressMoveButtons(courierPage, ['Picked up']);
+  await expect(courierPin).toBeVisible();
+  await expect.poll(getEastwardOffset).toBeGreaterThan(0);
+  await courierPage.context().setGeolocation(WEST_OF_HOME);
+  await expectAccessible(page);
+  await expect.poll(getEastwardOffset).toBeLessThan(0);
+
+  await courierPage.getByRole('button', { name: "I'm at the door" }).click();
+  await expect(page.getByRole('link', { name: '1 new message' })).toBeVisible();
+
+  await pressMoveButtons(courierPage, ['Delivered']);
+  await expectStatus(page, 'Delivered');
+  await expect(courierPin).toBeHidden();
+});
+
+test('a map that cannot load is hidden and the timeline stays', async ({
+  server,
+  openCustomerApp,
+}) => {
+  server.context.settings.mapStyleUrl = `${server.url}/api/missing-style.json`;
+  const parties = await createParties(server);
+  const order = await placeOrder(parties);
+  await makeMoves(server, parties.chef, order.id, ['accept', 'prepare', 'pick_up']);
+
+  const page = await openCustomerApp(parties.customer, `/orders/${order.id}`);
+
+  // The title takes the map's position.
+  await expect(page.getByRole('heading', { name: `Order ${order.shortCode}` })).toBeVisible();
+  await expect(page.getByRole('region', { name: 'Delivery map' })).toBeHidden();
+  await expectStatus(page, 'Out for delivery');
+});
+
+test('messages arrive live and stay marked until they are read', async ({
+  server,
+  openCustomerApp,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  const order = await placeOrder(parties);
+  const page = await openCustomerApp(parties.customer, `/orders/${order.id}`);
+  const chefPage = await openPartnerApp(parties.chef, `/orders/${order.id}`);
+
+  await page.getByRole('link', { name: 'Message the chef' }).click();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Is it very spicy?');
+  await page.keyboard.press('Enter');
+
+  await chefPage.getByRole('link', { name: '1 new message' }).click();
+  await expect(chefPage.getByRole('main').getByText('Is it very spicy?')).toBeVisible();
+  await chefPage.getByRole('textbox', { name: 'Message' }).fill('I can make it mild.');
+  await chefPage.getByRole('button', { name: 'Send' }).click();
+
+  await expect(page.getByRole('main').getByText('I can make it mild.')).toBeVisible();
+  await expectAccessible(page);
+  await chefPage.getByRole('button', { name: 'Back' }).click();
+  await expect(chefPage.getByRole('link', { name: 'Message the customer' })).toBeVisible();
+});
+
+test('changes made while the socket is down for 60 s appear once, in order, within 5 s of reconnecting', async ({
+  server,
+  openCustomerApp,
+  advanceClock,
+}) => {
+  const parties = await createParties(server);
+  const order = await placeOrder(parties);
+  const page = await openCustomerApp(parties.customer, `/orders/${order.id}`);
+  const connections: WebSocketRoute[] = [];
+  let isSocketDown = false;
+  await page.routeWebSocket(`**${LIVE_PATH}`, (route) => {
+    if (isSocketDown) return route.close();
+    route.connectToServer();
+    connections.push(route);
+  });
+  await page.reload();
+  await expectStatus(page, 'Paid');
+  await expect.poll(() => connections.length).toBe(1);
+
+  isSocketDown = true;
+  await connections[0]?.close();
+  await makeMoves(server, parties.chef, order.id, ['accept', 'prepare']);
+  await advanceClock(MINUTE_MS);
+  isSocketDown = false;
+  await expect.poll(() => connections.length).toBe(2);
+
+  await expect(getReachedSteps(page)).toHaveText([/Paid/, /Accepted/, /Preparing/], {
+    timeout: 5 * SECOND_MS,
+  });
+});
+
+test('a chef with the ticket open is alerted when the customer cancels, and Accept is gone', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  const order = await placeOrder(parties);
+  const chefPage = await openPartnerApp(parties.chef, '/orders');
+  await openTicket(chefPage);
+  await expect(chefPage.getByRole('button', { name: 'Accept' })).toBeVisible();
+
+  await makeMoves(server, parties.customer, order.id, ['cancel']);
+
+  const alert = chefPage.getByRole('dialog', { name: `Order ${order.shortCode} was cancelled` });
+  await alert.getByRole('button', { name: 'OK' }).click();
+  await expectStatus(chefPage, 'Cancelled');
+  await expect(chefPage.getByRole('button', { name: 'Accept' })).toBeHidden();
+});
+
+test('a new request sounds and shows its countdown until it is declined', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  const chefPage = await openPartnerApp(parties.chef, '/orders');
+  await chefPage.getByRole('heading', { name: 'No new requests' }).click();
+  const chimeResponse = chefPage.waitForResponse(/new-request.*\.wav/);
+
+  await placeOrder(parties);
+
+  await expect(getCard(chefPage)).toContainText(/14:\d\d to answer/);
+  expect((await chimeResponse).ok()).toBe(true);
+  await declineRequest(chefPage, 'Out of tofu');
+  await expect(chefPage.getByRole('heading', { name: 'No new requests' })).toBeVisible();
+});
+
+test('the printed ticket holds notes and allergens, and shows markup as text', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server, { customer: { allergens: ['peanuts'] } });
+  const meal = await createMeal(server, parties.kitchen.id, {
+    name: '<b>Pie</b>',
+    containsAllergens: ['peanuts'],
+  });
+  const order = await placeOrder(parties, {
+    lines: [{ mealId: meal.id, quantity: 1, note: '<i>Warm</i> & sliced' }],
+  });
+  const chefPage = await openPartnerApp(parties.chef, `/orders/${order.id}`);
+
+  await chefPage.getByRole('button', { name: 'Print ticket' }).click();
+
+  await expect(chefPage.frameLocator('iframe').locator('body > *')).toContainText([
+    'ALLERGY: peanuts',
+    'Ordered despite the allergy: <b>Pie</b> (contains peanuts).',
+    '1 × <b>Pie</b>',
+    '<i>Warm</i> & sliced',
+    'Contains peanuts.',
+  ]);
+});
