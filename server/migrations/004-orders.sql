@@ -11,6 +11,8 @@ create table orders (
   delay_minutes integer not null default 0,
   -- The start of the half-hour delivery window. Null means as soon as possible.
   window_start_at timestamptz,
+  -- The day whose portions and cook list the order belongs to.
+  service_date date not null,
   eta_at timestamptz,
   courier_id uuid references couriers on delete set null,
   -- Set only while the order is out for delivery.

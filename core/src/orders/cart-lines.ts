@@ -1,10 +1,8 @@
+import type { MealSnapshot } from './meal-changes';
 import { MAX_QUANTITY, type OrderLineInput } from './schemas';
 
-/** `name` and `unitPrice` are as last seen, so that a meal which has left the menu can still be shown. */
-export interface CartLine extends OrderLineInput {
-  name: string;
-  unitPrice: number;
-}
+/** The snapshot lets the cart say what has changed, and name a meal that has left the menu. */
+export type CartLine = OrderLineInput & MealSnapshot;
 
 /** The same meal with a different note is a different line. */
 export function getLineKey({ mealId, note }: Pick<CartLine, 'mealId' | 'note'>): string {

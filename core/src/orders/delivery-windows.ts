@@ -45,3 +45,13 @@ export function listWindowStarts(kitchen: KitchenSchedule, timing: OrderTiming, 
 export function getCookingStart(timing: OrderTiming, windowStartAt: Date | null, now: Date): Date {
   return windowStartAt ? new Date(windowStartAt.getTime() - getLeadTimeMs(timing)) : now;
 }
+
+/** The first of `windowStarts` after `chosenStart`, or the first of all when `chosenStart` is null. */
+export function findNextWindowStart(
+  windowStarts: readonly string[],
+  chosenStart: string | null,
+): string | undefined {
+  return windowStarts.find(
+    (windowStart) => chosenStart === null || Date.parse(windowStart) > Date.parse(chosenStart),
+  );
+}

@@ -19,6 +19,8 @@ const orderLineInputSchema = z.object({
 });
 export type OrderLineInput = z.infer<typeof orderLineInputSchema>;
 
+export const lineNoteSchema = orderLineInputSchema.pick({ note: true });
+
 export const orderDraftSchema = draftBaseSchema.extend({
   lines: z
     .array(orderLineInputSchema)

@@ -1,6 +1,7 @@
 import { scaleAmount } from '../money/amounts';
 
 export const SERVICE_FEE_PERCENT = 5;
+export const DELIVERY_FEE_LABEL = 'Delivery';
 const METERS_PER_KM = 1000;
 
 export interface DeliveryRates {
@@ -29,6 +30,10 @@ export function computeServiceFee(subtotal: number): number {
   return scaleAmount(subtotal, SERVICE_FEE_PERCENT, 100);
 }
 
+export function computeTip(subtotal: number, tipPercent: number): number {
+  return scaleAmount(subtotal, tipPercent, 100);
+}
+
 export function computeDeliveryFee(rates: DeliveryRates, roadDistanceMeters: number): number {
   return rates.baseFee + scaleAmount(rates.feePerKm, Math.round(roadDistanceMeters), METERS_PER_KM);
 }
@@ -54,7 +59,7 @@ export function listOrderPriceLines(
 ): { label: string; amount: number }[] {
   return [
     { label: 'Subtotal', amount: totals.subtotal },
-    { label: 'Delivery', amount: totals.deliveryFee },
+    { label: DELIVERY_FEE_LABEL, amount: totals.deliveryFee },
     { label: `Service fee (${SERVICE_FEE_PERCENT}%)`, amount: totals.serviceFee },
     ...(totals.tip > 0 ? [{ label: 'Tip', amount: totals.tip }] : []),
   ];

@@ -2,7 +2,7 @@ import cardValidator from 'card-validator';
 import * as z from 'zod';
 
 /** 4/29, 04 / 2029, 04-29, 04.29 or 0429. */
-const MONTH_FIRST_PATTERN = /^(?<month>0?[1-9]|1[0-2])[\s/.-]*(?:20)?(?<year>\d{2})$/;
+const MONTH_FIRST_PATTERN = /^(?<month>0?[1-9]|1[0-2])[\s/.-]{0,3}(?:20)?(?<year>\d{2})$/;
 /** 2029-04, as browsers autofill it. */
 const YEAR_FIRST_PATTERN = /^20(?<year>\d{2})[/-](?<month>0?[1-9]|1[0-2])$/;
 
@@ -27,11 +27,15 @@ export function getCardBrand(cardNumber: string): string {
   return cardValidator.number(cardNumber).card?.niceType ?? 'Card';
 }
 
+export function removeCardSeparators(text: string): string {
+  return text.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}.]/gu, '');
+}
+
 export const cardInputSchema = z.object({
   number: z
     .string('Enter the card number.')
-    .normalize('NFKC')
-    .overwrite((text) => text.replace(/[\s\p{Pd}\p{Cf}.]/gu, ''))
+    .overwrite(removeCardSeparators)
+    .min(1, { error: 'Enter the card number.', abort: true })
     .refine((digits) => cardValidator.number(digits).isValid, 'Check the card number.'),
   expiry: z
     .string('Enter the expiry date.')
@@ -46,8 +50,10 @@ export const cardInputSchema = z.object({
 });
 export type CardInput = z.infer<typeof cardInputSchema>;
 
-export const paymentRequestSchema = z.object({
-  card: cardInputSchema,
+export const cardFormSchema = z.object({ card: cardInputSchema });
+export type CardForm = z.infer<typeof cardFormSchema>;
+
+export const paymentRequestSchema = cardFormSchema.extend({
   revision: z.int().describe('The revision of the draft that the customer saw'),
   allergenMatchesConfirmed: z.boolean().default(false),
 });

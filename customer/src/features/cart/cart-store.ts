@@ -25,7 +25,11 @@ export interface Cart {
   /** Null means as soon as possible. */
   windowStartAt: string | null;
   tipPercent: number;
+  /** The lines' snapshots come from a past order. */
+  isReorder: boolean;
 }
+
+export type NewCart = Pick<Cart, 'chef' | 'lines'> & Partial<Omit<Cart, 'orderId'>>;
 
 export const useCartStore = createPersistedStore<{ cart: Cart | null }>('cart', { cart: null });
 
@@ -38,16 +42,17 @@ export function getCart(): Cart | null {
 }
 
 /** Replaces any existing cart. */
-export function startCart({ id, displayName }: CartChef, lines: CartLine[]): void {
+export function startCart({ chef: { id, displayName }, ...fields }: NewCart): void {
   useCartStore.setState({
     cart: {
       orderId: createId(),
       chef: { id, displayName },
-      lines,
       dietaryNote: null,
       addressId: null,
       windowStartAt: null,
       tipPercent: 0,
+      isReorder: false,
+      ...fields,
     },
   });
 }
@@ -57,6 +62,10 @@ export function updateCart(changes: Partial<Omit<Cart, 'orderId' | 'chef'>>): vo
   if (!cart) return;
   const updatedCart = { ...cart, ...changes };
   useCartStore.setState({ cart: updatedCart.lines.length > 0 ? updatedCart : null });
+}
+
+export function clearCart(): void {
+  useCartStore.setState({ cart: null });
 }
 
 function getLines(): CartLine[] {

@@ -1,4 +1,5 @@
 import type { MenuMeal } from '@chef-hire/core/menus/menu';
+import { createMealSnapshot } from '@chef-hire/core/orders/meal-changes';
 import { useIsSignedIn } from '@chef-hire/kit/data';
 import { getSignInHref } from '@chef-hire/kit/shell';
 import { announceMessage } from '@chef-hire/kit/ui';
@@ -22,15 +23,9 @@ export function useAddToCart(): (addition: CartAddition) => Promise<boolean> {
   const replaceCart = useReplaceCart();
 
   return async ({ chef, meal, quantity = 1, note = '' }) => {
-    const line = {
-      mealId: meal.id,
-      name: meal.name,
-      unitPrice: meal.price,
-      quantity,
-      note: note.trim(),
-    };
+    const line = { ...createMealSnapshot(meal), mealId: meal.id, quantity, note: note.trim() };
     if (getCart()?.chef.id === chef.id) addCartLine(line);
-    else if (!(await replaceCart(chef, [line]))) return false;
+    else if (!(await replaceCart({ chef, lines: [line] }))) return false;
 
     announceMessage(`${meal.name} added to your cart`);
     if (!isSignedIn) router.push(getSignInHref(`/chefs/${chef.id}`));

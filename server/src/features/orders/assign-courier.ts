@@ -38,7 +38,7 @@ export async function assignCourier(
   const courierUserId = courierId && (await getCourierUserId(tx, engagement, courierId));
   await tx.db
     .updateTable('orders')
-    .set({ courierId })
+    .set({ courierId, courierLat: null, courierLng: null })
     .where('engagementId', '=', engagementId)
     .execute();
   publishChange(tx, engagement);

@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '@chef-hire/core/hours/wall-clock';
 import type { Allergen } from '@chef-hire/core/diet/vocabulary';
+import { countPortions } from '@chef-hire/core/orders/cart-lines';
 import type { OrderLineInput } from '@chef-hire/core/orders/schemas';
 import { sql, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
@@ -58,9 +59,7 @@ export async function loadCartMeals(
 
   return meals.map((meal) => ({
     ...meal,
-    cartQuantity: lines
-      .filter(({ mealId }) => mealId === meal.id)
-      .reduce((sum, { quantity }) => sum + quantity, 0),
+    cartQuantity: countPortions(lines.filter(({ mealId }) => mealId === meal.id)),
   }));
 }
 

@@ -13,7 +13,11 @@ function getTrackingColumns(action: Action, now: Date): UpdateObject<DB, 'orders
         etaAt: sql`greatest(window_start_at, ${now}::timestamptz + make_interval(mins => prep_minutes + travel_minutes))`,
       };
     case 'pick_up':
-      return { etaAt: sql`${now}::timestamptz + make_interval(mins => travel_minutes)` };
+      // A delay in the kitchen is over, so withdrawing it later must not move this ETA.
+      return {
+        etaAt: sql`${now}::timestamptz + make_interval(mins => travel_minutes)`,
+        delayMinutes: 0,
+      };
     case 'deliver':
     case 'decline':
     case 'cancel':

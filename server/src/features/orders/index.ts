@@ -1,8 +1,10 @@
 import type { Feature } from '../../platform/feature';
-import { registerCartRoutes, registerDeliveryRoutes } from './routes';
+import { registerCartRoutes, registerCookListRoute, registerDeliveryRoutes } from './routes';
 
 export { followOrderMove } from './follow-order-move';
 export { eraseOrderData } from './personal-data';
 export { recheckOrder, releasePortions } from './reserve-order';
 
-export const ordersFeature: Feature = { routes: [registerCartRoutes, registerDeliveryRoutes] };
+export const ordersFeature: Feature = {
+  routes: [registerCartRoutes, registerCookListRoute, registerDeliveryRoutes],
+};

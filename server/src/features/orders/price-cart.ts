@@ -1,5 +1,6 @@
 import { getServiceDate } from '@chef-hire/core/hours/opening';
 import { getCookingStart, type OrderTiming } from '@chef-hire/core/orders/delivery-windows';
+import { createMealSnapshot } from '@chef-hire/core/orders/meal-changes';
 import type { OrderLine, OrderLineInput } from '@chef-hire/core/orders/schemas';
 import {
   computeDeliveryFee,
@@ -33,17 +34,7 @@ export interface PricedCart extends Cart {
 }
 
 function createSnapshot({ mealId, quantity, note }: OrderLineInput, meal: CartMeal): LineSnapshot {
-  const { name, categoryName, price, containsAllergens, mayContainAllergens } = meal;
-  return {
-    mealId,
-    quantity,
-    note,
-    name,
-    categoryName,
-    unitPrice: price,
-    containsAllergens,
-    mayContainAllergens,
-  };
+  return { mealId, quantity, note, categoryName: meal.categoryName, ...createMealSnapshot(meal) };
 }
 
 /** Prices a cart from the menu as it is now. The quote, the draft and the payment all use this function. */

@@ -1,5 +1,5 @@
-import { formatAllergenDeclaration } from '@chef-hire/core/diet/allergen-matches';
 import { formatMoney } from '@chef-hire/core/money/format-money';
+import { describeMealChange } from '@chef-hire/core/orders/meal-changes';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Transaction } from '../../platform/database/transaction';
 import type { Chef } from '../chefs';
@@ -8,21 +8,6 @@ import { listCartProblems } from './cart-problems';
 import { priceCart, type LineSnapshot, type PricedCart } from './price-cart';
 import { writeOrder } from './save-order-draft';
 
-function describeLineChange(seen: LineSnapshot, current: LineSnapshot, currency: string): string {
-  const sentences: string[] = [];
-  if (seen.unitPrice !== current.unitPrice) {
-    sentences.push(
-      `${current.name} is now ${formatMoney(current.unitPrice, currency)} (was ${formatMoney(seen.unitPrice, currency)}).`,
-    );
-  }
-  if (formatAllergenDeclaration(seen) !== formatAllergenDeclaration(current)) {
-    sentences.push(
-      `The allergens of ${current.name} have changed. ${formatAllergenDeclaration(current)}`,
-    );
-  }
-  return sentences.join(' ');
-}
-
 function listLineChanges(
   seenLines: LineSnapshot[],
   currentLines: LineSnapshot[],
@@ -30,7 +15,9 @@ function listLineChanges(
 ): DraftRecheck['changes'] {
   const changes: DraftRecheck['changes'] = {};
   for (const [index, seen] of seenLines.entries()) {
-    const description = describeLineChange(seen, currentLines[index] ?? seen, currency);
+    const description = describeMealChange(seen, currentLines[index] ?? seen, (amount) =>
+      formatMoney(amount, currency),
+    );
     if (description) changes[`lines.${index}`] = description;
   }
   return changes;
@@ -40,9 +27,16 @@ function listLineChanges(
 async function reservePortions(
   { db }: Transaction,
   engagementId: string,
-  { meals, serviceDate }: PricedCart,
+  { meals, serviceDate, timing }: PricedCart,
 ): Promise<void> {
   await db
+    // The day and the prep time can differ from the draft's, and need no consent.
+    .with('updatedOrder', (query) =>
+      query
+        .updateTable('orders')
+        .set({ serviceDate, prepMinutes: timing.prepMinutes })
+        .where('engagementId', '=', engagementId),
+    )
     .insertInto('portionReservations')
     .values(
       meals.map(({ id, cartQuantity }) => ({

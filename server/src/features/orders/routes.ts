@@ -1,5 +1,6 @@
 import { idParamsSchema, noContentSchema } from '@chef-hire/core/common/scalars';
 import { engagementSchema } from '@chef-hire/core/engagements/schemas';
+import { cookListSchema } from '@chef-hire/core/orders/cook-list';
 import {
   courierAssignmentSchema,
   delaySchema,
@@ -11,8 +12,10 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
+import { getOwnChef } from '../chefs';
 import { viewEngagement } from '../engagements';
 import { assignCourier } from './assign-courier';
+import { getCookList } from './get-cook-list';
 import { quoteOrder } from './quote-order';
 import { reportDelay } from './report-delay';
 import { saveOrderDraft } from './save-order-draft';
@@ -52,6 +55,22 @@ export function registerCartRoutes(api: Api, context: Context): void {
       await saveOrderDraft(context, viewer.userId, request.params.id, request.body);
       return viewEngagement(context, viewer, request.params.id);
     },
+  );
+}
+
+export function registerCookListRoute(api: Api, { db, clock }: Context): void {
+  api.get(
+    '/api/kitchen/cook-list',
+    {
+      schema: {
+        operationId: 'getCookList',
+        summary: 'List what you have left to cook, by day and meal',
+        tags,
+        response: { 200: cookListSchema },
+      },
+    },
+    async (request) =>
+      getCookList(db, await getOwnChef(db, getViewer(request).userId), clock.now()),
   );
 }
 

@@ -22,6 +22,7 @@ export async function writeOrder(
       ...cart.travel,
       ...cart.timing,
       windowStartAt: cart.windowStartAt,
+      serviceDate: cart.serviceDate,
     })
     .execute();
   await db

@@ -1,0 +1,16 @@
+type NonEmptyArray<Item> = [Item, ...Item[]];
+
+/** Returns `[key, items]` pairs in order of first appearance. Hermes and Node 20 have no `Map.groupBy`. */
+export function groupItems<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): [Key, NonEmptyArray<Item>][] {
+  const groups = new Map<Key, NonEmptyArray<Item>>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return [...groups];
+}

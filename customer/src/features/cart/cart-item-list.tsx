@@ -1,0 +1,98 @@
+import { groupItems } from '@chef-hire/core/common/group-items';
+import type { CartItem } from '@chef-hire/core/orders/cart-items';
+import { getLineKey, type CartLine } from '@chef-hire/core/orders/cart-lines';
+import { MAX_QUANTITY } from '@chef-hire/core/orders/schemas';
+import { getPhotoUrl, useMoneyFormatter } from '@chef-hire/kit/data';
+import { Button, FieldError, Photo, Row, Stack, Stepper, Text, TextLink } from '@chef-hire/kit/ui';
+import { useState, type ReactNode } from 'react';
+import { DietaryBadges } from '../menu/meal-badges';
+import { setCartLineQuantity } from './cart-store';
+import { LineNoteSheet } from './line-note-sheet';
+import type { CartQuote } from './order-queries';
+
+const PHOTO_SIZE = 60;
+
+interface CartItemRowProps {
+  item: CartItem;
+  error: string | undefined;
+  onEditNote: () => void;
+}
+
+function CartItemRow({ item: { line, meal }, error, onEditNote }: CartItemRowProps): ReactNode {
+  const formatAmount = useMoneyFormatter();
+  const name = meal?.name ?? line.name;
+  const noteLabel = line.note
+    ? `${line.note}. Edit the note for ${name}`
+    : `Add a note for ${name}`;
+
+  return (
+    <Stack role="article" aria-label={name} gap={4}>
+      <Row gap={12}>
+        <Photo
+          uri={getPhotoUrl(meal?.photoId ?? null, 'thumbnail')}
+          seed={name}
+          width={PHOTO_SIZE}
+        />
+        <Stack gap={0} grow>
+          <Text bold>{name}</Text>
+          <TextLink
+            label={line.note || 'Add a note'}
+            accessibilityLabel={noteLabel}
+            onPress={onEditNote}
+          />
+          {meal?.available && <Text>{formatAmount(meal.price * line.quantity)}</Text>}
+        </Stack>
+        {meal?.available ? (
+          <Stepper
+            label={name}
+            value={line.quantity}
+            min={0}
+            max={MAX_QUANTITY}
+            onChange={(quantity) => setCartLineQuantity(line, quantity)}
+          />
+        ) : (
+          <Button
+            label="Remove"
+            accessibilityLabel={`Remove ${name}`}
+            variant="danger"
+            size="small"
+            onPress={() => setCartLineQuantity(line, 0)}
+          />
+        )}
+      </Row>
+      <Row wrap gap={4}>
+        {meal && <DietaryBadges meal={meal} />}
+      </Row>
+      <FieldError message={error} />
+    </Stack>
+  );
+}
+
+interface CartItemListProps {
+  items: CartItem[];
+  quote: CartQuote | undefined;
+}
+
+export function CartItemList({ items, quote }: CartItemListProps): ReactNode {
+  const [editedLine, setEditedLine] = useState<CartLine | null>(null);
+  return (
+    <Stack gap={8}>
+      {groupItems(items, (item) => item.categoryName).map(([categoryName, categoryItems]) => (
+        <Stack key={categoryName} role="group" aria-label={categoryName} gap={8}>
+          <Text role="heading" aria-level={2} size="small" color="muted" bold>
+            {categoryName}
+          </Text>
+          {categoryItems.map((item) => (
+            <CartItemRow
+              key={getLineKey(item.line)}
+              item={item}
+              error={quote?.problemsByMealId[item.line.mealId]?.message}
+              onEditNote={() => setEditedLine(item.line)}
+            />
+          ))}
+        </Stack>
+      ))}
+      {editedLine && <LineNoteSheet line={editedLine} onClose={() => setEditedLine(null)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,68 @@
+import type { OrderDraft } from '@chef-hire/core/orders/schemas';
+import { ApiError, getErrorMessage, useOfflineReason } from '@chef-hire/kit/data';
+import { Button, ErrorNotice, showErrorToast } from '@chef-hire/kit/ui';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { refetchQuoteAndMenu, saveOrderDraft } from './order-queries';
+import type { CartOrder } from './use-cart-order';
+
+/** The draft can no longer be edited, and Checkout shows what became of its payment. */
+const PAYMENT_STARTED_CODES = ['payment_pending', 'already_paid'];
+
+async function prepareCheckout(orderId: string, draft: OrderDraft): Promise<void> {
+  try {
+    await saveOrderDraft(orderId, draft);
+  } catch (error) {
+    if (error instanceof ApiError && PAYMENT_STARTED_CODES.includes(error.code)) return;
+    void refetchQuoteAndMenu();
+    throw error;
+  }
+}
+
+function getDisabledReason({ address, quoteQuery }: CartOrder): string | undefined {
+  if (!address) return 'Add an address with its street and number.';
+  switch (quoteQuery.data?.problems[0]?.field) {
+    case undefined:
+      return undefined;
+    case 'addressId':
+      return 'Choose another address to continue.';
+    case 'windowStartAt':
+      return 'Choose a delivery time to continue.';
+    case 'lines':
+      return "Add more to reach this chef's minimum order.";
+    default:
+      return 'Change or remove the marked meals to continue.';
+  }
+}
+
+export function CheckoutButton({
+  orderId,
+  order,
+}: {
+  orderId: string;
+  order: CartOrder;
+}): ReactNode {
+  const { draft, quoteQuery } = order;
+  const offlineReason = useOfflineReason();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (currentDraft: OrderDraft) => prepareCheckout(orderId, currentDraft),
+    onError: showErrorToast,
+  });
+
+  function openCheckout(): void {
+    if (draft) mutate(draft, { onSuccess: () => router.push(`/checkout/${orderId}`) });
+  }
+
+  return (
+    <>
+      {quoteQuery.isError && <ErrorNotice message={getErrorMessage(quoteQuery.error)} />}
+      <Button
+        label="Go to checkout"
+        isPending={isPending}
+        disabledReason={offlineReason ?? getDisabledReason(order)}
+        onPress={openCheckout}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { groupItems } from '@chef-hire/core/common/group-items';
+import { WINDOW_DURATION_MS } from '@chef-hire/core/orders/delivery-windows';
+import type { OrderQuote } from '@chef-hire/core/orders/schemas';
+import { formatDuration, formatRelativeDate, formatTimeRange, useNow } from '@chef-hire/kit/format';
+import { ChipGroup, RadioRow, Sheet, Text } from '@chef-hire/kit/ui';
+import { useState, type ReactNode } from 'react';
+
+interface DeliveryTimeSheetProps {
+  quote: OrderQuote;
+  windowStartAt: string | null;
+  timeZone: string | undefined;
+  onSelect: (windowStartAt: string | null) => void;
+  onClose: () => void;
+}
+
+function WindowChoices({
+  quote,
+  windowStartAt,
+  timeZone,
+  onSelect,
+}: DeliveryTimeSheetProps): ReactNode {
+  const now = useNow();
+  const formatDay = (start: string): string => formatRelativeDate(start, now, timeZone);
+  const [chosenDayLabel, setChosenDayLabel] = useState(windowStartAt && formatDay(windowStartAt));
+
+  const days = groupItems(quote.windowStarts, formatDay);
+  const shownDay = days.find(([label]) => label === chosenDayLabel) ?? days[0];
+  if (!shownDay)
+    return <Text color="muted">There is no later time for this cart in the next 7 days.</Text>;
+
+  const [dayLabel, windowStarts] = shownDay;
+  return (
+    <>
+      <ChipGroup
+        label="Day"
+        isScrollable
+        options={days.map(([label]) => ({ value: label, label }))}
+        value={dayLabel}
+        onChange={setChosenDayLabel}
+      />
+      <ChipGroup
+        label="Arrives between"
+        options={windowStarts.map((start) => ({
+          value: start,
+          label: formatTimeRange(start, Date.parse(start) + WINDOW_DURATION_MS, timeZone),
+        }))}
+        value={windowStartAt}
+        onChange={onSelect}
+      />
+    </>
+  );
+}
+
+export function DeliveryTimeSheet(props: DeliveryTimeSheetProps): ReactNode {
+  const { quote, windowStartAt, onSelect, onClose } = props;
+  return (
+    <Sheet isOpen title="Delivery time" onClose={onClose}>
+      {quote.asapMinutes !== null && (
+        <RadioRow
+          label="As soon as possible"
+          hint={`About ${formatDuration(quote.asapMinutes)}`}
+          isSelected={windowStartAt === null}
+          onPress={() => onSelect(null)}
+        />
+      )}
+      <WindowChoices {...props} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import type { CardForm } from '@chef-hire/core/payments/card';
+import { formatCardExpiryInput, formatCardNumberInput } from '@chef-hire/core/payments/format-card';
+import { FormTextField, type AppForm } from '@chef-hire/kit/forms';
+import { Row, Section, Stack } from '@chef-hire/kit/ui';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import type { ReactNode } from 'react';
+
+interface CardFieldsProps {
+  form: AppForm<CardForm>;
+  /** Undefined while something blocks the payment. */
+  onSubmit: (() => void) | undefined;
+}
+
+export function CardFields({ form, onSubmit }: CardFieldsProps): ReactNode {
+  const fieldProps = { control: form.control, inputMode: 'numeric', autoCorrect: false } as const;
+  return (
+    <Section
+      title="Pay by card"
+      description="Your card is charged only when the chef accepts. We keep just its last four digits."
+    >
+      <FormTextField
+        {...fieldProps}
+        name="card.number"
+        label="Card number"
+        icon={CreditCard}
+        autoComplete="cc-number"
+        formatText={formatCardNumberInput}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('card.expiry')}
+      />
+      <Row gap={12} align="flex-start">
+        <Stack grow>
+          <FormTextField
+            {...fieldProps}
+            name="card.expiry"
+            label="Expiry date"
+            placeholder="MM/YY"
+            autoComplete="cc-exp"
+            formatText={formatCardExpiryInput}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('card.cvc')}
+          />
+        </Stack>
+        <Stack grow>
+          <FormTextField
+            {...fieldProps}
+            name="card.cvc"
+            label="Security code"
+            placeholder="CVC"
+            autoComplete="cc-csc"
+            enterKeyHint="go"
+            onSubmitEditing={onSubmit}
+          />
+        </Stack>
+      </Row>
+    </Section>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import type { OrderDetails, OrderDraft } from '@chef-hire/core/orders/schemas';
+import { formatDeliveryWindow } from '@chef-hire/kit/engagements';
+import { formatDuration, useNow } from '@chef-hire/kit/format';
+import { Card, Divider, ListRow } from '@chef-hire/kit/ui';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useAddresses } from '../addresses/address-queries';
+import { useOrderQuote } from '../cart/order-queries';
+import { EngagementDetails, EngagementPrices } from '../orders/engagement-sections';
+import { findSavedAddress } from '../orders/find-saved-address';
+import { OrderLines } from '../orders/order-lines';
+import { OrderProblem } from './order-problem';
+import { PaymentScreen } from './payment-screen';
+
+interface OrderCheckoutProps {
+  draft: Engagement;
+  order: OrderDetails;
+}
+
+function DeliveryTimeRow({ draft, order }: OrderCheckoutProps): ReactNode {
+  const now = useNow();
+  const { windowStartAt, prepMinutes, travelMinutes } = order;
+  return (
+    <ListRow
+      icon={Clock}
+      title={
+        windowStartAt
+          ? formatDeliveryWindow(windowStartAt, now, draft.address?.timeZone)
+          : 'As soon as possible'
+      }
+      subtitle={
+        windowStartAt ? 'Ordered ahead' : `About ${formatDuration(prepMinutes + travelMinutes)}`
+      }
+    />
+  );
+}
+
+/** Undefined when the draft cannot be edited: its payment is pending, or its address is no longer saved. */
+function useDraftRequest({ draft, order }: OrderCheckoutProps): OrderDraft | undefined {
+  const address = findSavedAddress(useAddresses().data?.items, draft);
+  if (!address || draft.payment?.state === 'pending') return undefined;
+  return {
+    chefId: draft.chef.id,
+    addressId: address.id,
+    lines: order.lines,
+    dietaryNote: draft.dietary?.note ?? '',
+    tip: order.tip,
+    windowStartAt: order.windowStartAt,
+  };
+}
+
+export function OrderCheckout(props: OrderCheckoutProps): ReactNode {
+  const { draft, order } = props;
+  const request = useDraftRequest(props);
+  const quoteQuery = useOrderQuote(request);
+  const quote = quoteQuery.isPlaceholderData ? undefined : quoteQuery.data;
+  const hasProblem = request && quote && quote.problems.length > 0;
+
+  return (
+    <PaymentScreen
+      draft={draft}
+      summary={
+        <Card>
+          <OrderLines
+            lines={order.lines}
+            currency={draft.currency}
+            getError={({ mealId }) => quote?.problemsByMealId[mealId]?.message}
+          />
+          <Divider />
+          <EngagementPrices engagement={draft} />
+        </Card>
+      }
+      details={
+        <EngagementDetails engagement={draft}>
+          <DeliveryTimeRow {...props} />
+        </EngagementDetails>
+      }
+      problem={hasProblem ? <OrderProblem {...props} request={request} quote={quote} /> : undefined}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import type { EngagementSummary } from '@chef-hire/core/engagements/schemas';
+import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
+import { getPhotoUrl } from '@chef-hire/kit/data';
+import { formatTimestamp, StatusBadge } from '@chef-hire/kit/engagements';
+import { formatDateTime, formatDateWithYear, formatPrice } from '@chef-hire/kit/format';
+import { UnreadBadge } from '@chef-hire/kit/messages';
+import { Avatar, Button, Card, Heading, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { OrderAgainButton } from './order-again-button';
+
+function describeSchedule(
+  { kind, status, paidAt, scheduledAt, timeZone }: EngagementSummary,
+  now: Date,
+): string {
+  const addressTimeZone = timeZone ?? undefined;
+  if (scheduledAt === null || isFinalStatus(status))
+    return formatDateWithYear(scheduledAt ?? paidAt, addressTimeZone);
+  return kind === 'order'
+    ? `Expected ${formatTimestamp(scheduledAt, now, addressTimeZone)}`
+    : formatDateTime(scheduledAt, addressTimeZone);
+}
+
+function PastActions({ engagement }: { engagement: EngagementSummary }): ReactNode {
+  const { id, kind, chef, isReviewable, reviewStars } = engagement;
+  const buttonProps = { size: 'small', variant: 'secondary', grow: true } as const;
+  return (
+    <Row wrap>
+      {isReviewable && (
+        <Button
+          {...buttonProps}
+          variant="outline"
+          icon={Star}
+          label={reviewStars === null ? 'Review' : `You rated ${reviewStars}`}
+          href={`/orders/${id}/review`}
+        />
+      )}
+      {kind === 'order' ? (
+        <OrderAgainButton
+          {...buttonProps}
+          orderId={id}
+          accessibilityLabel={`Order again from ${chef.displayName}`}
+        />
+      ) : (
+        <Button {...buttonProps} icon={CalendarPlus} label="Book again" href={`/book/${chef.id}`} />
+      )}
+    </Row>
+  );
+}
+
+export function EngagementCard({
+  engagement,
+  now,
+}: {
+  engagement: EngagementSummary;
+  now: Date;
+}): ReactNode {
+  const { id, chef, status, description, total, currency } = engagement;
+  return (
+    <Card role="article" aria-label={chef.displayName}>
+      <Touchable href={`/orders/${id}`}>
+        <Stack gap={8}>
+          <Row gap={12}>
+            <Avatar uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')} name={chef.displayName} />
+            <Stack gap={0} grow>
+              <Heading numberOfLines={2}>{chef.displayName}</Heading>
+              <Text size="small" color="muted">
+                {describeSchedule(engagement, now)}
+              </Text>
+            </Stack>
+          </Row>
+          <Text numberOfLines={2}>{description}</Text>
+          <Row>
+            <Row wrap gap={4} grow>
+              <StatusBadge status={status} />
+              <UnreadBadge engagementId={id} />
+            </Row>
+            <Text bold>{formatPrice(total, currency)}</Text>
+          </Row>
+        </Stack>
+      </Touchable>
+      {isFinalStatus(status) && <PastActions key={id} engagement={engagement} />}
+    </Card>
+  );
+}

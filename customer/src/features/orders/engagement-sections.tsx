@@ -1,0 +1,60 @@
+// The sections that Checkout and the receipt share.
+import { formatAllergies, hasAllergies } from '@chef-hire/core/diet/allergen-matches';
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import { formatLocality, formatStreet } from '@chef-hire/core/places/format-address';
+import { BookingPriceLines } from '@chef-hire/kit/bookings';
+import { formatDateTime, formatPrice } from '@chef-hire/kit/format';
+import { ListGroup, ListRow, PriceLines } from '@chef-hire/kit/ui';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+
+interface EngagementDetailsProps {
+  engagement: Engagement;
+  /** Further rows, which come first. */
+  children?: ReactNode;
+}
+
+export function EngagementDetails({
+  engagement: { address, dietary },
+  children,
+}: EngagementDetailsProps): ReactNode {
+  return (
+    <ListGroup>
+      {children}
+      {address && (
+        <ListRow icon={MapPin} title={formatStreet(address)} subtitle={formatLocality(address)} />
+      )}
+      {dietary && hasAllergies(dietary) && (
+        <ListRow
+          icon={dietary.confirmedAt ? ShieldCheck : ShieldAlert}
+          title={`Your allergies: ${formatAllergies(dietary)}`}
+          subtitle={
+            dietary.confirmedAt
+              ? `Confirmed by the chef on ${formatDateTime(dietary.confirmedAt)}`
+              : 'The chef must confirm them to accept'
+          }
+        />
+      )}
+      {dietary && dietary.note !== '' && (
+        <ListRow icon={NotebookPen} title="Note for the chef" subtitle={dietary.note} />
+      )}
+    </ListGroup>
+  );
+}
+
+export function EngagementPrices({ engagement }: { engagement: Engagement }): ReactNode {
+  const { booking, priceLines, total, currency } = engagement;
+  if (booking) return <BookingPriceLines booking={booking} />;
+  return (
+    <PriceLines
+      lines={priceLines.map(({ label, amount }) => ({
+        label,
+        value: formatPrice(amount, currency),
+      }))}
+      total={{ label: 'Total', value: formatPrice(total, currency) }}
+    />
+  );
+}

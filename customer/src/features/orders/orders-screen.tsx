@@ -1,0 +1,56 @@
+import type { EngagementListQuery } from '@chef-hire/core/engagements/schemas';
+import { PagedList } from '@chef-hire/kit/data';
+import { useEngagementList } from '@chef-hire/kit/engagements';
+import { useNow } from '@chef-hire/kit/format';
+import { EmptyState, Screen, SegmentedControl, type Option } from '@chef-hire/kit/ui';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { useState, type ReactNode } from 'react';
+import { EngagementCard } from './engagement-card';
+
+type ListState = EngagementListQuery['state'];
+
+const STATE_OPTIONS: Option<ListState>[] = [
+  { value: 'active', label: 'Active' },
+  { value: 'past', label: 'Past' },
+];
+
+const EMPTY_TEXTS: Record<ListState, { title: string; message: string }> = {
+  active: {
+    title: 'Nothing on its way',
+    message: 'Order a meal or book a chef, and follow it here.',
+  },
+  past: {
+    title: 'No past orders yet',
+    message: 'Finished orders and bookings stay here, to review or order again.',
+  },
+};
+
+export function OrdersScreen(): ReactNode {
+  const now = useNow();
+  const [state, setState] = useState<ListState>('active');
+  return (
+    <Screen title="Orders" header="large" width="wide" isScrollable={false}>
+      <PagedList
+        query={useEngagementList({ state })}
+        header={
+          <SegmentedControl
+            label="Orders and bookings"
+            options={STATE_OPTIONS}
+            value={state}
+            onChange={setState}
+          />
+        }
+        empty={
+          <EmptyState
+            icon={ReceiptText}
+            {...EMPTY_TEXTS[state]}
+            action={{ label: 'Find a chef', href: '/' }}
+          />
+        }
+        desktopColumnCount={2}
+        getKey={(engagement) => engagement.id}
+        renderItem={(engagement) => <EngagementCard engagement={engagement} now={now} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { CookListScreen as default } from '../../features/cook-list/cook-list-screen';
