@@ -43,7 +43,7 @@ function ReceiptHeader({ engagement }: { engagement: Engagement }): ReactNode {
         title={chef.displayName}
         subtitle={joinFacts([
           formatEngagementTitle(engagement),
-          paidAt && formatDateWithYear(paidAt),
+          paidAt !== undefined && formatDateWithYear(paidAt),
         ])}
       />
       <StatusBadge status={status} />
