@@ -2,8 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Platform } from 'react-native';
 import { useConfirm } from '../ui';
+import { useBrowserExitGuard } from './use-browser-exit-guard';
 
 /** Returns a function that runs `discard`, after asking if `hasUnsavedChanges`. For a form in a Sheet. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): (discard: () => void) => void {
@@ -25,15 +25,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (discard: () => voi
   };
 }
 
-function usePageUnloadGuard(hasUnsavedChanges: boolean): void {
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !hasUnsavedChanges) return;
-    const preventUnload = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', preventUnload);
-    return () => window.removeEventListener('beforeunload', preventUnload);
-  }, [hasUnsavedChanges]);
-}
-
 /** Asks before the screen closes with unsaved changes. Navigation from within `onSubmit` passes. */
 export function useUnsavedChangesGuard<Values extends FieldValues, Output>({
   control,
@@ -53,5 +44,5 @@ export function useUnsavedChangesGuard<Values extends FieldValues, Output>({
   usePreventRemove(hasUnsavedChanges, ({ data }) =>
     guardDiscard(() => navigation.dispatch(data.action)),
   );
-  usePageUnloadGuard(hasUnsavedChanges);
+  useBrowserExitGuard(hasUnsavedChanges, guardDiscard);
 }

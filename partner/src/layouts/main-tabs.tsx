@@ -9,9 +9,10 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import User from 'lucide-react-native/icons/user';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
+import { useUnansweredCount } from '../features/inbox/inbox-queries';
 
+const ORDERS_TAB = { name: 'orders', label: 'Orders', icon: Inbox };
 const CHEF_TABS = [
-  { name: 'orders', label: 'Orders', icon: Inbox },
   { name: 'calendar', label: 'Calendar', icon: Calendar },
   { name: 'menu', label: 'Menu', icon: Utensils },
 ];
@@ -24,8 +25,9 @@ const ACCOUNT_TAB = { name: 'account', label: 'Account', icon: User };
 
 function useRoleTabs(): TabDefinition[] {
   const roles = useMe().data?.roles;
+  const badgeCount = useUnansweredCount();
   return [
-    ...(roles?.isAdmittedChef ? CHEF_TABS : []),
+    ...(roles?.isAdmittedChef ? [{ ...ORDERS_TAB, badgeCount }, ...CHEF_TABS] : []),
     ...(roles?.isCourier ? COURIER_TABS : []),
     ...(roles?.isOperator ? OPERATOR_TABS : []),
   ];
