@@ -1,8 +1,8 @@
 import { usePushNotifications } from '@chef-hire/kit/device/push';
-import { useEngagementList } from '@chef-hire/kit/engagements';
 import { RedirectAndReturn, ScreenStack, SignInGate } from '@chef-hire/kit/shell';
 import type { ReactNode } from 'react';
 import { useAddresses } from '../features/addresses/address-queries';
+import { useOrdersPrefetch } from '../features/orders/use-orders-prefetch';
 
 /** Discover needs the addresses first, so they load in parallel with the profile. */
 function AddressPrefetch(): ReactNode {
@@ -12,9 +12,7 @@ function AddressPrefetch(): ReactNode {
 
 function BackgroundTasks(): ReactNode {
   usePushNotifications('customer');
-  // Orders and Review open offline from these lists, even if they were never visited.
-  useEngagementList({ state: 'active' });
-  useEngagementList({ state: 'past' });
+  useOrdersPrefetch();
   return null;
 }
 
