@@ -37,8 +37,8 @@ export const STEP_LINKS: Record<ApplicationStep, StepLink> = {
     title: 'Photos',
     href: '/kitchen/photos',
     icon: Camera,
-    formatSummary: (kitchen) =>
-      `Portrait and ${formatCount(kitchen.photoIds.length, 'food photo')}`,
+    formatSummary: ({ photoIds }) =>
+      photoIds.length === 0 ? 'No food photos yet' : formatCount(photoIds.length, 'food photo'),
   },
   address: {
     title: 'Kitchen address',

@@ -2,6 +2,7 @@ import type { KitchenMeal } from '@chef-hire/core/menus/menu';
 import { getPhotoUrl, useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatDuration } from '@chef-hire/kit/format';
 import { Badge, Chip, Photo, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import Square from 'lucide-react-native/icons/square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useSetAvailability } from './menu-queries';
@@ -25,6 +26,7 @@ function SoldOutToggle({ meal }: { meal: KitchenMeal }): ReactNode {
     <Chip
       role="checkbox"
       label="Sold out"
+      icon={Square}
       accessibilityLabel={`Sold out: ${meal.name}`}
       isSelected={!meal.available}
       onPress={() => setAvailability({ id: meal.id, available: !meal.available })}

@@ -9,12 +9,13 @@ import {
   Row,
   Screen,
   SearchField,
+  Stack,
 } from '@chef-hire/kit/ui';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { MealRow } from './meal-row';
 import { useMenu } from './menu-queries';
 
@@ -69,24 +70,27 @@ function EmptyMenu({ isSearching }: { isSearching: boolean }): ReactNode {
 
 function MenuList({ menu }: { menu: KitchenMenu }): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const isSearching = searchText !== '';
+  const appliedSearchText = useDeferredValue(searchText);
   const mealCount = menu.categories.flatMap((category) => category.meals).length;
-  const isSearchShown = isSearching || mealCount >= MIN_SEARCHABLE_MEAL_COUNT;
   return (
-    <List
-      items={listMenuItems(menu, searchText)}
-      getKey={(item) => item.id}
-      getItemType={(item) => (isCategory(item) ? 'category' : 'meal')}
-      renderItem={(item) =>
-        isCategory(item) ? <CategoryHeader category={item} /> : <MealRow meal={item} />
-      }
-      header={
-        isSearchShown && (
+    <>
+      {(searchText !== '' || mealCount >= MIN_SEARCHABLE_MEAL_COUNT) && (
+        <Stack paddingHorizontal={16} paddingVertical={4}>
           <SearchField label="Find a meal" value={searchText} onChangeText={setSearchText} />
-        )
-      }
-      empty={<EmptyMenu isSearching={isSearching} />}
-    />
+        </Stack>
+      )}
+      <List
+        // Remounting starts each result at the top. FlashList can also throw if its items shrink during layout.
+        key={appliedSearchText}
+        items={listMenuItems(menu, appliedSearchText)}
+        getKey={(item) => item.id}
+        getItemType={(item) => (isCategory(item) ? 'category' : 'meal')}
+        renderItem={(item) =>
+          isCategory(item) ? <CategoryHeader category={item} /> : <MealRow meal={item} />
+        }
+        empty={<EmptyMenu isSearching={appliedSearchText !== ''} />}
+      />
+    </>
   );
 }
 
