@@ -3,13 +3,16 @@ import { isCoveredBy, isOverlapping, mergeIntervals, type Interval } from '../ho
 import { MINUTES_PER_DAY } from '../hours/schemas';
 import { getLocalDate, resolveWallClockMs } from '../hours/wall-clock';
 import { listWeeklyPeriods } from '../hours/weekly-periods';
+import { listDates } from './month-grid';
 import type { BookingCalendar } from './schemas';
+import { isExistingWallClock } from './series';
 import { MAX_ADVANCE_DAYS, MIN_NOTICE_HOURS } from './time-limits';
 
 const SLOT_STEP_MINUTES = 30;
+const FREE_DATE_SEARCH_DAY_COUNT = 31;
 
 /** The start times that the picker offers, as minutes after midnight. */
-export const SLOT_START_MINUTES = Array.from(
+const SLOT_START_MINUTES = Array.from(
   { length: MINUTES_PER_DAY / SLOT_STEP_MINUTES },
   (_, index) => index * SLOT_STEP_MINUTES,
 );
@@ -29,32 +32,104 @@ export function addTravelBuffer(visit: Interval, travelBufferMinutes: number): I
   return { startMs: visit.startMs, endMs: visit.endMs + travelBufferMinutes * MINUTE_MS };
 }
 
+function getDayInterval(date: string, timeZone: string): Interval {
+  return {
+    startMs: resolveWallClockMs(date, 0, timeZone),
+    endMs: resolveWallClockMs(addDays(date, 1), 0, timeZone),
+  };
+}
+
+/** A calendar with its wall-clock rules converted to instants, so that many visits can be checked cheaply. */
+interface ResolvedCalendar extends BookingCalendar {
+  dayOffIntervals: Interval[];
+  workingIntervals: Interval[];
+}
+
+/** The result is valid only for visits within `range`. */
+export function resolveCalendar(calendar: BookingCalendar, range: Interval): ResolvedCalendar {
+  const { timeZone, daysOff, bookingHours, travelBufferMinutes } = calendar;
+  const firstDate = getLocalDate(new Date(range.startMs), timeZone);
+  const lastDate = getLocalDate(new Date(range.endMs), timeZone);
+  const occupiedRange = addTravelBuffer(range, travelBufferMinutes);
+  return {
+    ...calendar,
+    dayOffIntervals: daysOff
+      .filter((date) => firstDate <= date && date <= lastDate)
+      .map((date) => getDayInterval(date, timeZone)),
+    workingIntervals: mergeIntervals(listWeeklyPeriods(bookingHours, calendar, occupiedRange)),
+  };
+}
+
 export function findCalendarConflict(
-  calendar: BookingCalendar,
+  calendar: ResolvedCalendar,
   visit: Interval,
 ): CalendarConflict | null {
+  const startsOnDayOff = calendar.dayOffIntervals.some(
+    ({ startMs, endMs }) => startMs <= visit.startMs && visit.startMs < endMs,
+  );
+  if (startsOnDayOff) return 'day_off';
+
   const occupied = addTravelBuffer(visit, calendar.travelBufferMinutes);
-  if (calendar.daysOff.includes(getLocalDate(new Date(visit.startMs), calendar.timeZone)))
-    return 'day_off';
-  if (
-    !isCoveredBy(
-      occupied,
-      mergeIntervals(listWeeklyPeriods(calendar.bookingHours, calendar, occupied)),
-    )
-  )
-    return 'outside_booking_hours';
+  if (!isCoveredBy(occupied, calendar.workingIntervals)) return 'outside_booking_hours';
   return calendar.busyIntervals.some((busy) => isOverlapping(busy, occupied)) ? 'chef_busy' : null;
 }
 
-/** Whether a visit of `billedHours` can start at some offered time on `date` in `timeZone`. */
-export function hasFreeSlot(
-  calendar: BookingCalendar,
-  day: { date: string; timeZone: string; billedHours: number },
-  now: Date,
-): boolean {
-  return SLOT_START_MINUTES.some((startMinute) => {
-    const startMs = resolveWallClockMs(day.date, startMinute, day.timeZone);
-    const visit = { startMs, endMs: startMs + day.billedHours * HOUR_MS };
-    return !findNoticeProblem(startMs, now) && !findCalendarConflict(calendar, visit);
+/** A visit of `billedHours` on `date` in the venue's `timeZone`, with its start still to be chosen. */
+export interface VisitDay {
+  date: string;
+  timeZone: string;
+  billedHours: number;
+}
+
+export interface DaySlot {
+  startMinute: number;
+  /** False for a start that is too soon, too far ahead or taken. */
+  isFree: boolean;
+}
+
+function listDayStarts({ date, timeZone }: VisitDay): { startMinute: number; startMs: number }[] {
+  const day = getDayInterval(date, timeZone);
+  // A month view needs 1,500 starts, so the slow conversion is kept for days when the clocks change.
+  if (day.endMs - day.startMs === DAY_MS) {
+    return SLOT_START_MINUTES.map((startMinute) => ({
+      startMinute,
+      startMs: day.startMs + startMinute * MINUTE_MS,
+    }));
+  }
+  return SLOT_START_MINUTES.filter((startMinute) =>
+    isExistingWallClock({ startDate: date, startMinute, timeZone }),
+  ).map((startMinute) => ({
+    startMinute,
+    startMs: resolveWallClockMs(date, startMinute, timeZone),
+  }));
+}
+
+/** The future starts on `day` that fit the chef's hours. */
+export function listDaySlots(calendar: BookingCalendar, day: VisitDay, now: Date): DaySlot[] {
+  const durationMs = day.billedHours * HOUR_MS;
+  const dayInterval = getDayInterval(day.date, day.timeZone);
+  const range = { ...dayInterval, endMs: dayInterval.endMs + durationMs };
+  const resolvedCalendar = resolveCalendar(calendar, range);
+
+  return listDayStarts(day).flatMap(({ startMinute, startMs }) => {
+    const visit = { startMs, endMs: startMs + durationMs };
+    const conflict = findCalendarConflict(resolvedCalendar, visit);
+    const fitsHours = conflict === null || conflict === 'chef_busy';
+    if (!fitsHours || startMs < now.getTime()) return [];
+    return { startMinute, isFree: conflict === null && findNoticeProblem(startMs, now) === null };
   });
+}
+
+export function hasFreeSlot(calendar: BookingCalendar, day: VisitDay, now: Date): boolean {
+  return listDaySlots(calendar, day, now).some(({ isFree }) => isFree);
+}
+
+/** Searches only the coming month, because it runs while the booking form opens. */
+export function findFirstFreeDate(
+  calendar: BookingCalendar,
+  visit: Omit<VisitDay, 'date'>,
+  now: Date,
+): string | undefined {
+  const dates = listDates(getLocalDate(now, visit.timeZone), FREE_DATE_SEARCH_DAY_COUNT);
+  return dates.find((date) => hasFreeSlot(calendar, { ...visit, date }, now));
 }

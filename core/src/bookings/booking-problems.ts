@@ -1,14 +1,23 @@
 import type { DraftProblem } from '../engagements/draft';
+import { getLocalDate, getWeekday } from '../hours/wall-clock';
 import { getPublicPoint } from '../orders/delivery-area';
 import { computeDistanceMeters, type Point } from '../places/geometry';
 import {
   findCalendarConflict,
   findNoticeProblem,
+  resolveCalendar,
   type CalendarConflict,
   type NoticeProblem,
+  type VisitDay,
 } from './availability';
 import type { BookingCalendar } from './schemas';
-import { formatVisitDate, isExistingWallClock, listVisitSlots, type Series } from './series';
+import {
+  formatVisitDate,
+  isExistingWallClock,
+  listVisitSlots,
+  type Series,
+  type VisitSlot,
+} from './series';
 import { MIN_NOTICE_HOURS } from './time-limits';
 
 const NOTICE_MESSAGES: Record<NoticeProblem, string> = {
@@ -33,25 +42,34 @@ export function listVenueProblems(
   chef: ServiceArea,
   venue: Point & { region: string },
 ): DraftProblem[] {
+  const field = 'addressId';
   if (!chef.serviceRegions.includes(venue.region)) {
-    return [
-      {
-        code: 'outside_service_regions',
-        field: 'addressId',
-        message: "This address is outside the chef's regions.",
-      },
-    ];
+    const message = "This address is outside the chef's regions.";
+    return [{ code: 'outside_service_regions', field, message }];
   }
   if (computeDistanceMeters(getPublicPoint(chef), venue) > (chef.travelLimitMeters ?? Infinity)) {
-    return [
-      {
-        code: 'beyond_travel_limit',
-        field: 'addressId',
-        message: "This chef doesn't travel as far as this address.",
-      },
-    ];
+    const message = "This chef doesn't travel as far as this address.";
+    return [{ code: 'beyond_travel_limit', field, message }];
   }
   return [];
+}
+
+/** A problem with the first visit belongs to the start time, and one with a later visit to the weeks. */
+function findVisitProblem(
+  calendar: BookingCalendar,
+  slot: VisitSlot,
+  now: Date,
+): DraftProblem | null {
+  const isFirstVisit = slot.weekNumber === 1;
+  const field = isFirstVisit ? 'startMinute' : 'repeatWeeks';
+
+  const noticeProblem = isFirstVisit ? findNoticeProblem(slot.startMs, now) : null;
+  if (noticeProblem) return { code: noticeProblem, field, message: NOTICE_MESSAGES[noticeProblem] };
+
+  const conflict = findCalendarConflict(resolveCalendar(calendar, slot), slot);
+  if (!conflict) return null;
+  const message = `${CONFLICT_PHRASES[conflict]} on ${formatVisitDate(slot.date)}.`;
+  return { code: conflict, field, message };
 }
 
 /** Names every week that cannot be booked. */
@@ -61,32 +79,21 @@ export function listSeriesProblems(
   now: Date,
 ): DraftProblem[] {
   if (!isExistingWallClock(series)) {
-    return [
-      {
-        code: 'nonexistent_time',
-        field: 'startMinute',
-        message: "This time doesn't exist on that day, because the clocks go forward.",
-      },
-    ];
+    const message = "This time doesn't exist on that day, because the clocks go forward.";
+    return [{ code: 'nonexistent_time', field: 'startMinute', message }];
   }
+  return listVisitSlots(series)
+    .map((slot) => findVisitProblem(calendar, slot, now))
+    .filter((problem) => problem !== null);
+}
 
-  return listVisitSlots(series).flatMap((slot): DraftProblem[] => {
-    const isFirstVisit = slot.weekNumber === 1;
-    const field = isFirstVisit ? 'startMinute' : 'repeatWeeks';
+/** Says why `listDaySlots` is empty for `day`. */
+export function describeClosedDay(calendar: BookingCalendar, day: VisitDay, now: Date): string {
+  if (day.date === getLocalDate(now, day.timeZone)) return NOTICE_MESSAGES.too_soon;
 
-    const noticeProblem = isFirstVisit && findNoticeProblem(slot.startMs, now);
-    if (noticeProblem)
-      return [{ code: noticeProblem, field, message: NOTICE_MESSAGES[noticeProblem] }];
-
-    const conflict = findCalendarConflict(calendar, slot);
-    return conflict
-      ? [
-          {
-            code: conflict,
-            field,
-            message: `${CONFLICT_PHRASES[conflict]} on ${formatVisitDate(slot.date)}.`,
-          },
-        ]
-      : [];
-  });
+  const date = formatVisitDate(day.date);
+  const hasHours = calendar.bookingHours.some(({ weekday }) => weekday === getWeekday(day.date));
+  return hasHours && !calendar.daysOff.includes(day.date)
+    ? `A visit of ${day.billedHours} h doesn't fit the chef's hours on ${date}.`
+    : `${CONFLICT_PHRASES.day_off} on ${date}.`;
 }

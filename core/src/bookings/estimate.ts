@@ -22,8 +22,12 @@ interface BookingEstimate {
   total: number;
 }
 
+export function getBilledHours({ minHours }: BookingRates, hours: number): number {
+  return Math.max(hours, minHours);
+}
+
 export function estimateBooking(rates: BookingRates, size: BookingSize): BookingEstimate {
-  const billedHours = Math.max(size.hours, rates.minHours);
+  const billedHours = getBilledHours(rates, size.hours);
   const hoursPrice = rates.hourlyRate * billedHours;
   const extraGuestCount = Math.max(0, size.guests - INCLUDED_GUEST_COUNT);
   const extraGuestsPrice = rates.guestFee * extraGuestCount;

@@ -41,6 +41,7 @@ export const bookingDraftSchema = draftBaseSchema
     error: 'Only meal prep repeats weekly.',
   });
 export type BookingDraft = z.infer<typeof bookingDraftSchema>;
+export type BookingDraftInput = z.input<typeof bookingDraftSchema>;
 
 const visitSchema = z.object({
   weekNumber: z.int(),
@@ -90,3 +91,4 @@ export type BookingCalendar = z.infer<typeof bookingCalendarSchema>;
 export const availabilitySchema = bookingCalendarSchema
   .extend({ serverTime: instantSchema })
   .meta({ id: 'Availability' });
+export type Availability = z.infer<typeof availabilitySchema>;

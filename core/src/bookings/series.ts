@@ -3,7 +3,9 @@ import { HOUR_MS } from '../common/durations';
 import type { Interval } from '../hours/intervals';
 import { addDays, resolveWallClockMs } from '../hours/wall-clock';
 
-export interface SeriesStart {
+const DATE_FORMAT = { weekday: 'short', month: 'short', day: 'numeric' } as const;
+
+interface SeriesStart {
   startDate: string;
   startMinute: number;
   /** The venue's zone. */
@@ -42,10 +44,16 @@ export function isExistingWallClock({ startDate, startMinute, timeZone }: Series
 
 /** "Sun, Feb 21", for sentences that the server writes. */
 export function formatVisitDate(date: string): string {
-  return new Date(date).toLocaleDateString('en-US', {
-    weekday: 'short',
-    month: 'short',
-    day: 'numeric',
-    timeZone: 'UTC',
+  return new Date(date).toLocaleDateString('en-US', { ...DATE_FORMAT, timeZone: 'UTC' });
+}
+
+/** "Sun, Feb 21, 10:00 AM CST". It names the zone because the server does not know the reader's. */
+export function formatVisitStart(startAt: Date, timeZone: string): string {
+  return startAt.toLocaleString('en-US', {
+    ...DATE_FORMAT,
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+    timeZone,
   });
 }

@@ -1,4 +1,4 @@
-import { describeOccasion } from '@chef-hire/core/bookings/describe-occasion';
+import { describeIngredients, describeOccasion } from '@chef-hire/core/bookings/descriptions';
 import type { BookingDetails, Visit } from '@chef-hire/core/bookings/schemas';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { getLocalDate } from '@chef-hire/core/hours/wall-clock';
@@ -9,7 +9,6 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { formatCalendarDate, formatTimeRange } from '../format';
 import { Icon, Row, Stack, TitleBlock } from '../ui';
-import { describeIngredients } from './format-booking';
 
 interface SummaryRowProps {
   icon: LucideIcon;

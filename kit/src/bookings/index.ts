@@ -1,5 +1,4 @@
 export { BookingPriceLines } from './booking-price-lines';
 export { BookingSummary } from './booking-summary';
-export { describeIngredients, findNextVisit } from './format-booking';
-export { MonthCalendar } from './month-calendar';
+export { findNextVisit } from './find-next-visit';
 export { VisitList } from './visit-list';

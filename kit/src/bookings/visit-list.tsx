@@ -5,7 +5,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
 import { Button, ListGroup, Row, Section, showErrorToast } from '../ui';
 import { saveCalendarFile, skipVisits } from './booking-queries';
-import { findNextVisit } from './format-booking';
+import { findNextVisit } from './find-next-visit';
 import { SkipSheet } from './skip-sheet';
 import { VisitRow } from './visit-row';
 

@@ -1,9 +1,9 @@
+import { describeIngredients } from '@chef-hire/core/bookings/descriptions';
 import { INCLUDED_GUEST_COUNT } from '@chef-hire/core/bookings/estimate';
 import { MAX_WEEKS } from '@chef-hire/core/bookings/schemas';
 import { FREE_CANCELLATION_HOURS, MIN_NOTICE_HOURS } from '@chef-hire/core/bookings/time-limits';
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { formatCount, formatList } from '@chef-hire/core/common/text';
-import { describeIngredients } from '@chef-hire/kit/bookings';
 import { useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatDistance } from '@chef-hire/kit/format';
 import {

@@ -1,4 +1,4 @@
-import { describeOccasion } from '@chef-hire/core/bookings/describe-occasion';
+import { describeOccasion } from '@chef-hire/core/bookings/descriptions';
 import type { BookingDetails, Visit } from '@chef-hire/core/bookings/schemas';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { formatAddress } from '@chef-hire/core/places/format-address';

@@ -2,11 +2,11 @@ import { listSeriesProblems, listVenueProblems } from '@chef-hire/core/bookings/
 import { estimateBooking } from '@chef-hire/core/bookings/estimate';
 import type { BookingDetails, BookingDraft } from '@chef-hire/core/bookings/schemas';
 import { listVisitSlots, type VisitSlot } from '@chef-hire/core/bookings/series';
+import type { DraftProblem } from '@chef-hire/core/engagements/draft';
 import type { PostalAddress } from '@chef-hire/core/places/address';
 import type { Database } from '../../platform/database/connection';
 import { ConflictError } from '../../platform/errors';
 import type { Chef } from '../chefs';
-import { assertNoProblems } from '../engagements';
 import { loadBookingCalendar } from './load-calendar';
 
 interface BookingRequest extends Pick<
@@ -17,16 +17,20 @@ interface BookingRequest extends Pick<
   venue: PostalAddress;
 }
 
+/** What a booking keeps as a snapshot, so that the chef's later edits do not change it. */
+export type BookingTerms = Pick<
+  BookingDetails,
+  'hourlyRate' | 'minHours' | 'guestFee' | 'includesIngredients' | 'visitPrice'
+>;
+
 interface BookingQuote {
   total: number;
-  terms: Pick<
-    BookingDetails,
-    'hourlyRate' | 'minHours' | 'guestFee' | 'includesIngredients' | 'visitPrice'
-  >;
+  terms: BookingTerms;
   slots: VisitSlot[];
+  /** Empty if the venue and every visit can be booked. */
+  problems: DraftProblem[];
 }
 
-/** Prices a request, and throws unless the venue and every visit can be booked. The draft and the payment both use it. */
 export async function quoteBooking(
   db: Database,
   request: BookingRequest,
@@ -36,18 +40,14 @@ export async function quoteBooking(
   if (!chef.offersBooking)
     throw new ConflictError('bookings_not_offered', "This chef doesn't take bookings.");
 
+  const { hourlyRate, minHours, guestFee, includesIngredients } = chef;
   const { billedHours, visitPrice, total } = estimateBooking(chef, request);
   const series = { ...request, billedHours, timeZone: venue.timeZone };
   const calendar = await loadBookingCalendar(db, chef, now);
-  assertNoProblems([
-    ...listVenueProblems(chef, venue),
-    ...listSeriesProblems(calendar, series, now),
-  ]);
-
-  const { hourlyRate, minHours, guestFee, includesIngredients } = chef;
   return {
     total,
     terms: { hourlyRate, minHours, guestFee, includesIngredients, visitPrice },
     slots: listVisitSlots(series),
+    problems: [...listVenueProblems(chef, venue), ...listSeriesProblems(calendar, series, now)],
   };
 }

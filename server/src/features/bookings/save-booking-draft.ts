@@ -1,8 +1,8 @@
-import { describeOccasion } from '@chef-hire/core/bookings/describe-occasion';
+import { describeOccasion } from '@chef-hire/core/bookings/descriptions';
 import type { BookingDraft } from '@chef-hire/core/bookings/schemas';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
-import { loadDraftParties, saveDraft } from '../engagements';
+import { assertNoProblems, loadDraftParties, saveDraft } from '../engagements';
 import { quoteBooking } from './quote-booking';
 
 function describeBooking(draft: BookingDraft): string {
@@ -18,7 +18,7 @@ export async function saveBookingDraft(
 ): Promise<void> {
   const { chefId, addressId, dietaryNote, ...request } = draft;
   const { chef, address } = await loadDraftParties(context.db, customerId, { chefId, addressId });
-  const { total, terms } = await quoteBooking(
+  const { total, terms, problems } = await quoteBooking(
     context.db,
     { ...request, chef, venue: address },
     context.clock.now(),
@@ -35,6 +35,9 @@ export async function saveBookingDraft(
       address,
       dietaryNote,
     });
+    // After saveDraft, which rejects a paid booking: its own visits would be reported as conflicts.
+    assertNoProblems(problems);
+
     const columns = { ...request, ...terms, timeZone: address.timeZone };
     await tx.db
       .insertInto('bookings')

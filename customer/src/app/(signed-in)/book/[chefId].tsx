@@ -1,0 +1,1 @@
+export { BookingRequestScreen as default } from '../../../features/booking/booking-request-screen';

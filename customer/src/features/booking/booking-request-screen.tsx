@@ -1,0 +1,159 @@
+import { estimateBooking } from '@chef-hire/core/bookings/estimate';
+import { OCCASION_LABELS, occasionSchema, type Occasion } from '@chef-hire/core/bookings/schemas';
+import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
+import { addMilliseconds } from '@chef-hire/core/common/durations';
+import { QueryScreen, useMe, useMoneyFormatter } from '@chef-hire/kit/data';
+import { useNow } from '@chef-hire/kit/format';
+import { FormTextField, SubmitButton, useUnsavedChangesGuard } from '@chef-hire/kit/forms';
+import { ChipGroup, createOptions, Screen } from '@chef-hire/kit/ui';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { AddressPicker } from '../addresses/address-picker';
+import { useAddresses } from '../addresses/address-queries';
+import { DietaryNoteCard } from '../cart/dietary-note-card';
+import { useChef } from '../chef-profile/chef-queries';
+import { useAvailability } from './booking-queries';
+import { BookingsNotOffered } from './booking-tab';
+import { EstimateSection } from './estimate-section';
+import { SizeSection } from './size-section';
+import { StartSection } from './start-section';
+import {
+  formatProblems,
+  useBookingForm,
+  type BookingForm,
+  type BookingFormInputs,
+} from './use-booking-form';
+
+const TITLE = 'Book this chef';
+
+/** The short label keeps the four chips on one line. */
+const OCCASION_OPTIONS = createOptions(occasionSchema.options, {
+  ...OCCASION_LABELS,
+  dinner: 'Dinner',
+});
+
+interface FieldProps {
+  booking: BookingForm;
+}
+
+function OccasionField({ booking: { form, values } }: FieldProps): ReactNode {
+  function selectOccasion(occasion: Occasion): void {
+    form.setValue('occasion', occasion);
+    if (occasion !== 'meal_prep') form.resetField('repeatWeeks', { defaultValue: 1 });
+  }
+
+  return (
+    <ChipGroup
+      label="Occasion"
+      isLabelHidden
+      options={OCCASION_OPTIONS}
+      value={values.occasion}
+      onChange={selectOccasion}
+    />
+  );
+}
+
+function VenueField({ booking: { form, problems } }: FieldProps): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: 'addressId' });
+  return (
+    <AddressPicker
+      addressId={field.value}
+      onChange={field.onChange}
+      error={formatProblems(problems, 'addressId') ?? fieldState.error?.message}
+    />
+  );
+}
+
+function DietaryNoteField({ booking: { form, values } }: FieldProps): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: 'dietaryNote' });
+  return (
+    <DietaryNoteCard
+      note={values.dietaryNote}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+function BookingRequestForm(inputs: BookingFormInputs): ReactNode {
+  const { chef, calendar, now } = inputs;
+  const formatAmount = useMoneyFormatter();
+  const booking = useBookingForm(inputs);
+  const { form, values, problems } = booking;
+  useUnsavedChangesGuard(form);
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={chef.displayName}
+      backHref={`/chefs/${chef.id}`}
+      footer={
+        <SubmitButton
+          form={form}
+          label="Go to checkout"
+          detail={formatAmount(estimateBooking(chef, values).total)}
+          disabledReason={problems[0]?.message}
+        />
+      }
+    >
+      <OccasionField booking={booking} />
+      <StartSection booking={booking} calendar={calendar} now={now} />
+      <SizeSection booking={booking} chef={chef} />
+      <VenueField booking={booking} />
+      <DietaryNoteField booking={booking} />
+      <FormTextField
+        control={form.control}
+        name="menuWish"
+        label="Menu wish"
+        placeholder="Dishes you love, a theme, or leave it to the chef"
+        multiline
+      />
+      <EstimateSection booking={booking} chef={chef} now={now} />
+    </Screen>
+  );
+}
+
+/** Mounts the form once all its inputs have loaded, because it reads its default values only once. */
+function BookingRequestLoader({ chef }: { chef: ChefProfile }): ReactNode {
+  const availabilityQuery = useAvailability(chef.id);
+  const addressesQuery = useAddresses();
+  const profile = useMe().data;
+  const elapsedSinceFetchMs = useNow().getTime() - availabilityQuery.dataUpdatedAt;
+  if (!profile) return null;
+
+  return (
+    <QueryScreen query={addressesQuery} title={TITLE}>
+      {(addresses) => (
+        <QueryScreen query={availabilityQuery} title={TITLE}>
+          {(availability) => (
+            <BookingRequestForm
+              chef={chef}
+              calendar={availability}
+              addresses={addresses.items}
+              profile={profile}
+              now={addMilliseconds(new Date(availability.serverTime), elapsedSinceFetchMs)}
+            />
+          )}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  );
+}
+
+export function BookingRequestScreen(): ReactNode {
+  const { chefId } = useLocalSearchParams<{ chefId: string }>();
+  return (
+    <QueryScreen query={useChef(chefId)} title={TITLE}>
+      {(chef) =>
+        chef.offersBooking ? (
+          <BookingRequestLoader chef={chef} />
+        ) : (
+          <Screen title={TITLE} backHref={`/chefs/${chef.id}`}>
+            <BookingsNotOffered />
+          </Screen>
+        )
+      }
+    </QueryScreen>
+  );
+}

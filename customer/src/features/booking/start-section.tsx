@@ -1,0 +1,66 @@
+import { hasFreeSlot, listDaySlots } from '@chef-hire/core/bookings/availability';
+import { describeClosedDay } from '@chef-hire/core/bookings/booking-problems';
+import type { BookingCalendar } from '@chef-hire/core/bookings/schemas';
+import { getLocalDate, resolveWallClockMs } from '@chef-hire/core/hours/wall-clock';
+import { getTimeZoneLabel } from '@chef-hire/kit/format';
+import { FieldError, LiveRegion, Notice, Stack, Text } from '@chef-hire/kit/ui';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { DatePicker } from './date-picker';
+import { TimePicker } from './time-picker';
+import { formatProblems, type BookingForm } from './use-booking-form';
+
+interface StartSectionProps {
+  booking: BookingForm;
+  calendar: BookingCalendar;
+  now: Date;
+}
+
+function ClosedDayNotice({ message }: { message: string }): ReactNode {
+  return (
+    <LiveRegion role="alert" message={message}>
+      <Notice tone="caution" message={message} />
+    </LiveRegion>
+  );
+}
+
+export function StartSection({ booking, calendar, now }: StartSectionProps): ReactNode {
+  const { form, values, timeZone, billedHours, problems } = booking;
+  const { field, fieldState } = useController({ control: form.control, name: 'startMinute' });
+
+  const day = { date: values.startDate, timeZone, billedHours };
+  const slots = listDaySlots(calendar, day, now);
+  const startMs = resolveWallClockMs(day.date, values.startMinute ?? 0, timeZone);
+  const timeZoneLabel = getTimeZoneLabel(startMs, timeZone);
+
+  function selectDate(date: string): void {
+    form.setValue('startDate', date);
+    form.clearErrors(['startMinute', 'repeatWeeks']);
+  }
+
+  return (
+    <Stack>
+      <DatePicker
+        today={getLocalDate(now, timeZone)}
+        value={day.date}
+        isUnavailable={(date) => !hasFreeSlot(calendar, { ...day, date }, now)}
+        onChange={selectDate}
+      />
+      {slots.length === 0 ? (
+        <ClosedDayNotice message={describeClosedDay(calendar, day, now)} />
+      ) : (
+        <Stack gap={4}>
+          <TimePicker slots={slots} value={values.startMinute} onChange={field.onChange} />
+          <FieldError
+            message={formatProblems(problems, 'startMinute') ?? fieldState.error?.message}
+          />
+          {timeZoneLabel !== undefined && (
+            <Text size="small" color="muted">
+              Times are {timeZoneLabel}.
+            </Text>
+          )}
+        </Stack>
+      )}
+    </Stack>
+  );
+}
