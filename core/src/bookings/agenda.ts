@@ -1,3 +1,4 @@
+import { groupItems } from '../common/group-items';
 import type { Engagement } from '../engagements/schemas';
 import type { Interval } from '../hours/intervals';
 import { getLocalDate } from '../hours/wall-clock';
@@ -35,11 +36,5 @@ export function createAgenda(
   const entries = engagements
     .flatMap(listEntries)
     .sort((first, second) => first.startMs - second.startMs);
-
-  const entriesByDate = new Map<string, AgendaEntry[]>();
-  for (const entry of entries) {
-    const date = getLocalDate(new Date(entry.startMs), timeZone);
-    entriesByDate.set(date, [...(entriesByDate.get(date) ?? []), entry]);
-  }
-  return entriesByDate;
+  return new Map(groupItems(entries, ({ startMs }) => getLocalDate(new Date(startMs), timeZone)));
 }

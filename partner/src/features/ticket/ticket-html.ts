@@ -1,4 +1,4 @@
-import { describeOccasion } from '@chef-hire/core/bookings/describe-occasion';
+import { describeOccasion } from '@chef-hire/core/bookings/descriptions';
 import {
   formatAllergenDeclaration,
   formatAllergies,
