@@ -1,6 +1,18 @@
 import type { Feature } from '../../platform/feature';
+import { registerChefCaseRoutes } from './chef-routes';
+import { registerDeskRoutes } from './desk-routes';
+import { registerEngagementCaseRoutes } from './engagement-routes';
 import { registerReportRoutes } from './report-routes';
+import { registerReviewCaseRoutes } from './review-routes';
 
 export { eraseOperationsData, exportOperationsData } from './personal-data';
 
-export const operationsFeature: Feature = { routes: [registerReportRoutes] };
+export const operationsFeature: Feature = {
+  routes: [
+    registerReportRoutes,
+    registerDeskRoutes,
+    registerChefCaseRoutes,
+    registerEngagementCaseRoutes,
+    registerReviewCaseRoutes,
+  ],
+};

@@ -30,6 +30,8 @@ export async function reportReview(
       .where('id', '=', reviewId)
       .where('authorRole', '=', 'customer')
       .where('hiddenAt', 'is', null)
+      // Waits for a concurrent decision, so that no report stays open on a hidden review.
+      .forShare()
       .executeTakeFirst();
     if (!publicReview) throw new NotFoundError('review');
 

@@ -1,0 +1,44 @@
+import type { ReviewDecisionInput } from '@chef-hire/core/operations/review-cases';
+import type { Transaction } from '../../platform/database/transaction';
+import { ConflictError, NotFoundError } from '../../platform/errors';
+import type { Viewer } from '../../platform/viewer';
+import { notifyUser } from '../notifications';
+import { hideReview } from '../reviews';
+import { logEngagementAction } from './action-log';
+import { getEngagementForOperator } from './engagement-access';
+
+/** Hides or keeps a review. Either decision closes its open reports. */
+export async function decideReview(
+  tx: Transaction,
+  operator: Viewer,
+  reviewId: string,
+  { decision, reason }: ReviewDecisionInput,
+): Promise<void> {
+  const review = await tx.db
+    .selectFrom('reviews')
+    .select(['engagementId', 'hiddenAt'])
+    .where('id', '=', reviewId)
+    .where('authorRole', '=', 'customer')
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new NotFoundError('review'));
+  if (review.hiddenAt) throw new ConflictError('review_hidden', 'This review is already hidden.');
+  const engagement = await getEngagementForOperator(tx.db, review.engagementId, operator);
+
+  await tx.db
+    .updateTable('reviewReports')
+    .set({ resolvedAt: tx.now })
+    .where('reviewId', '=', reviewId)
+    .where('resolvedAt', 'is', null)
+    .execute();
+  await logEngagementAction(tx, operator, engagement, { kind: `${decision}_review`, reason });
+  if (decision === 'keep') return;
+
+  await hideReview(tx, reviewId);
+  notifyUser(tx, engagement.customerId, {
+    app: 'customer',
+    channels: ['contact'],
+    title: 'Your review was hidden',
+    body: `We checked your review of ${engagement.chefName}, and it is no longer public.`,
+    data: { parentType: engagement.kind, parentId: engagement.id, screen: 'review' },
+  });
+}

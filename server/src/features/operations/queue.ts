@@ -1,0 +1,96 @@
+import { addMilliseconds, HOUR_MS } from '@chef-hire/core/common/durations';
+import type { Page } from '@chef-hire/core/common/pagination';
+import { idSchema, instantSchema } from '@chef-hire/core/common/scalars';
+import type { QueueCounts, QueueItem } from '@chef-hire/core/operations/queue';
+import { sql, type AliasedRawBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import * as z from 'zod';
+import type { Context } from '../../platform/context';
+import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
+import { IS_WAITING_CHEF } from './search-chefs';
+
+/** Counted from an order's ETA, or from a visit's planned end. */
+const OVERDUE_AFTER_MS = 2 * HOUR_MS;
+
+const sortKeySchema = z.tuple([z.int32(), instantSchema, idSchema]);
+
+interface QueueRow extends Pick<QueueItem, 'kind' | 'id' | 'detail'> {
+  /** 1 is the most urgent. */
+  priority: number;
+  engagementId: string;
+  waitingSince: Date;
+}
+
+/** The queue is derived from the records themselves, so an item leaves it as soon as its cause is gone. */
+function selectQueue(now: Date): AliasedRawBuilder<QueueRow, 'queue'> {
+  const overdueCutoff = addMilliseconds(now, -OVERDUE_AFTER_MS);
+  return sql<QueueRow>`(
+    select 1 as priority, 'allergic_reaction' as kind, id, engagement_id, text as detail,
+      created_at as waiting_since
+    from problem_reports where resolved_at is null and category = 'allergic_reaction'
+
+    union all
+    select 2, 'problem', id, engagement_id, text, created_at
+    from problem_reports where resolved_at is null and category <> 'allergic_reaction'
+
+    union all
+    select 3, 'overdue', id, id, description, due_at
+    from engagements, coalesce(
+      (select eta_at from orders where engagement_id = engagements.id),
+      (select min(end_at) from visits where engagement_id = engagements.id and status = 'planned')
+    ) as due_at
+    where paid_at is not null and ended_at is null and due_at <= ${overdueCutoff}
+
+    union all
+    select 4, 'failed_payment', id, id, failure_reason, updated_at
+    from settlements join engagements on id = engagement_id where failure_count > 0
+
+    union all
+    select 5, 'reported_review', reviews.id, engagement_id, reviews.text, min(review_reports.created_at)
+    from review_reports join reviews on reviews.id = review_id where resolved_at is null
+    group by reviews.id
+  )`.as('queue');
+}
+
+/** Most urgent first, and then longest waiting first. */
+export async function listQueueItems(
+  { db, clock }: Context,
+  cursor: string | undefined,
+): Promise<Page<QueueItem>> {
+  let query = db
+    .selectFrom(selectQueue(clock.now()))
+    .innerJoin('engagements', 'engagements.id', 'queue.engagementId')
+    .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
+    .select(['priority', 'queue.kind', 'queue.id', 'detail', 'waitingSince'])
+    .select(({ ref }) => [
+      'chefs.displayName as chefName',
+      jsonBuildObject({
+        id: ref('engagements.id'),
+        kind: ref('engagements.kind'),
+        shortCode: ref('engagements.shortCode'),
+        status: ref('engagements.status'),
+      }).as('engagement'),
+    ])
+    .orderBy('priority')
+    .orderBy('waitingSince')
+    .orderBy('queue.id')
+    .limit(sql.lit(PAGE_QUERY_LIMIT));
+  if (cursor) {
+    const sortKey = sql.join(decodeCursor(cursor, sortKeySchema));
+    query = query.where(sql<boolean>`(priority, waiting_since, queue.id) > (${sortKey})`);
+  }
+
+  const rows = await query.execute();
+  const items = rows.map((row) => ({ ...row, waitingSince: row.waitingSince.toISOString() }));
+  return createPage(items, ({ priority, waitingSince, id }) => [priority, waitingSince, id]);
+}
+
+export function getQueueCounts({ db, clock }: Context): Promise<QueueCounts> {
+  return db
+    .selectFrom(selectQueue(clock.now()))
+    .select([
+      sql<number>`count(*)`.as('itemCount'),
+      sql<number>`(select count(*) from chefs where ${IS_WAITING_CHEF})`.as('waitingChefCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}

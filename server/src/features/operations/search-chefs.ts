@@ -1,0 +1,46 @@
+import type { Page } from '@chef-hire/core/common/pagination';
+import { idSchema, instantSchema } from '@chef-hire/core/common/scalars';
+import type { ChefListing, ChefQuery } from '@chef-hire/core/operations/chef-cases';
+import { sql, type RawBuilder } from 'kysely';
+import * as z from 'zod';
+import type { Context } from '../../platform/context';
+import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
+import { createContactFilter } from './contact-filter';
+import { presentChefListing } from './view-chef-case';
+
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+/** A suspended chef's new portrait waits until they are reinstated. */
+export const IS_WAITING_CHEF = sql<boolean>`chefs.submitted_at is not null and chefs.suspension_reason is null`;
+
+function createSearchFilter(text: string, countries: string[]): RawBuilder<boolean> {
+  if (text === '') return IS_WAITING_CHEF;
+  return (
+    createContactFilter(text, countries) ??
+    sql`normalize_name(chefs.display_name) like '%' || nullif(normalize_name(${text}), '') || '%'`
+  );
+}
+
+/** Oldest first. Without search text, it lists the verification queue. */
+export async function searchChefs(
+  { db, settings }: Context,
+  search: ChefQuery,
+): Promise<Page<ChefListing>> {
+  const sortTime = sql<Date>`coalesce(chefs.submitted_at, chefs.created_at)`;
+  let query = db
+    .selectFrom('chefs')
+    .innerJoin('users', 'users.id', 'chefs.userId')
+    .selectAll('chefs')
+    .select(['users.authId as contact', sortTime.as('sortTime')])
+    .where(createSearchFilter(search.q, settings.countries))
+    .orderBy('sortTime')
+    .orderBy('chefs.id')
+    .limit(sql.lit(PAGE_QUERY_LIMIT));
+  if (search.cursor) {
+    const [time, id] = decodeCursor(search.cursor, sortKeySchema);
+    query = query.where(sql<boolean>`(${sortTime}, chefs.id) > (${time}, ${id})`);
+  }
+
+  const page = createPage(await query.execute(), (chef) => [chef.sortTime, chef.id]);
+  return { ...page, items: page.items.map(presentChefListing) };
+}

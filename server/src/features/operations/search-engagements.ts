@@ -1,0 +1,52 @@
+import type { Page } from '@chef-hire/core/common/pagination';
+import { idSchema, instantSchema } from '@chef-hire/core/common/scalars';
+import {
+  ENGAGEMENT_SEARCH_HINT,
+  type EngagementListing,
+  type EngagementSearch,
+} from '@chef-hire/core/operations/engagement-cases';
+import { parseShortCode } from '@chef-hire/core/operations/parse-short-code';
+import { sql, type RawBuilder } from 'kysely';
+import * as z from 'zod';
+import type { Context } from '../../platform/context';
+import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
+import { InvalidFieldError } from '../../platform/errors';
+import { createContactFilter } from './contact-filter';
+
+const sortKeySchema = z.tuple([instantSchema, idSchema]);
+
+function createSearchFilter(text: string, countries: string[]): RawBuilder<boolean> {
+  const shortCode = parseShortCode(text);
+  if (shortCode) return sql`engagements.short_code = ${shortCode}`;
+
+  const contactFilter = createContactFilter(text, countries);
+  if (!contactFilter) throw new InvalidFieldError('q', ENGAGEMENT_SEARCH_HINT);
+  return contactFilter;
+}
+
+/** Newest first. Short codes are not unique, so a code can also find several. */
+export async function searchEngagements(
+  { db, settings }: Context,
+  search: EngagementSearch,
+): Promise<Page<EngagementListing>> {
+  let query = db
+    .selectFrom('engagements')
+    .innerJoin('users', 'users.id', 'engagements.customerId')
+    .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
+    .select(['engagements.id', 'kind', 'shortCode', 'status', 'description', 'total', 'currency'])
+    .select(['paidAt', 'chefs.displayName as chefName', 'users.name as customerName'])
+    .where(createSearchFilter(search.q, settings.countries))
+    .where('paidAt', 'is not', null)
+    .$narrowType<{ paidAt: Date }>()
+    .orderBy('paidAt', 'desc')
+    .orderBy('engagements.id', 'desc')
+    .limit(sql.lit(PAGE_QUERY_LIMIT));
+  if (search.cursor) {
+    const [paidAt, id] = decodeCursor(search.cursor, sortKeySchema);
+    query = query.where(sql<boolean>`(paid_at, engagements.id) < (${paidAt}, ${id})`);
+  }
+
+  const rows = await query.execute();
+  const listings = rows.map((row) => ({ ...row, paidAt: row.paidAt.toISOString() }));
+  return createPage(listings, ({ paidAt, id }) => [paidAt, id]);
+}

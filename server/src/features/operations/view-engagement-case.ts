@@ -1,0 +1,66 @@
+import type { EngagementCase } from '@chef-hire/core/operations/engagement-cases';
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
+import type { Viewer } from '../../platform/viewer';
+import { viewEngagement } from '../engagements';
+import { findSettlement } from '../payments';
+import { assertNotParty } from './engagement-access';
+import { listProblemReports } from './problem-reports';
+import { loadRefundBasis } from './refund-basis';
+
+async function getCustomer(
+  db: Database,
+  engagementId: string,
+): Promise<EngagementCase['customer']> {
+  const { name, authId, email, phone } = await db
+    .selectFrom('engagements')
+    .innerJoin('users', 'users.id', 'engagements.customerId')
+    .select(['name', 'authId', 'email', 'phone'])
+    .where('engagements.id', '=', engagementId)
+    .executeTakeFirstOrThrow();
+  return { name, contacts: [...new Set([authId ?? '', email ?? '', phone])].filter(Boolean) };
+}
+
+async function listMealIdsOnMenu(db: Database, engagementId: string): Promise<string[]> {
+  const meals = await db
+    .selectFrom('orderLines')
+    .innerJoin('meals', 'meals.id', 'orderLines.mealId')
+    .select('meals.id')
+    .distinct()
+    .where('engagementId', '=', engagementId)
+    .where('meals.containsAllergens', 'is not', null)
+    .execute();
+  return meals.map(({ id }) => id);
+}
+
+async function findSettlementFailure(
+  db: Database,
+  engagementId: string,
+): Promise<EngagementCase['settlementFailure']> {
+  const settlement = await findSettlement(db, engagementId);
+  if (!settlement || settlement.failureCount === 0) return null;
+  return {
+    reason: settlement.failureReason,
+    attemptCount: settlement.failureCount,
+    retryAt: settlement.dueAt.toISOString(),
+  };
+}
+
+export async function viewEngagementCase(
+  context: Context,
+  operator: Viewer,
+  engagementId: string,
+): Promise<EngagementCase> {
+  const { db } = context;
+  const engagement = await viewEngagement(context, operator, engagementId);
+  assertNotParty(engagement.viewerRole);
+
+  const [customer, problems, refundBasis, listedMealIds, settlementFailure] = await Promise.all([
+    getCustomer(db, engagementId),
+    listProblemReports(db, { engagementId }),
+    loadRefundBasis(db, engagementId),
+    listMealIdsOnMenu(db, engagementId),
+    findSettlementFailure(db, engagementId),
+  ]);
+  return { engagement, customer, problems, refundBasis, listedMealIds, settlementFailure };
+}

@@ -1,0 +1,37 @@
+import type { MealWithdrawal } from '@chef-hire/core/operations/engagement-cases';
+import type { Transaction } from '../../platform/database/transaction';
+import { InvalidFieldError } from '../../platform/errors';
+import type { Viewer } from '../../platform/viewer';
+import { takeMealOffSale } from '../menus';
+import { notifyUser } from '../notifications';
+import { logEngagementAction } from './action-log';
+import { getEngagementForOperator } from './engagement-access';
+
+/** Takes one of an order's meals off sale until its chef declares its allergens again. */
+export async function withdrawMeal(
+  tx: Transaction,
+  operator: Viewer,
+  engagementId: string,
+  { mealId, reason }: MealWithdrawal,
+): Promise<void> {
+  const engagement = await getEngagementForOperator(tx.db, engagementId, operator);
+  const line = await tx.db
+    .selectFrom('orderLines')
+    .select('name')
+    .where(({ and }) => and({ engagementId, mealId }))
+    .executeTakeFirst();
+  if (!line) throw new InvalidFieldError('mealId', 'Choose a meal of this order.');
+
+  await takeMealOffSale(tx, mealId);
+  await logEngagementAction(tx, operator, engagement, {
+    kind: 'withdraw_meal',
+    detail: line.name,
+    reason,
+  });
+  notifyUser(tx, engagement.chefUserId, {
+    app: 'partner',
+    channels: ['push', 'contact'],
+    title: 'We took a meal off sale',
+    body: `${line.name} is off sale after a report. Check its ingredients, and confirm them in your menu to sell it again.`,
+  });
+}
