@@ -1,0 +1,1 @@
+export { ChefCaseScreen as default } from '../../../../features/desk/chef-case-screen';

@@ -1,0 +1,1 @@
+export { EngagementCaseScreen as default } from '../../../../features/desk/engagement-case-screen';

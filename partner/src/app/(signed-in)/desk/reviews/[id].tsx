@@ -1,0 +1,1 @@
+export { ReviewCaseScreen as default } from '../../../../features/desk/review-case-screen';

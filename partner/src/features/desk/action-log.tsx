@@ -1,0 +1,78 @@
+import {
+  ACTION_KIND_LABELS,
+  type ActionQuery,
+  type OperatorAction,
+} from '@chef-hire/core/operations/actions';
+import { PagedList, QueryView, useMoneyFormatter } from '@chef-hire/kit/data';
+import { formatDateWithYear, formatTime } from '@chef-hire/kit/format';
+import { Button, Card, EmptyState, Row, Section, Text } from '@chef-hire/kit/ui';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import { useActionLog } from './desk-queries';
+
+function getSubjectHref({ chefId, engagementId }: OperatorAction): string {
+  return engagementId ? `/desk/engagements/${engagementId}` : `/desk/chefs/${chefId}`;
+}
+
+function ActionCard({ action, href }: { action: OperatorAction; href?: string }): ReactNode {
+  const formatMoney = useMoneyFormatter();
+  const { kind, amount, detail, reason, chefName, shortCode, operatorEmail, createdAt } = action;
+  const titleParts = [ACTION_KIND_LABELS[kind], amount && formatMoney(amount), detail];
+
+  return (
+    <Card href={href} gap={4}>
+      <Row wrap gap={4} justify="space-between">
+        <Text bold>{titleParts.filter(Boolean).join(' · ')}</Text>
+        <Text size="small" color="muted">
+          {[shortCode, chefName].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+      <Text>{reason || 'The reason was erased with a deleted account.'}</Text>
+      <Text size="small" color="muted">
+        {`${operatorEmail} · ${formatDateWithYear(createdAt)}, ${formatTime(createdAt)}`}
+      </Text>
+    </Card>
+  );
+}
+
+export function LogSection(): ReactNode {
+  return (
+    <PagedList
+      query={useActionLog({})}
+      getKey={({ id }) => String(id)}
+      renderItem={(action) => <ActionCard action={action} href={getSubjectHref(action)} />}
+      empty={
+        <EmptyState
+          icon={ScrollText}
+          title="No actions yet"
+          message="Everything that an operator does appears here, with who did it and why."
+        />
+      }
+    />
+  );
+}
+
+/** The log of one chef or engagement, for use inside a scrolling screen. */
+export function ActionHistory(filter: Omit<ActionQuery, 'cursor'>): ReactNode {
+  const query = useActionLog(filter);
+  return (
+    <Section title="Operator log">
+      <QueryView query={query}>
+        {({ pages }) => {
+          const actions = pages.flatMap((page) => page.items);
+          if (actions.length === 0) return <Text color="muted">No actions yet.</Text>;
+          return actions.map((action) => <ActionCard key={action.id} action={action} />);
+        }}
+      </QueryView>
+      {query.hasNextPage && (
+        <Button
+          label="Show earlier actions"
+          variant="plain"
+          size="small"
+          isPending={query.isFetchingNextPage}
+          onPress={() => void query.fetchNextPage()}
+        />
+      )}
+    </Section>
+  );
+}

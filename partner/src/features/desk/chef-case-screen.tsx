@@ -1,0 +1,95 @@
+import { listChefDecisions, type ChefCase } from '@chef-hire/core/operations/chef-cases';
+import { formatAddress } from '@chef-hire/core/places/format-address';
+import { QueryScreen } from '@chef-hire/kit/data';
+import { formatDateWithYear } from '@chef-hire/kit/format';
+import { ZoomablePhoto } from '@chef-hire/kit/problems';
+import { Columns, Notice, Row, Screen, Section, Stack, Text } from '@chef-hire/kit/ui';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ActionHistory } from './action-log';
+import { BalanceCard } from './balance-card';
+import { ChefDecisions } from './chef-decisions';
+import { ChefStatusBadge } from './chef-status-badge';
+import { useChefCase } from './desk-queries';
+import { FactList } from './fact-list';
+
+const SCREEN_PROPS = { width: 'wide', backHref: '/desk?section=chefs' } as const;
+
+function IdentityPhoto({ label, photoId }: { label: string; photoId: string | null }): ReactNode {
+  return (
+    <Stack gap={4} grow>
+      <Text bold>{label}</Text>
+      {photoId === null ? (
+        <Text size="small" color="muted">
+          Not on file
+        </Text>
+      ) : (
+        <ZoomablePhoto photoId={photoId} label={label} size="full" fit="contain" />
+      )}
+    </Stack>
+  );
+}
+
+function ChefFacts({ chef }: { chef: ChefCase }): ReactNode {
+  return (
+    <Section title="Details">
+      <FactList
+        facts={{
+          'Name on the account': chef.ownerName,
+          'Permit number': chef.permitNumber,
+          Contact: chef.contact,
+          'Kitchen address': chef.kitchenAddress && formatAddress(chef.kitchenAddress),
+          Regions: chef.regionNames.join(', '),
+          Specialties: chef.specialties.join(', '),
+          Bio: chef.bio,
+          'Verified on': chef.verifiedAt && formatDateWithYear(chef.verifiedAt),
+          'Active orders and bookings': String(chef.activeEngagementCount),
+        }}
+      />
+    </Section>
+  );
+}
+
+function ChefCaseView({ chef }: { chef: ChefCase }): ReactNode {
+  const hasDecisions = listChefDecisions(chef).length > 0;
+  return (
+    <Screen
+      {...SCREEN_PROPS}
+      title={chef.displayName}
+      footer={hasDecisions && <ChefDecisions chef={chef} />}
+    >
+      <ChefStatusBadge chef={chef} />
+      {chef.suspensionReason !== null && (
+        <Notice tone="danger" title="Why it was suspended" message={chef.suspensionReason} />
+      )}
+      {chef.rejectionReason !== null && (
+        <Notice tone="caution" title="Why it was rejected" message={chef.rejectionReason} />
+      )}
+      <Row align="flex-start">
+        <IdentityPhoto label="Photo ID" photoId={chef.idPhotoId} />
+        <IdentityPhoto label="Selfie" photoId={chef.selfiePhotoId} />
+        <IdentityPhoto label="Portrait" photoId={chef.portraitPhotoId} />
+      </Row>
+      <Columns
+        left={<ChefFacts chef={chef} />}
+        right={
+          <>
+            <Section title="Balance">
+              <BalanceCard balance={chef.balance} />
+            </Section>
+            <ActionHistory chefId={chef.id} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ChefCaseScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <QueryScreen {...SCREEN_PROPS} query={useChefCase(id)} title="Chef">
+      {(chef) => <ChefCaseView chef={chef} />}
+    </QueryScreen>
+  );
+}

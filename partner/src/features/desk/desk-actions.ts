@@ -1,0 +1,71 @@
+import type { SkipRequest } from '@chef-hire/core/bookings/schemas';
+import type { PayoutInput } from '@chef-hire/core/earnings/earnings';
+import type { MoveRequest } from '@chef-hire/core/engagements/moves';
+import type { ActionInput } from '@chef-hire/core/operations/actions';
+import type { ChefDecisionInput } from '@chef-hire/core/operations/chef-cases';
+import type { MealWithdrawal } from '@chef-hire/core/operations/engagement-cases';
+import type { RefundInput } from '@chef-hire/core/operations/refunds';
+import type { ReviewDecisionInput } from '@chef-hire/core/operations/review-cases';
+import { fetchClient, invalidatePaths } from '@chef-hire/kit/data';
+
+function createRequest<Body>(
+  id: string,
+  body: Body,
+): { params: { path: { id: string } }; body: Body } {
+  return { params: { path: { id } }, body };
+}
+
+function refreshDesk(): Promise<void> {
+  return invalidatePaths('/api/operator');
+}
+
+export async function decideChef(id: string, input: ChefDecisionInput): Promise<void> {
+  await fetchClient.POST('/api/operator/chefs/{id}/decisions', createRequest(id, input));
+  await refreshDesk();
+}
+
+export async function recordPayout({ chefId, ...payout }: PayoutInput): Promise<void> {
+  await fetchClient.POST('/api/operator/chefs/{id}/payouts', createRequest(chefId, payout));
+  await refreshDesk();
+}
+
+export async function moveEngagement(id: string, input: MoveRequest): Promise<void> {
+  await fetchClient.POST('/api/operator/engagements/{id}/moves', createRequest(id, input));
+  await refreshDesk();
+}
+
+export async function skipVisits(id: string, input: SkipRequest): Promise<void> {
+  await fetchClient.POST('/api/operator/engagements/{id}/skips', createRequest(id, input));
+  await refreshDesk();
+}
+
+export async function refundEngagement(id: string, input: RefundInput): Promise<void> {
+  await fetchClient.POST('/api/operator/engagements/{id}/refunds', createRequest(id, input));
+  await refreshDesk();
+}
+
+export async function retrySettlement(id: string, input: ActionInput): Promise<void> {
+  await fetchClient.POST(
+    '/api/operator/engagements/{id}/settlement-retries',
+    createRequest(id, input),
+  );
+  await refreshDesk();
+}
+
+export async function withdrawMeal(id: string, input: MealWithdrawal): Promise<void> {
+  await fetchClient.POST(
+    '/api/operator/engagements/{id}/meal-withdrawals',
+    createRequest(id, input),
+  );
+  await refreshDesk();
+}
+
+export async function resolveProblem(id: string, input: ActionInput): Promise<void> {
+  await fetchClient.POST('/api/operator/problems/{id}/resolution', createRequest(id, input));
+  await refreshDesk();
+}
+
+export async function decideReview(id: string, input: ReviewDecisionInput): Promise<void> {
+  await fetchClient.POST('/api/operator/reviews/{id}/decisions', createRequest(id, input));
+  await refreshDesk();
+}
