@@ -90,9 +90,9 @@ export const bookingSettingsSchema = z
   })
   .refine((settings) => !settings.offersBooking || settings.hourlyRate > 0, {
     path: ['hourlyRate'],
-    message: 'Enter your hourly rate.',
+    error: 'Enter your hourly rate.',
   })
   .refine((settings) => !settings.offersBooking || settings.bookingHours.length > 0, {
     path: ['bookingHours'],
-    message: 'Enter hours for at least one day.',
+    error: 'Enter hours for at least one day.',
   });

@@ -46,7 +46,7 @@ export const mealInputSchema = z
   }))
   .refine((meal) => !meal.available || meal.containsAllergens !== null, {
     path: ['containsAllergens'],
-    message: ALLERGENS_UNDECLARED_MESSAGE,
+    error: ALLERGENS_UNDECLARED_MESSAGE,
   })
   .superRefine((meal, context) => {
     const message = findTagContradiction({

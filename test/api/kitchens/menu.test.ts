@@ -1,5 +1,9 @@
 import type { Menu } from '@chef-hire/core/menus/menu';
-import { takeMealOffSale } from '@chef-hire/server/features/menus/index';
+import {
+  eraseMenuData,
+  exportMenuData,
+  takeMealOffSale,
+} from '@chef-hire/server/features/menus/index';
 import { runTransaction } from '@chef-hire/server/platform/database/transaction';
 import { expect } from 'vitest';
 import { test } from '../../support/api-test';
@@ -199,4 +203,22 @@ test('a photo is erased with the last meal that uses it', async ({ server }) => 
   expect(await getPhotoStatus(server.anonymous, photoId)).toBe(200);
   await chef.delete(`/api/kitchen/meals/${second.id}`);
   expect(await getPhotoStatus(server.anonymous, photoId)).toBe(404);
+});
+
+test("a renamed category stays in the chef's menu while it is empty", async ({ server }) => {
+  const { chef } = await createKitchen(server);
+  const { id } = await chef.post('/api/kitchen/categories', { name: 'Sweets' });
+  await chef.put(`/api/kitchen/categories/${id}`, { name: 'Desserts' });
+  expect((await chef.get('/api/kitchen/menu')).categories.at(-1)).toEqual({
+    id,
+    name: 'Desserts',
+    meals: [],
+  });
+});
+
+test("erasing a chef's data removes their meals", async ({ server }) => {
+  const { chef } = await createKitchen(server);
+  expect(await exportMenuData(server.db, chef.id)).toHaveLength(2);
+  await runTransaction(server.context, (tx) => eraseMenuData(tx, chef.id));
+  expect(await exportMenuData(server.db, chef.id)).toEqual([]);
 });
