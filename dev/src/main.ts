@@ -17,7 +17,7 @@ const { values } = parseArgs({
 
 try {
   const { port } = createLocalSettings({ PORT: process.env.PORT, DATABASE_URL: DEV_DATABASE_URL });
-  const addresses = await getDevAddresses(port, values.lan);
+  const addresses = getDevAddresses(port, values.lan);
   const apps = values['server-only']
     ? []
     : [

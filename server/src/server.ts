@@ -26,6 +26,8 @@ export interface ServerOptions extends Ports {
   extraFeatures?: Feature[];
   /** Scales every rate limit. */
   rateLimitMultiplier?: number;
+  /** For an entry point whose clock runs fast. */
+  sweepIntervalMs?: number;
   /** Standard output by default. */
   logDestination?: DestinationStream;
 }
@@ -58,6 +60,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     settings,
     extraFeatures = [],
     rateLimitMultiplier = 1,
+    sweepIntervalMs,
     logDestination,
     ...ports
   } = options;
@@ -105,6 +108,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const sweeper = startSweeper(
       context,
       features.flatMap((feature) => feature.sweeps ?? []),
+      sweepIntervalMs,
     );
     shutdownSteps.push(() => sweeper.stop());
 

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@chef-hire/core/common/durations';
 import type { Context } from '../context';
 
-const SWEEP_INTERVAL_MS = 30 * SECOND_MS;
+const DEFAULT_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Finds overdue work in the database and does it. Every server runs every sweep, so a sweep must tolerate overlap. */
 export type Sweep = (context: Context) => Promise<void>;
@@ -26,7 +26,11 @@ export async function processEach<Row>(
   }
 }
 
-export function startSweeper(context: Context, sweeps: Sweep[]): Sweeper {
+export function startSweeper(
+  context: Context,
+  sweeps: Sweep[],
+  intervalMs = DEFAULT_INTERVAL_MS,
+): Sweeper {
   const activeRuns = new Map<Sweep, Promise<void>>();
 
   async function runSweep(sweep: Sweep): Promise<void> {
@@ -44,7 +48,7 @@ export function startSweeper(context: Context, sweeps: Sweep[]): Sweeper {
   }
 
   startIdleSweeps();
-  const timer = setInterval(startIdleSweeps, SWEEP_INTERVAL_MS);
+  const timer = setInterval(startIdleSweeps, intervalMs);
 
   return {
     async runSweeps() {

@@ -1,0 +1,116 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { expect, vi } from 'vitest';
+import { startPeerServer, test } from '../../support/api-test';
+import {
+  APPROVED_CARD,
+  createParties,
+  placeDeliveredOrder,
+  saveOrderDraft,
+  sendPayment,
+} from '../../support/engagements';
+
+async function findFreePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+test('OpenAPI says which operations need a token', async ({ server }) => {
+  const { paths } = await server.anonymous.get('/api/openapi.json');
+
+  expect(paths['/api/me'].get.security).toEqual([{ sessionToken: [] }]);
+  expect(paths['/api/health'].get.security).toEqual([]);
+});
+
+test('the content policy allows scripts only from the server itself', async ({ server }) => {
+  const { headers } = await server.anonymous.send('GET', '/api/health');
+
+  expect(headers.get('content-security-policy').split(';')).toContain("script-src 'self'");
+});
+
+test('a large reply is compressed', async ({ server }) => {
+  const { headers } = await server.anonymous.send('GET', '/api/openapi.json');
+
+  expect(headers.get('content-encoding')).toBe('gzip');
+});
+
+test.for([
+  { trustedProxies: '', expectedStatuses: [200, 429] },
+  { trustedProxies: '127.0.0.1', expectedStatuses: [200, 200] },
+])(
+  'a forwarded address counts only from a trusted proxy ($trustedProxies)',
+  async ({ trustedProxies, expectedStatuses }, { server }) => {
+    const peer = await startPeerServer(server, {
+      rateLimitMultiplier: 1,
+      variables: { REQUESTS_PER_MINUTE: '1', TRUSTED_PROXIES: trustedProxies },
+    });
+    const statuses = [];
+
+    for (const clientAddress of ['192.0.2.1', '192.0.2.2']) {
+      statuses.push(
+        (await fetch(`${peer.url}/api/config`, { headers: { 'x-forwarded-for': clientAddress } }))
+          .status,
+      );
+    }
+
+    expect(statuses).toEqual(expectedStatuses);
+  },
+);
+
+test('metrics are served on their own port only', async ({ server }) => {
+  const metricsPort = await findFreePort();
+  const peer = await startPeerServer(server, { variables: { METRICS_PORT: String(metricsPort) } });
+  await peer.anonymous.get('/api/health');
+
+  const metrics = await (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text();
+
+  expect(metrics).toContain(
+    'chef_hire_request_duration_seconds_count{method="GET",route="/api/health",status="200"} 1',
+  );
+  expect((await peer.anonymous.send('GET', '/metrics')).status).toBe(404);
+});
+
+test("a log line carries the id of the reply's request", async ({ server }) => {
+  const logLines = [];
+  const peer = await startPeerServer(server, {
+    variables: { LOG_LEVEL: 'info' },
+    logDestination: { write: (line) => logLines.push(JSON.parse(line)) },
+  });
+
+  const { headers } = await peer.anonymous.send('GET', '/api/health');
+
+  await expect
+    .poll(() => logLines)
+    .toContainEqual(
+      expect.objectContaining({
+        reqId: headers.get('x-request-id'),
+        route: '/api/health',
+        statusCode: 200,
+      }),
+    );
+});
+
+test('logs hold no token, allergy or card number, even when the provider quotes the card', async ({
+  server,
+}) => {
+  const logLines = [];
+  const peer = await startPeerServer(server, {
+    variables: { LOG_LEVEL: 'debug' },
+    logDestination: { write: (line) => logLines.push(line) },
+  });
+  const parties = await createParties(peer, { customer: { allergies: 'kiwifruit' } });
+  vi.spyOn(peer.payments, 'confirm').mockRejectedValueOnce(
+    new Error(`Cannot charge ${APPROVED_CARD.number}`),
+  );
+
+  await sendPayment(parties.customer, await saveOrderDraft(parties));
+  await placeDeliveredOrder(peer, parties);
+
+  const log = logLines.join('');
+  expect(log).toContain('Payment attempt failed');
+  for (const secret of [APPROVED_CARD.number, parties.customer.token, 'kiwifruit'])
+    expect(log).not.toContain(secret);
+});
