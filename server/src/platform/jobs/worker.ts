@@ -35,12 +35,23 @@ export async function migrateJobQueue(pool: Pool, logger: Logger): Promise<void>
   await runMigrations({ pgPool: pool, logger: createWorkerLogger(logger) });
 }
 
-export function startWorker(context: Context, pool: Pool, handlers: JobHandler[]): Promise<Runner> {
+/** graphile-worker caches a failure of its first query for good, so that failure has to abort the start. */
+function waitForFirstPoll({ events }: Runner): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    events.once('job:start', resolve);
+    events.once('worker:getJob:empty', resolve);
+    events.once('worker:getJob:error', ({ error }) => {
+      reject(new Error('The job worker cannot read its queue', { cause: error }));
+    });
+  });
+}
+
+export async function startWorker(context: Context, pool: Pool, handlers: JobHandler[]): Promise<Runner> {
   const taskList: TaskList = {};
   for (const handler of handlers)
     taskList[handler.name] = (payload) => handler.runJob(context, payload);
 
-  return run({
+  const runner = await run({
     pgPool: pool,
     taskList,
     parsedCronItems: [],
@@ -49,4 +60,11 @@ export function startWorker(context: Context, pool: Pool, handlers: JobHandler[]
     logger: createWorkerLogger(context.logger),
     preset: { plugins: [replaceWorkerPlugin] },
   });
+  try {
+    await waitForFirstPoll(runner);
+    return runner;
+  } catch (error) {
+    await runner.stop();
+    throw error;
+  }
 }
