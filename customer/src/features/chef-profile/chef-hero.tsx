@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const AVATAR_SIZE = 72;
-const PHONE_COVER_HEIGHT = 190;
+const PHONE_COVER_HEIGHT = 170;
 const DESKTOP_COVER_HEIGHT = 280;
 
 export function ChefHero({ chef }: { chef: ChefProfile }): ReactNode {

@@ -37,6 +37,13 @@ export function useProfileScroll(rows: MenuRow[]): ProfileScroll {
     return passedHeadings.at(-1)?.id ?? null;
   }
 
+  async function scrollToRow(index: number): Promise<void> {
+    const target = { index, viewOffset: -pinnedHeight };
+    // A long jump relies on estimated row heights. The second call corrects it with measured ones.
+    await listRef.current?.scrollToIndex(target);
+    await listRef.current?.scrollToIndex({ ...target, animated: true });
+  }
+
   return {
     listRef,
     isTitlePinned,
@@ -45,9 +52,7 @@ export function useProfileScroll(rows: MenuRow[]): ProfileScroll {
       setIsTitlePinned(contentOffset.y > TITLE_PIN_OFFSET);
       setPinnedCategoryId(findCategoryId(contentOffset.y));
     },
-    scrollToCategory(categoryId) {
-      const index = rows.findIndex(({ id }) => id === categoryId);
-      void listRef.current?.scrollToIndex({ index, viewOffset: -pinnedHeight });
-    },
+    scrollToCategory: (categoryId) =>
+      void scrollToRow(rows.findIndex(({ id }) => id === categoryId)),
   };
 }

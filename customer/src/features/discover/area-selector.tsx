@@ -11,11 +11,10 @@ export function AreaSelector({ area }: { area: Area | undefined }): ReactNode {
   const label = area?.label ?? 'Finding you…';
 
   return (
-    <Stack grow align="flex-start">
+    <Stack grow>
       <Touchable
         aria-label={`${preposition} ${label}. Change area`}
         onPress={() => setIsOpen(true)}
-        style={{ maxWidth: '100%' }}
       >
         <Text size="small" color="muted">
           {preposition}

@@ -31,7 +31,10 @@ function DatePicker({ value, onChange }: DateFilterProps): ReactNode {
 
 export function DateFilter({ value, onChange }: DateFilterProps): ReactNode {
   return (
-    <FilterChip label="Free on" valueLabel={value === null ? undefined : formatCalendarDate(value)}>
+    <FilterChip
+      label="Date"
+      valueLabel={value === null ? undefined : `Free on ${formatCalendarDate(value)}`}
+    >
       {(closeSheet) => (
         <DatePicker
           value={value}

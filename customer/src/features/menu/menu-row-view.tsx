@@ -1,6 +1,6 @@
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { getPhotoUrl } from '@chef-hire/kit/data';
-import { Divider, Heading, Photo, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import { Divider, Heading, Photo, Stack, Text, Touchable, useIsDesktop } from '@chef-hire/kit/ui';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MealQuantityControl } from '../cart/meal-quantity-control';
@@ -20,11 +20,12 @@ export const MenuRowView = memo(function MenuRowView({
   chef,
   onOpenMeal,
 }: MenuRowViewProps): ReactNode {
+  const isDesktop = useIsDesktop();
   if (row.kind === 'category') return <Heading size="medium">{row.name}</Heading>;
 
   const { meal } = row;
   return (
-    <Stack role="article" aria-label={meal.name}>
+    <Stack role="article" aria-label={meal.name} style={isDesktop && styles.gridCell}>
       <Touchable onPress={() => onOpenMeal(meal.id)} style={styles.meal}>
         <Stack gap={4} grow>
           <Text bold size="control">
@@ -50,6 +51,7 @@ export const MenuRowView = memo(function MenuRowView({
 });
 
 const styles = StyleSheet.create({
+  gridCell: { marginEnd: 24 },
   meal: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   photoOverlay: {
     position: 'absolute',
