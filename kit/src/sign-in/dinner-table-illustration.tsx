@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Circle, Ellipse, G, Path, Svg } from 'react-native-svg';
 import { createThemedStyles, RADII, useColors } from '../ui';
 
@@ -14,6 +14,9 @@ const FOOD_COLORS = {
   lightLeaf: '#8DB861',
   wood: '#8A5A38',
 };
+
+/** Leaves room for the form on a short screen. */
+const WINDOW_HEIGHT_SHARE = 0.28;
 
 const LEAF_PATH = 'M0 0C-16-10-14-32 0-42C14-32 16-10 0 0Z';
 const DUMPLING_PATH = 'M-17-17C-15-40 15-40 17-17C8-12-8-12-17-17ZM-7-32l2 8M0-34v9M7-32l-2 8';
@@ -111,9 +114,10 @@ function Citrus({ transform, color }: { transform: string; color: string }): Rea
 
 export function DinnerTableIllustration(): ReactNode {
   const styles = useStyles();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width="100%" height="100%" viewBox="0 0 360 240">
+    <View aria-hidden style={[styles.frame, { height }]}>
+      <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">
         <Plate transform="translate(34 46) scale(0.72)">
           <Salad />
         </Plate>
@@ -138,7 +142,6 @@ export function DinnerTableIllustration(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   frame: {
-    aspectRatio: 3 / 2,
     overflow: 'hidden',
     borderRadius: RADII.sheet,
     backgroundColor: colors.brandFill,
