@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Circle, Ellipse, G, Path, Svg } from 'react-native-svg';
-import { createThemedStyles, RADII, useColors } from '../ui';
+import { createThemedStyles, RADII, useColors, useIsDesktop } from '../ui';
 
 /** Food keeps its colours in both themes. */
 const FOOD_COLORS = {
@@ -16,7 +16,7 @@ const FOOD_COLORS = {
 };
 
 /** Leaves room for the form on a short screen. */
-const WINDOW_HEIGHT_SHARE = 0.28;
+const WINDOW_HEIGHT_SHARES = { phone: 0.28, desktop: 0.42 };
 
 const LEAF_PATH = 'M0 0C-16-10-14-32 0-42C14-32 16-10 0 0Z';
 const DUMPLING_PATH = 'M-17-17C-15-40 15-40 17-17C8-12-8-12-17-17ZM-7-32l2 8M0-34v9M7-32l-2 8';
@@ -114,7 +114,8 @@ function Citrus({ transform, color }: { transform: string; color: string }): Rea
 
 export function DinnerTableIllustration(): ReactNode {
   const styles = useStyles();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const heightShare = WINDOW_HEIGHT_SHARES[useIsDesktop() ? 'desktop' : 'phone'];
+  const height = useWindowDimensions().height * heightShare;
   return (
     <View aria-hidden style={[styles.frame, { height }]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">

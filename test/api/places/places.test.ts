@@ -1,6 +1,7 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { readPostcodes } from '@chef-hire/server/features/places/read-postcodes';
 import { describe, expect, onTestFinished } from 'vitest';
 import { startIsolatedServer, startPeerServer, test } from '../../support/api-test';
 import { createKitchen } from '../../support/kitchens';
@@ -155,11 +156,19 @@ describe('importing', () => {
     expect(await searchLabels(anonymous, 'Chicago')).toEqual([]);
   });
 
-  test('a postal file in another format stops the start and names the line', async () => {
-    const postalFile = await writePostalFile('zip,city,lat,lng\n');
+  test('a postal file in another format is refused with its line number', async () => {
+    const postcodesFile = await writePostalFile('zip,city,lat,lng\n');
 
-    await expect(
-      startIsolatedServer({ variables: { POSTCODES_FILE: postalFile } }),
-    ).rejects.toThrow('POSTCODES_FILE: line 1');
+    const records = readPostcodes({ countries: ['US'], postcodesFile });
+
+    await expect(records.next()).rejects.toThrow('POSTCODES_FILE: line 1');
+  });
+
+  test('a missing postal file stops the start', async ({ server }) => {
+    const variables = { POSTCODES_FILE: `${await writePostalFile('')}.missing` };
+
+    await expect(startPeerServer(server, { variables })).rejects.toThrow(
+      'POSTCODES_FILE: cannot read',
+    );
   });
 });

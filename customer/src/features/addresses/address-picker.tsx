@@ -96,11 +96,7 @@ export function AddressPicker(props: AddressPickerProps): ReactNode {
             <ListRow
               icon={MapPin}
               title={address?.label ?? (items.length > 0 ? 'Choose an address' : 'Add an address')}
-              subtitle={
-                address
-                  ? formatAddress(address)
-                  : 'The street and number, so that we find your door'
-              }
+              subtitle={address ? formatAddress(address) : 'We need the street and number'}
               onPress={() => setIsOpen(true)}
             />
           </ListGroup>

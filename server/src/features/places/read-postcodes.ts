@@ -47,12 +47,18 @@ async function* readPostalFile(path: string, countries: string[]): AsyncGenerato
   }
 }
 
-/** Yields the records of the operator's file, then the bundled ones. */
+/** The bundled US records are used unless the operator's file has its own. */
 export async function* readPostcodes({
   countries,
   postcodesFile,
-}: Settings): AsyncGenerator<PostcodeRecord> {
-  if (postcodesFile) yield* readPostalFile(postcodesFile, countries);
+}: Pick<Settings, 'countries' | 'postcodesFile'>): AsyncGenerator<PostcodeRecord> {
+  let needsBundledRecords = countries.includes('US');
+  for await (const record of postcodesFile ? readPostalFile(postcodesFile, countries) : []) {
+    if (record.country === 'US') needsBundledRecords = false;
+    yield record;
+  }
+  if (!needsBundledRecords) return;
+
   for await (const record of readPostalFile(US_POSTCODES_PATH, countries)) {
     // A record without a state is a military post office abroad.
     if (record.regionName) yield record;
