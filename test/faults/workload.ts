@@ -81,8 +81,7 @@ export async function createWorkload(cluster: Cluster, random: Random) {
     refund: ({ id }) =>
       sendPost(operator, `/api/operator/engagements/${id}/refunds`, {
         id: random.uuid4(),
-        scope: 'amount',
-        amount: random.integer(1, 2000),
+        target: { scope: 'amount', amount: random.integer(1, 2000) },
         reason: 'Goodwill',
       }),
     deleteAccount: ({ customer }) => cluster.sendRequest(customer.token, 'DELETE', '/api/me'),
