@@ -40,7 +40,7 @@ function MessageList({ engagement, messages, query }: MessageListProps): ReactNo
       <EmptyState
         icon={MessageCircle}
         title={EMPTY_TITLE}
-        message={`Ask anything about this ${engagement.kind}. Phone numbers and e-mail addresses stay private.`}
+        message={`Ask anything about this ${engagement.kind}. Your phone number and e-mail address stay private.`}
       />
     );
   }

@@ -57,7 +57,7 @@ export function describeProgress(engagement: Engagement, now: Date): Progress {
     case 'confirmed':
       return {
         headline: 'Your chef is booked',
-        detail: `${chefName} comes on ${formatDateTime(dueAt, address?.timeZone)}`,
+        detail: `${formatDateTime(dueAt, address?.timeZone)} with ${chefName}`,
       };
     case 'chef_en_route':
       return {

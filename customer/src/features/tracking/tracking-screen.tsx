@@ -13,6 +13,7 @@ import {
 import { useNow } from '@chef-hire/kit/format';
 import { HelpLinks, MessageButton } from '@chef-hire/kit/messages';
 import { ProblemReports } from '@chef-hire/kit/problems';
+import { useOwnReview } from '@chef-hire/kit/reviews';
 import { Button, Heading, Screen, Skeleton, Stack, Text, useAnnouncement } from '@chef-hire/kit/ui';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
@@ -21,15 +22,33 @@ import { describeProgress } from './describe-progress';
 import { TrackingDetails } from './tracking-details';
 import { AllergyNotice, DelayNotice } from './tracking-notices';
 
-function Headline({ engagement }: { engagement: Engagement }): ReactNode {
+/** The map replaces the screen's title, so the headline then becomes its first heading. */
+function Headline({ engagement, hasMap }: { engagement: Engagement; hasMap: boolean }): ReactNode {
   const { headline, detail } = describeProgress(engagement, useNow());
   return (
     <Stack gap={4}>
-      <Heading level={1} size="large">
+      <Heading level={hasMap ? 1 : 2} size="large">
         {headline}
       </Heading>
       <Text color="muted">{detail}</Text>
+      {hasMap && !engagement.order?.courierPosition && (
+        <Text size="small" color="muted">
+          The courier's position isn't on the map yet.
+        </Text>
+      )}
     </Stack>
+  );
+}
+
+function ReviewButton({ engagementId }: { engagementId: string }): ReactNode {
+  const hasReview = Boolean(useOwnReview(engagementId).data?.review);
+  return (
+    <Button
+      icon={Star}
+      variant={hasReview ? 'secondary' : 'primary'}
+      label={hasReview ? 'Your review' : 'Rate and review'}
+      href={`/orders/${engagementId}/review`}
+    />
   );
 }
 
@@ -54,10 +73,8 @@ function Tracking({ engagement }: { engagement: Engagement }): ReactNode {
       hero={map}
       footer={<MessageButton engagement={engagement} />}
     >
-      <Headline engagement={engagement} />
-      {isServedStatus(status) && (
-        <Button icon={Star} label="Rate and review" href={`/orders/${id}/review`} />
-      )}
+      <Headline engagement={engagement} hasMap={Boolean(map)} />
+      {isServedStatus(status) && <ReviewButton engagementId={id} />}
       <DelayNotice engagement={engagement} />
       <RefundNotice engagement={engagement} />
       <AllergyNotice engagement={engagement} />

@@ -3,16 +3,20 @@ import { BookingSummary } from '@chef-hire/kit/bookings';
 import { formatEngagementTitle, MoveButtons } from '@chef-hire/kit/engagements';
 import { formatPrice, useNow } from '@chef-hire/kit/format';
 import { UnreadBadge } from '@chef-hire/kit/messages';
-import { Card, Heading, Icon, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import { Badge, Card, Heading, Icon, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import Bike from 'lucide-react-native/icons/bike';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
+import { AddressBlock } from '../deliveries/address-block';
+import { DeliveryControls } from '../deliveries/delivery-controls';
+import { isViewerDelivering } from '../deliveries/position-sharing';
 import { DietaryPanel } from '../ticket/dietary-panel';
 import { OrderLines } from '../ticket/order-lines';
 import { ProgressBadge } from '../ticket/progress-badge';
 import { describeCustomer, describeSchedule } from '../ticket/ticket-texts';
 
 export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode {
-  const { id, shortCode, total, currency, order } = engagement;
+  const { id, shortCode, total, currency, order, address } = engagement;
   const [allergiesConfirmed, setAllergiesConfirmed] = useState(false);
   const now = useNow();
 
@@ -30,6 +34,7 @@ export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode
             </Text>
             <Icon icon={ChevronRight} size={18} color="muted" />
           </Row>
+          {order?.courier && <Badge icon={Bike} label={`${order.courier.firstName} delivers`} />}
           <UnreadBadge engagementId={id} app="partner" />
         </Stack>
       </Touchable>
@@ -39,6 +44,10 @@ export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode
         onConfirmedChange={setAllergiesConfirmed}
       />
       {order ? <OrderLines lines={order.lines} /> : <BookingSummary engagement={engagement} />}
+      {address && isViewerDelivering(engagement) && (
+        <AddressBlock label="Drop-off" address={address} />
+      )}
+      <DeliveryControls engagement={engagement} />
       <MoveButtons engagement={engagement} allergiesConfirmed={allergiesConfirmed} />
     </Card>
   );

@@ -67,12 +67,24 @@ function PastMessageLink({ activeEngagements }: { activeEngagements: Engagement[
   );
 }
 
+/** The first section that has work. The chef's own choice holds until another request arrives. */
+function useOpenSection(
+  sections: Record<InboxSection, Engagement[]>,
+): [InboxSection, (section: InboxSection) => void] {
+  const [choice, setChoice] = useState<{ section: InboxSection; seenRequestIds: string[] }>();
+  const requestIds = sections.new.map(({ id }) => id);
+  const chooseSection = (section: InboxSection): void =>
+    setChoice({ section, seenRequestIds: requestIds });
+
+  if (choice && requestIds.every((id) => choice.seenRequestIds.includes(id)))
+    return [choice.section, chooseSection];
+  return [INBOX_SECTIONS.find((name) => sections[name].length > 0) ?? 'new', chooseSection];
+}
+
 function InboxList({ engagements }: { engagements: Engagement[] }): ReactNode {
   const sections = groupInbox(engagements, useNow());
   const isSoundBlocked = useIsSoundBlocked();
-  const [chosenSection, setChosenSection] = useState<InboxSection>();
-  const section =
-    chosenSection ?? INBOX_SECTIONS.find((name) => sections[name].length > 0) ?? 'new';
+  const [section, chooseSection] = useOpenSection(sections);
   const options = INBOX_SECTIONS.map((value) => ({
     value,
     label: [SECTION_LABELS[value], sections[value].length].filter(Boolean).join(' · '),
@@ -90,7 +102,7 @@ function InboxList({ engagements }: { engagements: Engagement[] }): ReactNode {
             label="Orders"
             options={options}
             value={section}
-            onChange={setChosenSection}
+            onChange={chooseSection}
           />
           {isSoundBlocked && (
             <Button

@@ -1,5 +1,6 @@
 import { formatAllergenMatch } from '@chef-hire/core/diet/allergen-matches';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
 import { getDueAt, isUnanswered } from '@chef-hire/core/tracking/schedule';
 import { formatDeliveryWindow, formatTimestamp } from '@chef-hire/kit/engagements';
@@ -7,13 +8,15 @@ import { formatNumber } from '@chef-hire/kit/format';
 
 /** "As soon as possible", "Due 7:05 PM" or "Tomorrow, 6:00 PM – 6:30 PM". */
 export function describeSchedule(engagement: Engagement, now: Date): string {
-  const { order, booking } = engagement;
+  const { status, timeline, order, booking } = engagement;
   const timeZone = booking?.timeZone ?? order?.pickupAddress?.timeZone;
+  const latestEvent = timeline.at(-1);
+  if (isFinalStatus(status) && latestEvent) return `Ended ${formatTimestamp(latestEvent.at, now)}`;
   if (order?.windowStartAt) return formatDeliveryWindow(order.windowStartAt, now, timeZone);
-  if (order && isUnanswered(engagement)) return 'As soon as possible';
 
   const dueAt = getDueAt(engagement);
-  return dueAt ? `Due ${formatTimestamp(dueAt, now, timeZone)}` : 'Nothing due';
+  if (!dueAt || (order && isUnanswered(engagement))) return 'As soon as possible';
+  return `Due ${formatTimestamp(dueAt, now, timeZone)}`;
 }
 
 /** "Pat · rated 4.9 · Chicago 60622". */
