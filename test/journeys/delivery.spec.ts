@@ -3,13 +3,7 @@ import { LIVE_PATH } from '@chef-hire/core/common/live-events';
 import type { WebSocketRoute } from '@playwright/test';
 import { createParties, makeMoves, placeOrder } from '../support/engagements';
 import { createCourier, createMeal } from '../support/kitchens';
-import {
-  assignCourier,
-  declineRequest,
-  getCard,
-  openTicket,
-  pressMoveButtons,
-} from './steps/partner-steps';
+import { declineRequest, getCard, openTicket, pressMoveButtons } from './steps/partner-steps';
 import { expectStatus, getReachedSteps } from './steps/tracking-steps';
 import { expect, expectAccessible, test } from './support/journey-test';
 
@@ -36,7 +30,7 @@ test('the customer follows an assigned courier on the map until the delivery', a
   const getEastwardOffset = async () =>
     Number((await courierPin.boundingBox())?.x) - Number((await homePin.boundingBox())?.x);
 
-  await assignCourier(await openPartnerApp(parties.chef, `/orders/${order.id}`), 'Test Courier');
+  await parties.chef.put(`/api/orders/${order.id}/courier`, { courierId: courier.courierId });
   await expect(courierPage.getByRole('group', { name: 'Pickup' })).toContainText(
     '500 W Armitage Ave',
   );
