@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormState, type FieldValues } from 'react-hook-form';
+import { useFormState, type FieldErrors, type FieldValues } from 'react-hook-form';
 import { OFFLINE_REASON, useIsOnline } from '../data';
 import { Button, ErrorNotice, Stack, Text, type ButtonProps } from '../ui';
 import type { AppForm } from './use-app-form';
@@ -13,6 +13,16 @@ interface SubmitButtonProps<Values extends FieldValues, Output> extends Omit<
   offlineReason?: string | null;
 }
 
+/** An invalid text field takes the focus. Any other control may be out of view, so its error is repeated. */
+function summarizeFieldErrors(errors: FieldErrors): string | undefined {
+  const [, error] = Object.entries(errors).find(([name]) => name !== 'root') ?? [];
+  if (!error) return undefined;
+  const isFocusable = error.ref !== undefined && 'focus' in error.ref;
+  return !isFocusable && typeof error.message === 'string'
+    ? error.message
+    : 'Check the marked fields.';
+}
+
 /** Shows the form's pending state and its general error, and blocks submission while offline. */
 export function SubmitButton<Values extends FieldValues, Output>({
   form,
@@ -23,14 +33,14 @@ export function SubmitButton<Values extends FieldValues, Output>({
 }: SubmitButtonProps<Values, Output>): ReactNode {
   const isOnline = useIsOnline();
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
+  const summary = summarizeFieldErrors(errors);
 
   return (
     <Stack gap={8}>
       <ErrorNotice message={errors.root?.message} />
-      {hasFieldErrors && (
+      {summary !== undefined && (
         <Text size="small" color="danger" align="center">
-          Check the marked fields above.
+          {summary}
         </Text>
       )}
       <Button

@@ -5,7 +5,7 @@ import { getSpaceKeyProps } from './space-key';
 
 const SELECTION_ROLES: Role[] = ['checkbox', 'radio', 'switch', 'tab', 'option'];
 
-/** With `href` a control is a link. With only `onPress` it is a button. */
+/** A control is a link if it has `href`, and otherwise a button that calls `onPress`. */
 export interface PressProps {
   href?: Href;
   onPress?: () => void;
@@ -35,7 +35,7 @@ export function Touchable({
 
   if (href !== undefined && !isDisabled) {
     return (
-      <Link href={href} onPress={onPress} asChild>
+      <Link href={href} asChild>
         <Pressable {...pressableProps} />
       </Link>
     );
