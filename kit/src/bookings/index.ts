@@ -1,4 +1,3 @@
 export { BookingPriceLines } from './booking-price-lines';
 export { BookingSummary } from './booking-summary';
-export { findNextVisit } from './find-next-visit';
 export { VisitList } from './visit-list';

@@ -5,7 +5,6 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState, type ReactNode } from 'react';
 import { Button, ListGroup, Row, Section, showErrorToast } from '../ui';
 import { saveCalendarFile, skipVisits } from './booking-queries';
-import { findNextVisit } from './find-next-visit';
 import { SkipSheet } from './skip-sheet';
 import { VisitRow } from './visit-row';
 
@@ -39,7 +38,7 @@ export function VisitList({
   if (!booking || engagement.status === 'draft') return null;
 
   const isSeries = booking.visits.length > 1;
-  const nextVisit = findNextVisit(booking);
+  const nextVisit = booking.visits.find(({ status }) => status === 'planned');
   const skippableVisits = booking.visits.filter(({ canSkip }) => canSkip);
 
   return (

@@ -1,0 +1,274 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { createParties, makeMoves, placeBooking, placeOrder } from '../support/engagements';
+import { createAddress, createCustomer, createUser } from '../support/users';
+import { createKitchen } from '../support/kitchens';
+import { getVisitRow, selectOption, setStepper } from './steps/booking-steps';
+import { expectPriceLine, goToCheckout, payByCard } from './steps/customer-steps';
+import { confirmAllergies, openTicket, pressMoveButtons } from './steps/partner-steps';
+import { expectStatus } from './steps/tracking-steps';
+import { expect, expectAccessible, test } from './support/journey-test';
+
+async function expectRefusal(page: Page, message: string) {
+  await expect(page.getByRole('alert').filter({ hasText: message })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Go to checkout' })).toBeDisabled();
+}
+
+test('check 7: 2 hours for 6 guests are estimated as 3 hours and 2 guest fees, and a start 10 hours ahead is refused', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const { customer, kitchen } = await createParties(server);
+  const page = await openCustomerApp(customer, `/chefs/${kitchen.id}`);
+  await page.getByRole('tab', { name: 'Book this chef' }).click();
+  await page.getByRole('link', { name: 'Request a booking' }).click();
+
+  await setStepper(page, 'Hours', 2);
+  await setStepper(page, 'Guests', 6);
+
+  await expectPriceLine(page, '3 h × $40.00', '$120.00');
+  await expectPriceLine(page, '2 extra guests × $5.00', '$10.00');
+  await expectPriceLine(page, 'Total', '$130.00');
+
+  await selectOption(page, 'Saturday, February 13');
+  await selectOption(page, '4:00 AM, unavailable');
+
+  await expectRefusal(page, 'A booking must start at least 24 hours from now.');
+  await expectAccessible(page);
+});
+
+test('series: 8 weeks are booked, the chef confirms, the customer skips one and the first is completed', async ({
+  server,
+  openCustomerApp,
+  openPartnerApp,
+  advanceClock,
+}) => {
+  const { customer, kitchen, chef } = await createParties(server, {
+    customer: { allergens: ['peanuts'] },
+  });
+  const page = await openCustomerApp(customer, `/book/${kitchen.id}`);
+  const chefPage = await openPartnerApp(chef, '/orders');
+
+  await test.step('the customer books 8 Sundays', async () => {
+    await selectOption(page, 'Meal prep');
+    await selectOption(page, 'Sunday, February 21');
+    await selectOption(page, '10:00 AM');
+    await setStepper(page, 'Guests', 6);
+    await setStepper(page, 'Weeks', 8);
+    await expectPriceLine(page, '8 visits × $130.00', '$1,040.00');
+    await goToCheckout(page);
+    await payByCard(page);
+    await expectStatus(page, 'Requested');
+  });
+
+  await test.step('the chef confirms', async () => {
+    await openTicket(chefPage);
+    await confirmAllergies(chefPage);
+    await pressMoveButtons(chefPage, ['Accept']);
+    await expectStatus(page, 'Confirmed');
+    await expect(getVisitRow(page, 'Sun, Mar 14')).toContainText(
+      'Free to skip before Fri, Mar 12, 9:00 AM',
+    );
+  });
+
+  await test.step('the customer skips week 5', async () => {
+    await page.getByRole('button', { name: 'Skip Sun, Mar 21' }).click();
+    await expectPriceLine(page, 'Your refund', '$130.00');
+    await page.getByRole('button', { name: 'Skip this visit' }).click();
+    await expect(page.getByRole('main').getByText('Refunded $130.00')).toBeVisible();
+    await expect(getVisitRow(chefPage, 'Sun, Mar 21')).toContainText('Skipped');
+  });
+
+  await test.step('the chef completes the first visit', async () => {
+    await advanceClock(Date.parse('2027-02-21T09:30-06:00') - server.clock.now().getTime());
+    await chefPage.reload();
+    await pressMoveButtons(chefPage, ['Set out', 'Start cooking', 'Finish visit']);
+    await expect(getVisitRow(page, 'Sun, Feb 21')).toContainText('Done');
+    await expect(getVisitRow(page, 'Sun, Feb 28')).toContainText('Next visit');
+    await expectAccessible(page);
+  });
+});
+
+test('a phone in London books Saturday 7 PM in Los Angeles with a Saturday-only chef', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const timeZone = 'America/Los_Angeles';
+  const bookingHours = [{ weekday: 6, startMinute: 12 * 60, endMinute: 24 * 60 }];
+  const kitchen = await createKitchen(server, {
+    timeZone,
+    bookingHours,
+    serviceRegions: ['US-CA'],
+  });
+  const customer = await createUser(server);
+  await createAddress(server, customer.id, { isDefault: true, region: 'US-CA', timeZone });
+  const page = await openCustomerApp(customer, `/book/${kitchen.id}`, {
+    timezoneId: 'Europe/London',
+  });
+
+  await page.getByRole('button', { name: 'More dates' }).click();
+  await page.getByRole('button', { name: 'Next month' }).click();
+  await expect(page.getByRole('radio', { name: 'Sunday, March 21, unavailable' })).toBeVisible();
+  await selectOption(page, 'Saturday, March 20');
+  await selectOption(page, '7:00 PM');
+  await expect(page.getByText('Times are Los Angeles time.')).toBeVisible();
+  await goToCheckout(page);
+  const bookingId = await payByCard(page);
+
+  await expect(getVisitRow(page, 'Sat, Mar 20')).toContainText(
+    '7:00 PM – 10:00 PM Los Angeles time',
+  );
+  const { booking } = await customer.get(`/api/engagements/${bookingId}`);
+  expect(booking.visits).toMatchObject([{ startAt: '2027-03-21T02:00:00.000Z' }]);
+});
+
+test('the booking form names each thing that it refuses', async ({ server, openCustomerApp }) => {
+  const { customer, kitchen } = await createParties(server, {
+    kitchen: { daysOff: ['2027-02-15'], minHours: 12 },
+  });
+  await placeBooking({ customer: await createCustomer(server), kitchen });
+  await createAddress(server, customer.id, { label: 'Cabin', region: 'US-WI' });
+  const page = await openCustomerApp(customer, `/book/${kitchen.id}`);
+
+  await test.step('no start time', async () => {
+    await page.getByRole('button', { name: 'Go to checkout' }).click();
+    await expect(page.getByRole('alert').filter({ hasText: 'Choose a start time.' })).toBeVisible();
+  });
+
+  await test.step('hours, guests and weeks out of range', async () => {
+    await selectOption(page, 'Meal prep');
+    await setStepper(page, 'Guests', 1);
+    for (const name of ['Increase Hours', 'Decrease Guests', 'Decrease Weeks'])
+      await expect(page.getByRole('button', { name })).toBeDisabled();
+  });
+
+  await test.step('a time that is taken', async () => {
+    await selectOption(page, 'Sunday, February 21');
+    await selectOption(page, '10:00 AM, unavailable');
+    await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 21.');
+  });
+
+  await test.step('a day off', async () => {
+    await selectOption(page, 'Monday, February 15, unavailable');
+    await expectRefusal(page, 'The chef has the day off on Mon, Feb 15.');
+  });
+
+  await test.step('a later week that is taken', async () => {
+    await selectOption(page, 'Sunday, February 14');
+    await expect(page.getByRole('button', { name: 'Go to checkout' })).toBeEnabled();
+    await setStepper(page, 'Weeks', 2);
+    await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 21.');
+  });
+
+  await test.step("a venue outside the chef's regions", async () => {
+    await selectOption(page, 'Dinner');
+    await expect(page.getByRole('button', { name: 'Go to checkout' })).toBeEnabled();
+    await page.getByRole('button', { name: 'Home' }).click();
+    await page.getByRole('radio', { name: 'Cabin' }).click();
+    await expectRefusal(page, "This address is outside the chef's regions.");
+  });
+});
+
+test('returning from checkout keeps the typed text and edits the same draft', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const { customer, kitchen } = await createParties(server);
+  const page = await openCustomerApp(customer, `/book/${kitchen.id}`);
+  const dietaryNote = page.getByRole('textbox', { name: 'Diet and allergies' });
+  const menuWish = page.getByRole('textbox', { name: 'Menu wish' });
+  await selectOption(page, '8:00 PM');
+  await dietaryNote.fill('One guest is vegan');
+  await menuWish.fill('Dumplings, please');
+  const draftId = await goToCheckout(page);
+
+  await page.goBack();
+
+  await expect(dietaryNote).toHaveValue('One guest is vegan');
+  await expect(menuWish).toHaveValue('Dumplings, please');
+  expect(await goToCheckout(page)).toBe(draftId);
+});
+
+test('"Cancel the rest" keeps a visit under 48 hours away, and the calendar file follows', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const parties = await createParties(server);
+  const { id } = await placeBooking(parties, { startDate: '2027-02-14', repeatWeeks: 3 });
+  await makeMoves(server, parties.chef, id, ['accept']);
+  const page = await openCustomerApp(parties.customer, `/orders/${id}`);
+
+  await page.getByRole('button', { name: 'Cancel the rest' }).click();
+  await page.getByRole('button', { name: 'Cancel 2 visits' }).click();
+
+  await expect(page.getByText('Refunded $260.00')).toBeVisible();
+  await expect(getVisitRow(page, 'Sun, Feb 14')).toContainText(
+    "Can't be cancelled in the last 48 hours",
+  );
+
+  const pendingDownload = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Add to calendar' }).click();
+  const download = await pendingDownload;
+
+  const calendar = await readFile(await download.path(), 'utf8');
+  expect(calendar.match(/^STATUS:\w+/gm)).toEqual([
+    'STATUS:CONFIRMED',
+    'STATUS:CANCELLED',
+    'STATUS:CANCELLED',
+  ]);
+});
+
+test("the chef's calendar lists a day's visit and order, and links its cook list", async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  await placeBooking(parties, { repeatWeeks: 2 });
+  const order = await placeOrder(parties, { windowStartAt: '2027-02-15T18:00:00.000Z' });
+  const page = await openPartnerApp(parties.chef, '/calendar');
+
+  await selectOption(page, 'Monday, February 15, 1 scheduled');
+
+  await expect(page.getByRole('link', { name: order.shortCode })).toContainText(
+    '12:00 PM – 12:30 PM',
+  );
+  await expect(page.getByRole('link', { name: 'week 2 of 2' })).toContainText('10:00 AM – 1:00 PM');
+  await expect(
+    page.getByRole('link', { name: 'Cook list for Monday, February 15' }),
+  ).toHaveAttribute('href', '/partner/cook-list?date=2027-02-15');
+  await expectAccessible(page);
+});
+
+test('a chef turns bookings on and saves every setting', async ({ server, openPartnerApp }) => {
+  const { chef } = await createKitchen(server, {
+    offersBooking: false,
+    includesIngredients: false,
+    bookingHours: [],
+  });
+  const page = await openPartnerApp(chef, '/kitchen/booking');
+
+  await page.getByRole('switch', { name: 'Take bookings' }).click();
+  await page.getByRole('textbox', { name: 'Hourly rate' }).fill('$55');
+  await setStepper(page, 'Minimum hours', 2);
+  await page.getByRole('textbox', { name: 'Guest fee' }).fill('7.50');
+  await page.getByRole('switch', { name: 'Ingredients included' }).click();
+  await page.getByRole('textbox', { name: 'Saturday' }).fill('4-11pm');
+  await page.getByRole('textbox', { name: 'Travel limit' }).fill('10');
+  await selectOption(page, '30 min');
+  await page.getByRole('checkbox', { name: 'Saturday, February 20' }).click();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page).toHaveURL('/partner/kitchen');
+  expect(await chef.get('/api/kitchen')).toMatchObject({
+    offersBooking: true,
+    hourlyRate: 5500,
+    minHours: 2,
+    guestFee: 750,
+    includesIngredients: true,
+    bookingHours: [{ weekday: 6, startMinute: 16 * 60, endMinute: 23 * 60 }],
+    travelLimitMeters: 16_093,
+    travelBufferMinutes: 30,
+    daysOff: ['2027-02-20'],
+  });
+});
