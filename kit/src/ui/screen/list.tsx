@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, useIsDesktop, type Space } from '../theme';
+import { ListCell } from './list-cell';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
 /** Half of the gap between two columns. */
@@ -60,6 +61,7 @@ export function List<Item>({
       renderItem={({ item, index }) => (
         <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
       )}
+      CellRendererComponent={ListCell}
       numColumns={isDesktop ? desktopColumnCount : 1}
       ListHeaderComponent={
         <>
