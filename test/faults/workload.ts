@@ -1,6 +1,6 @@
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
-import { addDays, getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import type { Random } from 'random-js';
 import {
   APPROVED_CARD,

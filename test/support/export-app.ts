@@ -3,6 +3,13 @@ import path from 'node:path';
 
 export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
+export const OFFLINE_EXPO_ENVIRONMENT = {
+  ...process.env,
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_DOTENV: '1',
+};
+
 interface ExportOptions {
   /** The Expo project's directory, relative to the repository. */
   project: string;
@@ -23,10 +30,7 @@ export function exportApp({ project, platforms, outputDirectory, serverUrl = '' 
     {
       cwd: path.join(REPOSITORY_DIRECTORY, project),
       env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_DOTENV: '1',
+        ...OFFLINE_EXPO_ENVIRONMENT,
         EXPO_PUBLIC_API_URL: serverUrl,
       },
       encoding: 'utf8',

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../common/durations';
-import { addDays, resolveWallClockMs } from '../hours/wall-clock';
+import { addDays } from '../hours/calendar-dates';
+import { resolveWallClockMs } from '../hours/wall-clock';
 import { findFirstFreeDate, listDaySlots } from './availability';
 import { describeClosedDay, listSeriesProblems } from './booking-problems';
 import type { BookingCalendar } from './schemas';

@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/durations';
 import { isCoveredBy, isOverlapping, mergeIntervals, type Interval } from '../hours/intervals';
 import { MINUTES_PER_DAY } from '../hours/schemas';
-import { addDays, getLocalDate, resolveWallClockMs } from '../hours/wall-clock';
+import { addDays, getLocalDate } from '../hours/calendar-dates';
+import { resolveWallClockMs } from '../hours/wall-clock';
 import { listWeeklyPeriods } from '../hours/weekly-periods';
 import { listDates } from './month-grid';
 import type { BookingCalendar } from './schemas';

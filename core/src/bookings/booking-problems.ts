@@ -1,5 +1,5 @@
 import type { DraftProblem } from '../engagements/draft';
-import { getLocalDate, getWeekday } from '../hours/wall-clock';
+import { getLocalDate, getWeekday } from '../hours/calendar-dates';
 import { getPublicPoint } from '../orders/delivery-area';
 import { computeDistanceMeters, type Point } from '../places/geometry';
 import {

@@ -1,6 +1,5 @@
 // A month is an ISO string, such as 2027-02.
-import { Temporal } from 'temporal-polyfill';
-import { addDays, getWeekday } from '../hours/wall-clock';
+import { addDays, getWeekday } from '../hours/calendar-dates';
 
 const DAYS_PER_WEEK = 7;
 
@@ -12,7 +11,9 @@ export function getMonth(date: string): string {
 }
 
 export function addMonths(month: string, monthCount: number): string {
-  return Temporal.PlainYearMonth.from(month).add({ months: monthCount }).toString();
+  const firstDay = new Date(`${month}-01`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getMonth(firstDay.toISOString());
 }
 
 export function listDates(firstDate: string, dayCount: number): string[] {

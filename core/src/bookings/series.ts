@@ -1,7 +1,8 @@
 import { Temporal } from 'temporal-polyfill';
 import { HOUR_MS } from '../common/durations';
 import type { Interval } from '../hours/intervals';
-import { addDays, resolveWallClockMs } from '../hours/wall-clock';
+import { addDays } from '../hours/calendar-dates';
+import { resolveWallClockMs } from '../hours/wall-clock';
 
 const DATE_FORMAT = { weekday: 'short', month: 'short', day: 'numeric' } as const;
 

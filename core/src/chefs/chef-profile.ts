@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/scalars';
 import { dietSchema } from '../diet/vocabulary';
-import { openStateSchema } from '../hours/opening';
+import { openStateSchema } from '../hours/open-state';
 import { weeklyHoursSchema } from '../hours/schemas';
 import { regionSchema } from '../places/place';
 

@@ -3,7 +3,7 @@ import { pageQuerySchema } from '../common/pagination';
 import { dateSchema, queryBooleanSchema } from '../common/scalars';
 import { createSingleLineSchema } from '../common/text';
 import { dietSchema } from '../diet/vocabulary';
-import { openStateSchema } from '../hours/opening';
+import { openStateSchema } from '../hours/open-state';
 import { regionCodeSchema } from '../places/address';
 import { pointSchema } from '../places/geometry';
 

@@ -1,9 +1,8 @@
-import * as z from 'zod';
 import { DAY_MS } from '../common/durations';
-import { instantSchema } from '../common/scalars';
 import { mergeIntervals, type Interval } from './intervals';
+import type { OpenState } from './open-state';
 import type { WeeklyHours } from './schemas';
-import { getLocalDate } from './wall-clock';
+import { getLocalDate } from './calendar-dates';
 import { listWeeklyPeriods, type ChefCalendar } from './weekly-periods';
 
 /** Covers the 7 days of ordering ahead. */
@@ -13,16 +12,6 @@ export interface KitchenSchedule extends ChefCalendar {
   openingHours: WeeklyHours;
   pausedUntil: Date | null;
 }
-
-export const openStateSchema = z.object({
-  isOpen: z.boolean(),
-  closesAt: instantSchema
-    .nullable()
-    .describe('Null when closed, or open for the whole coming week'),
-  opensAt: instantSchema.nullable().describe('Null when open, or closed for the whole coming week'),
-  timeZone: z.string(),
-});
-export type OpenState = z.infer<typeof openStateSchema>;
 
 /** When the kitchen is open in the coming week, from `now` or the end of its pause. */
 export function listOpenIntervals(kitchen: KitchenSchedule, now: Date): Interval[] {

@@ -1,6 +1,7 @@
 import type { Interval } from './intervals';
 import type { WeeklyHours } from './schemas';
-import { addDays, getLocalDate, getWeekday, resolveWallClockMs } from './wall-clock';
+import { addDays, getLocalDate, getWeekday } from './calendar-dates';
+import { resolveWallClockMs } from './wall-clock';
 
 export interface ChefCalendar {
   timeZone: string;

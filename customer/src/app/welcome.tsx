@@ -1,1 +1,3 @@
-export { WelcomeScreen as default } from '../features/profile/welcome-screen';
+import { deferScreen } from '../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.WelcomeScreen);

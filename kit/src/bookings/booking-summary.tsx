@@ -1,7 +1,7 @@
 import { describeIngredients, describeOccasion } from '@chef-hire/core/bookings/descriptions';
 import type { BookingDetails, Visit } from '@chef-hire/core/bookings/schemas';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';

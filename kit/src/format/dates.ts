@@ -1,7 +1,7 @@
 // Each `timeZone` defaults to the device's. A time in a zone whose clocks differ is labelled.
 import { DAY_MS, MINUTE_MS } from '@chef-hire/core/common/durations';
 import { memoize } from '@chef-hire/core/common/memoize';
-import { getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { DEVICE_LOCALE, DEVICE_TIME_ZONE } from './locale';
 
 type Instant = Date | string | number;

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@chef-hire/core/common/durations';
-import type { OpenState } from '@chef-hire/core/hours/opening';
-import { getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import type { OpenState } from '@chef-hire/core/hours/open-state';
+import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { formatCalendarDate, formatTime } from './dates';
 
 /** "5:00 PM" today, "Friday 5:00 PM" this week, and with the date once the weekday is ambiguous. */

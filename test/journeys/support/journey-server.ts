@@ -3,7 +3,8 @@ import { createServer, type AddressInfo } from 'node:net';
 import { createWebAppsFeature } from '@chef-hire/server/platform/http/web-apps';
 import { DEFAULT_START_TIME } from '../../support/test-clock';
 import { startTestServer, type TestServerOptions } from '../../support/test-server';
-import { getBuildDirectory } from './web-builds';
+
+export type WebAppDirectories = Parameters<typeof createWebAppsFeature>[0];
 
 const LOOPBACK_HOST = '127.0.0.1';
 
@@ -32,13 +33,10 @@ async function findFreePort() {
 /** Starts a test server that also serves both web builds. PUBLIC_URL needs the port before it listens. */
 export async function startJourneyServer(
   databaseUrl: string,
+  webAppDirectories: WebAppDirectories,
   { variables, extraFeatures = [], ...overrides }: TestServerOptions,
 ) {
   const port = await findFreePort();
-  const webApps = createWebAppsFeature({
-    customerDirectory: getBuildDirectory('customer'),
-    partnerDirectory: getBuildDirectory('partner'),
-  });
   return startTestServer(databaseUrl, {
     clock: createRunningClock(),
     variables: {
@@ -47,7 +45,7 @@ export async function startJourneyServer(
       PUBLIC_URL: `http://${LOOPBACK_HOST}:${port}`,
       ...variables,
     },
-    extraFeatures: [webApps, ...extraFeatures],
+    extraFeatures: [createWebAppsFeature(webAppDirectories), ...extraFeatures],
     ...overrides,
   });
 }

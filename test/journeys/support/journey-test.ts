@@ -9,7 +9,8 @@ import {
   type Page,
 } from '@playwright/test';
 import type { TestServer, TestServerOptions } from '../../support/test-server';
-import { startJourneyServer } from './journey-server';
+import { startJourneyServer, type WebAppDirectories } from './journey-server';
+import { getBuildDirectory } from './web-builds';
 
 export { expect };
 export { expectAccessible } from './expect-accessible';
@@ -34,6 +35,7 @@ type OpenApp = (
 
 interface JourneyFixtures {
   serverOptions: TestServerOptions;
+  webAppDirectories: WebAppDirectories;
   server: TestServer;
   /** A console error fails the test unless it matches one of these. A test may add to them. */
   allowedConsoleErrors: RegExp[];
@@ -63,10 +65,17 @@ function recordErrors(context: BrowserContext, errors: string[]) {
 
 export const test = baseTest.extend<JourneyFixtures>({
   serverOptions: [{}, { option: true }],
+  webAppDirectories: [
+    {
+      customerDirectory: getBuildDirectory('customer'),
+      partnerDirectory: getBuildDirectory('partner'),
+    },
+    { option: true },
+  ],
 
-  async server({ serverOptions }, use) {
+  async server({ serverOptions, webAppDirectories }, use) {
     const databaseUrl = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
-    const server = await startJourneyServer(databaseUrl, serverOptions);
+    const server = await startJourneyServer(databaseUrl, webAppDirectories, serverOptions);
     await use(server);
     await server.stop();
     await dropDatabase(databaseUrl);

@@ -1,1 +1,3 @@
-export { CartScreen as default } from '../../features/cart/cart-screen';
+import { deferScreen } from '../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.CartScreen);

@@ -1,1 +1,3 @@
-export { FavouritesScreen as default } from '../../features/favourites/favourites-screen';
+import { deferScreen } from '../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.FavouritesScreen);

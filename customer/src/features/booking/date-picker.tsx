@@ -1,6 +1,6 @@
 import { listDates } from '@chef-hire/core/bookings/month-grid';
 import { MAX_ADVANCE_DAYS } from '@chef-hire/core/bookings/time-limits';
-import { addDays } from '@chef-hire/core/hours/wall-clock';
+import { addDays } from '@chef-hire/core/hours/calendar-dates';
 import { MonthCalendar } from '@chef-hire/kit/calendar';
 import { formatCalendarDate } from '@chef-hire/kit/format';
 import { Button, Row, Sheet, Stack, Text } from '@chef-hire/kit/ui';

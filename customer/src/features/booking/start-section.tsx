@@ -1,7 +1,8 @@
 import { hasFreeSlot, listDaySlots } from '@chef-hire/core/bookings/availability';
 import { describeClosedDay } from '@chef-hire/core/bookings/booking-problems';
 import type { BookingCalendar } from '@chef-hire/core/bookings/schemas';
-import { getLocalDate, resolveWallClockMs } from '@chef-hire/core/hours/wall-clock';
+import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
+import { resolveWallClockMs } from '@chef-hire/core/hours/wall-clock';
 import { getTimeZoneLabel } from '@chef-hire/kit/format';
 import { FieldError, LiveRegion, Notice, Stack, Text } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';

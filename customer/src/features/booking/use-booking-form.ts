@@ -11,7 +11,7 @@ import {
 } from '@chef-hire/core/bookings/schemas';
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import type { DraftProblem } from '@chef-hire/core/engagements/draft';
-import { getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { createDietaryNote } from '@chef-hire/core/orders/dietary-note';
 import { createId } from '@chef-hire/kit/data';
 import { useAppForm, type AppForm } from '@chef-hire/kit/forms';

@@ -1,7 +1,7 @@
 import { INCLUDED_GUEST_COUNT } from '@chef-hire/core/bookings/estimate';
 import { MAX_HOURS } from '@chef-hire/core/bookings/schemas';
 import { bookingSettingsSchema } from '@chef-hire/core/chefs/kitchen-settings';
-import { getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { formatDuration, useNow } from '@chef-hire/kit/format';
 import { FormChipGroup, FormStepper, FormSwitch, useAppForm } from '@chef-hire/kit/forms';
 import { Card, Section } from '@chef-hire/kit/ui';

@@ -1,5 +1,5 @@
 import { MAX_ADVANCE_DAYS } from '@chef-hire/core/bookings/time-limits';
-import { addDays } from '@chef-hire/core/hours/wall-clock';
+import { addDays } from '@chef-hire/core/hours/calendar-dates';
 import { MonthCalendar } from '@chef-hire/kit/calendar';
 import { formatCalendarDate } from '@chef-hire/kit/format';
 import { Chip, ChipRow, FieldError, Section } from '@chef-hire/kit/ui';

@@ -2,7 +2,7 @@ import { createAgenda } from '@chef-hire/core/bookings/agenda';
 import { MAX_ADVANCE_DAYS } from '@chef-hire/core/bookings/time-limits';
 import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { addDays, getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { MonthCalendar } from '@chef-hire/kit/calendar';
 import { QueryView } from '@chef-hire/kit/data';
 import { useInbox } from '@chef-hire/kit/engagements';

@@ -1,6 +1,6 @@
 import { formatCount } from '@chef-hire/core/common/text';
 import type { EarningsWeek } from '@chef-hire/core/earnings/earnings';
-import { addDays } from '@chef-hire/core/hours/wall-clock';
+import { addDays } from '@chef-hire/core/hours/calendar-dates';
 import { useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatCalendarDate } from '@chef-hire/kit/format';
 import { Card, Heading, Notice, PriceLines } from '@chef-hire/kit/ui';

@@ -2,7 +2,7 @@ import type { SkipRequest } from '@chef-hire/core/bookings/schemas';
 import { formatVisitDate } from '@chef-hire/core/bookings/series';
 import { findSkipRefusal } from '@chef-hire/core/bookings/skipping';
 import { formatCount } from '@chef-hire/core/common/text';
-import { getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import { listVisits, markVisitsSkipped, type VisitRecord } from '../bookings';

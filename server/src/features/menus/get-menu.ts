@@ -1,5 +1,5 @@
 import { getOpenState, getServiceDate, type KitchenSchedule } from '@chef-hire/core/hours/opening';
-import { addDays, getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import type {
   KitchenCategory,
   KitchenMeal,

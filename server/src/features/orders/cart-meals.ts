@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from '@chef-hire/core/hours/wall-clock';
+import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import type { Allergen } from '@chef-hire/core/diet/vocabulary';
 import { countPortions } from '@chef-hire/core/orders/cart-lines';
 import type { OrderLineInput } from '@chef-hire/core/orders/schemas';

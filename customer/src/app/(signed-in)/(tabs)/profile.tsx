@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '../../../features/profile/profile-screen';
+import { deferScreen } from '../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.ProfileScreen);

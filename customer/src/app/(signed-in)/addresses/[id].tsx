@@ -1,1 +1,3 @@
-export { EditAddressScreen as default } from '../../../features/addresses/address-screens';
+import { deferScreen } from '../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.EditAddressScreen);

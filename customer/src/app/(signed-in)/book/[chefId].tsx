@@ -1,1 +1,3 @@
-export { BookingRequestScreen as default } from '../../../features/booking/booking-request-screen';
+import { deferScreen } from '../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.BookingRequestScreen);

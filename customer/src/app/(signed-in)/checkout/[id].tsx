@@ -1,1 +1,3 @@
-export { CheckoutScreen as default } from '../../../features/checkout/checkout-screen';
+import { deferScreen } from '../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.CheckoutScreen);

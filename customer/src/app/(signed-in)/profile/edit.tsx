@@ -1,1 +1,3 @@
-export { EditProfileScreen as default } from '../../../features/profile/edit-profile-screen';
+import { deferScreen } from '../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.EditProfileScreen);

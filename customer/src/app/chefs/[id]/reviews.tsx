@@ -1,1 +1,3 @@
-export { ChefReviewsScreen as default } from '../../../features/reviews/chef-reviews-screen';
+import { deferScreen } from '../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.ChefReviewsScreen);

@@ -1,1 +1,3 @@
-export { TrackingScreen as default } from '../../../../features/tracking/tracking-screen';
+import { deferScreen } from '../../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.TrackingScreen);

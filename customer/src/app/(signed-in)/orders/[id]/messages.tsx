@@ -1,1 +1,3 @@
-export { ConversationScreen as default } from '@chef-hire/kit/messages';
+import { deferScreen } from '../../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.ConversationScreen);

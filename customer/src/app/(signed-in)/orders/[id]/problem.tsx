@@ -1,1 +1,3 @@
-export { ReportProblemScreen as default } from '@chef-hire/kit/problems';
+import { deferScreen } from '../../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.ReportProblemScreen);

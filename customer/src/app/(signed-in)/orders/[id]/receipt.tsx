@@ -1,1 +1,3 @@
-export { ReceiptScreen as default } from '../../../../features/orders/receipt-screen';
+import { deferScreen } from '../../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.ReceiptScreen);

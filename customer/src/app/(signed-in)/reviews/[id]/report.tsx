@@ -1,1 +1,3 @@
-export { ReportReviewScreen as default } from '@chef-hire/kit/problems';
+import { deferScreen } from '../../../../layouts/defer-screen';
+
+export default deferScreen((screens) => screens.ReportReviewScreen);
