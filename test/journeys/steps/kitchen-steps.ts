@@ -17,7 +17,7 @@ async function submitForm(page: Page, buttonName: string) {
   await expect(button).toBeHidden();
 }
 
-async function uploadPhoto(page: Page, fieldLabel: string) {
+export async function uploadPhoto(page: Page, fieldLabel: string) {
   const image = sharp({ create: { width: 64, height: 64, channels: 3, background: 'tan' } });
   const pendingChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: `Add photo: ${fieldLabel}` }).click();
