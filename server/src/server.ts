@@ -98,12 +98,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
       for (const feature of features) await feature.initialize?.(context);
     });
 
-    const worker = await startWorker(
-      context,
-      workerPool,
-      features.flatMap((feature) => feature.jobs ?? []),
-    );
-    shutdownSteps.push(() => worker.stop());
+    const jobHandlers = features.flatMap((feature) => feature.jobs ?? []);
+    shutdownSteps.push(startWorker(context, workerPool, jobHandlers));
 
     const sweeper = startSweeper(
       context,

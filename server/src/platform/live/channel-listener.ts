@@ -1,9 +1,7 @@
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 import { createClient } from '../database/connection';
-
-const RECONNECT_DELAY_MS = 500;
+import { keepRunning } from '../keep-running';
 
 interface ChannelListenerOptions {
   databaseUrl: string;
@@ -15,41 +13,27 @@ interface ChannelListenerOptions {
 }
 
 /** Keeps a LISTEN connection open until the returned function is called. */
-export function startChannelListener(options: ChannelListenerOptions): () => Promise<void> {
-  const abortController = new AbortController();
-  const { signal } = abortController;
-
-  async function listenUntilDisconnected(): Promise<void> {
-    const client = createClient(options.databaseUrl);
-    client.on('error', logError);
+export function startChannelListener({
+  databaseUrl,
+  channel,
+  logger,
+  onPayload,
+  onListening,
+}: ChannelListenerOptions): () => Promise<void> {
+  return keepRunning('channel listener', logger, async (stopSignal) => {
+    const client = createClient(databaseUrl);
+    // A dropped connection can emit several errors, and one without a listener would end the process.
+    client.on('error', (error) => logger.debug({ err: error }, 'LISTEN connection error'));
     client.on('notification', ({ payload }) => {
-      if (payload) options.onPayload(payload);
+      if (payload) onPayload(payload);
     });
     try {
       await client.connect();
-      await client.query(`listen ${client.escapeIdentifier(options.channel)}`);
-      options.onListening();
-      await once(client, 'end', { signal });
+      await client.query(`listen ${client.escapeIdentifier(channel)}`);
+      onListening();
+      await once(client, 'end', { signal: stopSignal });
     } finally {
       await client.end();
     }
-  }
-
-  function logError(error: unknown): void {
-    if (!signal.aborted)
-      options.logger.warn({ err: error, channel: options.channel }, 'LISTEN connection lost');
-  }
-
-  async function listenUntilAborted(): Promise<void> {
-    while (!signal.aborted) {
-      await listenUntilDisconnected().catch(logError);
-      await sleep(RECONNECT_DELAY_MS, undefined, { signal }).catch(logError);
-    }
-  }
-
-  const listening = listenUntilAborted();
-  return async () => {
-    abortController.abort();
-    await listening;
-  };
+  });
 }
