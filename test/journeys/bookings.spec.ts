@@ -124,11 +124,15 @@ test('a phone in London books Saturday 7 PM in Los Angeles with a Saturday-only 
 
 test('the booking form names each thing that it refuses', async ({ server, openCustomerApp }) => {
   const { customer, kitchen } = await createParties(server, {
-    kitchen: { daysOff: ['2027-02-15'], minHours: 12 },
+    kitchen: { daysOff: ['2027-02-22'], minHours: 12 },
   });
-  await placeBooking({ customer: await createCustomer(server), kitchen });
+  await placeBooking(
+    { customer: await createCustomer(server), kitchen },
+    { startDate: '2027-02-28' },
+  );
   await createAddress(server, customer.id, { label: 'Cabin', region: 'US-WI' });
-  const page = await openCustomerApp(customer, `/book/${kitchen.id}`);
+  const page = await openCustomerApp(customer, `/chefs/${kitchen.id}?tab=book&date=2027-02-21`);
+  await page.getByRole('link', { name: 'Request a booking' }).click();
 
   await test.step('no start time', async () => {
     await page.getByRole('button', { name: 'Go to checkout' }).click();
@@ -143,21 +147,21 @@ test('the booking form names each thing that it refuses', async ({ server, openC
   });
 
   await test.step('a time that is taken', async () => {
-    await selectOption(page, 'Sunday, February 21');
+    await selectOption(page, 'Sunday, February 28');
     await selectOption(page, '10:00 AM, unavailable');
-    await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 21.');
+    await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 28.');
   });
 
   await test.step('a day off', async () => {
-    await selectOption(page, 'Monday, February 15, unavailable');
-    await expectRefusal(page, 'The chef has the day off on Mon, Feb 15.');
+    await selectOption(page, 'Monday, February 22, unavailable');
+    await expectRefusal(page, 'The chef has the day off on Mon, Feb 22.');
   });
 
   await test.step('a later week that is taken', async () => {
-    await selectOption(page, 'Sunday, February 14');
+    await selectOption(page, 'Sunday, February 21');
     await expect(page.getByRole('button', { name: 'Go to checkout' })).toBeEnabled();
     await setStepper(page, 'Weeks', 2);
-    await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 21.');
+    await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 28.');
   });
 
   await test.step("a venue outside the chef's regions", async () => {

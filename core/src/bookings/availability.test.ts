@@ -91,7 +91,7 @@ test('starts that the clocks skip are not listed', () => {
 test('the first free date is after a day off', () => {
   const calendar = createCalendar({ daysOff: ['2027-02-14'] });
 
-  expect(findFirstFreeDate(calendar, SUNDAY, NOW)).toBe('2027-02-21');
+  expect(findFirstFreeDate(calendar, { ...SUNDAY, date: '2027-02-14' }, NOW)).toBe('2027-02-21');
 });
 
 test.for([

@@ -125,12 +125,12 @@ export function hasFreeSlot(calendar: BookingCalendar, day: VisitDay, now: Date)
   return listDaySlots(calendar, day, now).some(({ isFree }) => isFree);
 }
 
-/** Searches only the coming month, because it runs while the booking form opens. */
+/** Searches only one month from `firstDay`, because it runs while the booking form opens. */
 export function findFirstFreeDate(
   calendar: BookingCalendar,
-  visit: Omit<VisitDay, 'date'>,
+  firstDay: VisitDay,
   now: Date,
 ): string | undefined {
-  const dates = listDates(getLocalDate(now, visit.timeZone), FREE_DATE_SEARCH_DAY_COUNT);
-  return dates.find((date) => hasFreeSlot(calendar, { ...visit, date }, now));
+  const dates = listDates(firstDay.date, FREE_DATE_SEARCH_DAY_COUNT);
+  return dates.find((date) => hasFreeSlot(calendar, { ...firstDay, date }, now));
 }

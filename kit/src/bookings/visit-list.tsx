@@ -39,7 +39,10 @@ export function VisitList({
 
   const isSeries = booking.visits.length > 1;
   const nextVisit = booking.visits.find(({ status }) => status === 'planned');
-  const skippableVisits = booking.visits.filter(({ canSkip }) => canSkip);
+  const visitInProgress = engagement.status === 'confirmed' ? undefined : nextVisit;
+  const cancellableVisits = booking.visits.filter(
+    (visit) => visit.canSkip && visit !== visitInProgress,
+  );
 
   return (
     <Section title={isSeries ? 'Visits' : 'Visit'}>
@@ -59,12 +62,12 @@ export function VisitList({
       {nextVisit && (
         <Row wrap justify="space-between">
           <AddToCalendarButton engagement={engagement} />
-          {skippableVisits.length > 1 && (
+          {cancellableVisits.length > 1 && (
             <Button
               variant="plain"
               size="small"
               label="Cancel the rest"
-              onPress={() => setVisitsToSkip(skippableVisits)}
+              onPress={() => setVisitsToSkip(cancellableVisits)}
             />
           )}
         </Row>

@@ -42,11 +42,11 @@ export function VisitRow(props: VisitRowProps): ReactNode {
           </Text>
           {isInSeries && isNext && <Badge label="Next visit" tone="caution" />}
         </Row>
-        {!isSkipped && (
+        {isNext && (
           <Text size="small">{formatTimeRange(visit.startAt, visit.endAt, timeZone)}</Text>
         )}
         {hasDeadline && (
-          <Text size="caption" color="muted">
+          <Text size="small" color="muted">
             {describeDeadline(props)}
           </Text>
         )}

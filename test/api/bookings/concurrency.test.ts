@@ -4,6 +4,7 @@ import { listProviderPayments, saveBookingDraft, sendPayment } from '../../suppo
 import { createKitchen } from '../../support/kitchens';
 import type { TestServer } from '../../support/test-server';
 import { createCustomer } from '../../support/users';
+import { createRequestedBooking } from './booking-fixtures';
 
 /** Each request has its own customer, and they alternate between two servers. Returns the sorted outcomes. */
 async function paySimultaneously(server: TestServer, requests: object[]) {
@@ -61,4 +62,20 @@ test('of 20 simultaneous overlapping requests, multi-week ones among them, exact
   const outcomes = await paySimultaneously(server, requests);
 
   expect(outcomes).toEqual([WINNING_OUTCOME, ...Array(19).fill(LOSING_OUTCOME)]);
+});
+
+test('the database itself refuses a visit that overlaps another', async ({ server }) => {
+  const { kitchen, booking } = await createRequestedBooking(server);
+  const endAt = new Date('2027-02-21T15:00-06:00');
+
+  const insertion = server.db.insertInto('visits').values({
+    engagementId: booking.id,
+    chefId: kitchen.id,
+    weekNumber: 2,
+    startAt: new Date('2027-02-21T13:59-06:00'),
+    endAt,
+    busyUntil: endAt,
+  });
+
+  await expect(insertion.execute()).rejects.toMatchObject({ constraint: 'visits_no_overlap' });
 });

@@ -22,8 +22,8 @@ export async function saveBookingDraft(id: string, draft: BookingDraft): Promise
     );
     await cacheEngagement(engagement);
   } catch (error) {
-    // The form applies the server's rules, so a refusal means that its availability is stale.
-    void invalidatePaths('/api/chefs/{id}/availability');
+    // The form applies the server's rules, so a refusal means that its data on the chef is stale.
+    void invalidatePaths('/api/chefs/{id}');
     throw error;
   }
 }

@@ -2,6 +2,7 @@ import { estimateBooking } from '@chef-hire/core/bookings/estimate';
 import { OCCASION_LABELS, occasionSchema, type Occasion } from '@chef-hire/core/bookings/schemas';
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { addMilliseconds } from '@chef-hire/core/common/durations';
+import { dateSchema } from '@chef-hire/core/common/scalars';
 import { QueryScreen, useMe, useMoneyFormatter } from '@chef-hire/kit/data';
 import { useNow } from '@chef-hire/kit/format';
 import { FormTextField, SubmitButton, useUnsavedChangesGuard } from '@chef-hire/kit/forms';
@@ -119,6 +120,7 @@ function BookingRequestLoader({ chef }: { chef: ChefProfile }): ReactNode {
   const availabilityQuery = useAvailability(chef.id);
   const addressesQuery = useAddresses();
   const profile = useMe().data;
+  const { date } = useLocalSearchParams();
   const elapsedSinceFetchMs = useNow().getTime() - availabilityQuery.dataUpdatedAt;
   if (!profile) return null;
 
@@ -132,6 +134,7 @@ function BookingRequestLoader({ chef }: { chef: ChefProfile }): ReactNode {
               calendar={availability}
               addresses={addresses.items}
               profile={profile}
+              requestedDate={dateSchema.safeParse(date).data}
               now={addMilliseconds(new Date(availability.serverTime), elapsedSinceFetchMs)}
             />
           )}

@@ -16,6 +16,7 @@ import {
   Stack,
   Text,
 } from '@chef-hire/kit/ui';
+import { useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -72,6 +73,7 @@ export function BookingsNotOffered(): ReactNode {
 
 export function BookingTab({ chef }: { chef: ChefProfile }): ReactNode {
   const formatAmount = useMoneyFormatter();
+  const { date } = useLocalSearchParams<{ date?: string }>();
   if (!chef.offersBooking) return <BookingsNotOffered />;
 
   return (
@@ -83,7 +85,10 @@ export function BookingTab({ chef }: { chef: ChefProfile }): ReactNode {
             {formatCount(chef.minHours, 'hour')} minimum, for a dinner, party, event or meal prep
           </Text>
         </Stack>
-        <Button label="Request a booking" href={`/book/${chef.id}`} />
+        <Button
+          label="Request a booking"
+          href={{ pathname: `/book/${chef.id}`, params: { date } }}
+        />
       </Card>
       <BookingTerms chef={chef} />
     </Stack>

@@ -1,6 +1,6 @@
 import type { Profile } from '@chef-hire/core/accounts/profile';
 import type { SavedAddress } from '@chef-hire/core/accounts/saved-address';
-import { findFirstFreeDate } from '@chef-hire/core/bookings/availability';
+import { findFirstFreeDate, hasFreeSlot } from '@chef-hire/core/bookings/availability';
 import { listSeriesProblems, listVenueProblems } from '@chef-hire/core/bookings/booking-problems';
 import { getBilledHours } from '@chef-hire/core/bookings/estimate';
 import {
@@ -11,7 +11,7 @@ import {
 } from '@chef-hire/core/bookings/schemas';
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import type { DraftProblem } from '@chef-hire/core/engagements/draft';
-import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
+import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { createDietaryNote } from '@chef-hire/core/orders/dietary-note';
 import { createId } from '@chef-hire/kit/data';
 import { useAppForm, type AppForm } from '@chef-hire/kit/forms';
@@ -31,6 +31,8 @@ export interface BookingFormInputs {
   /** The default address comes first. */
   addresses: SavedAddress[];
   profile: Profile;
+  /** The date that the customer searched for in Discover. */
+  requestedDate: string | undefined;
   /** On the server's clock. */
   now: Date;
 }
@@ -45,16 +47,26 @@ export interface BookingForm {
   problems: DraftProblem[];
 }
 
+function getDefaultDate(inputs: BookingFormInputs, timeZone: string): string {
+  const { chef, calendar, requestedDate, now } = inputs;
+  const day = { timeZone, billedHours: chef.minHours };
+  if (requestedDate && hasFreeSlot(calendar, { ...day, date: requestedDate }, now)) {
+    return requestedDate;
+  }
+  // Most of tomorrow's times can be too soon, which would open the form on a day of refusals.
+  const dayAfterTomorrow = addDays(getLocalDate(now, timeZone), 2);
+  return findFirstFreeDate(calendar, { ...day, date: dayAfterTomorrow }, now) ?? dayAfterTomorrow;
+}
+
 function createDefaultValues(inputs: BookingFormInputs): BookingFormValues {
-  const { chef, calendar, addresses, profile, now } = inputs;
+  const { chef, addresses, profile } = inputs;
   const [venue] = addresses;
   const { timeZone } = venue ?? chef;
-  const firstFreeDate = findFirstFreeDate(calendar, { timeZone, billedHours: chef.minHours }, now);
   return {
     chefId: chef.id,
     addressId: venue?.id ?? '',
     occasion: 'dinner',
-    startDate: firstFreeDate ?? getLocalDate(now, timeZone),
+    startDate: getDefaultDate(inputs, timeZone),
     hours: chef.minHours,
     guests: DEFAULT_GUEST_COUNT,
     repeatWeeks: 1,
