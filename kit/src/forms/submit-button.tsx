@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormState, type FieldErrors, type FieldValues } from 'react-hook-form';
+import { get, useFormState, type FieldErrors, type FieldValues } from 'react-hook-form';
 import { OFFLINE_REASON, useIsOnline } from '../data';
 import { Button, ErrorNotice, Stack, Text, type ButtonProps } from '../ui';
 import type { AppForm } from './use-app-form';
@@ -17,7 +17,7 @@ interface SubmitButtonProps<Values extends FieldValues, Output> extends Omit<
 function summarizeFieldErrors(errors: FieldErrors): string | undefined {
   const [, error] = Object.entries(errors).find(([name]) => name !== 'root') ?? [];
   if (!error) return undefined;
-  const isFocusable = error.ref !== undefined && 'focus' in error.ref;
+  const isFocusable = get(error, 'ref.focus') !== undefined;
   return !isFocusable && typeof error.message === 'string'
     ? error.message
     : 'Check the marked fields.';
