@@ -5,12 +5,14 @@ import { MAX_QUANTITY } from '@chef-hire/core/orders/schemas';
 import { getPhotoUrl, useMoneyFormatter } from '@chef-hire/kit/data';
 import { Button, FieldError, Photo, Row, Stack, Stepper, Text, TextLink } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { DietaryBadges } from '../menu/meal-badges';
 import { setCartLineQuantity } from './cart-store';
 import { LineNoteSheet } from './line-note-sheet';
 import type { CartQuote } from './order-queries';
 
 const PHOTO_SIZE = 60;
+const PHOTO_GAP = 12;
 
 interface CartItemRowProps {
   item: CartItem;
@@ -27,7 +29,7 @@ function CartItemRow({ item: { line, meal }, error, onEditNote }: CartItemRowPro
 
   return (
     <Stack role="article" aria-label={name} gap={4}>
-      <Row gap={12}>
+      <Row gap={PHOTO_GAP}>
         <Photo
           uri={getPhotoUrl(meal?.photoId ?? null, 'thumbnail')}
           seed={name}
@@ -60,7 +62,7 @@ function CartItemRow({ item: { line, meal }, error, onEditNote }: CartItemRowPro
           />
         )}
       </Row>
-      <Row wrap gap={4}>
+      <Row wrap gap={4} style={styles.badges}>
         {meal && <DietaryBadges meal={meal} />}
       </Row>
       <FieldError message={error} />
@@ -76,9 +78,9 @@ interface CartItemListProps {
 export function CartItemList({ items, quote }: CartItemListProps): ReactNode {
   const [editedLine, setEditedLine] = useState<CartLine | null>(null);
   return (
-    <Stack gap={8}>
+    <Stack>
       {groupItems(items, (item) => item.categoryName).map(([categoryName, categoryItems]) => (
-        <Stack key={categoryName} role="group" aria-label={categoryName} gap={8}>
+        <Stack key={categoryName} role="group" aria-label={categoryName}>
           <Text role="heading" aria-level={2} size="small" color="muted" bold>
             {categoryName}
           </Text>
@@ -96,3 +98,5 @@ export function CartItemList({ items, quote }: CartItemListProps): ReactNode {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ badges: { paddingStart: PHOTO_SIZE + PHOTO_GAP } });

@@ -1,5 +1,10 @@
 import type { OrderDraft } from '@chef-hire/core/orders/schemas';
-import { ApiError, getErrorMessage, useOfflineReason } from '@chef-hire/kit/data';
+import {
+  ApiError,
+  getErrorMessage,
+  useMoneyFormatter,
+  useOfflineReason,
+} from '@chef-hire/kit/data';
 import { Button, ErrorNotice, showErrorToast } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -43,7 +48,8 @@ export function CheckoutButton({
   orderId: string;
   order: CartOrder;
 }): ReactNode {
-  const { draft, quoteQuery } = order;
+  const { draft, quoteQuery, totals } = order;
+  const formatAmount = useMoneyFormatter();
   const offlineReason = useOfflineReason();
   const { mutate, isPending } = useMutation({
     mutationFn: (currentDraft: OrderDraft) => prepareCheckout(orderId, currentDraft),
@@ -59,6 +65,7 @@ export function CheckoutButton({
       {quoteQuery.isError && <ErrorNotice message={getErrorMessage(quoteQuery.error)} />}
       <Button
         label="Go to checkout"
+        detail={draft && formatAmount(totals.total)}
         isPending={isPending}
         disabledReason={offlineReason ?? getDisabledReason(order)}
         onPress={openCheckout}

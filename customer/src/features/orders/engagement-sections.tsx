@@ -1,6 +1,7 @@
 // The sections that Checkout and the receipt share.
 import { formatAllergies, hasAllergies } from '@chef-hire/core/diet/allergen-matches';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import { formatLocality, formatStreet } from '@chef-hire/core/places/format-address';
 import { BookingPriceLines } from '@chef-hire/kit/bookings';
 import { formatDateTime, formatPrice } from '@chef-hire/kit/format';
@@ -18,9 +19,12 @@ interface EngagementDetailsProps {
 }
 
 export function EngagementDetails({
-  engagement: { address, dietary },
+  engagement: { address, dietary, status },
   children,
 }: EngagementDetailsProps): ReactNode {
+  const unconfirmedText = isFinalStatus(status)
+    ? undefined
+    : 'The chef must confirm them to accept';
   return (
     <ListGroup>
       {children}
@@ -34,7 +38,7 @@ export function EngagementDetails({
           subtitle={
             dietary.confirmedAt
               ? `Confirmed by the chef on ${formatDateTime(dietary.confirmedAt)}`
-              : 'The chef must confirm them to accept'
+              : unconfirmedText
           }
         />
       )}

@@ -1,7 +1,4 @@
-import {
-  formatAllergenDeclaration,
-  formatAllergenMatch,
-} from '@chef-hire/core/diet/allergen-matches';
+import { formatAllergenDeclaration, formatAllergens } from '@chef-hire/core/diet/allergen-matches';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
 import { formatPrice } from '@chef-hire/kit/format';
 import { Badge, FieldError, Row, Stack, Text } from '@chef-hire/kit/ui';
@@ -27,16 +24,13 @@ export function OrderLines({ lines, currency, getError }: OrderLinesProps): Reac
       <Text size="small" color="muted">
         {formatAllergenDeclaration(line)}
       </Text>
-      <Row wrap gap={4}>
-        {line.allergenMatches.map((match) => (
-          <Badge
-            key={match.allergen}
-            tone="danger"
-            icon={TriangleAlert}
-            label={formatAllergenMatch(match)}
-          />
-        ))}
-      </Row>
+      {line.allergenMatches.length > 0 && (
+        <Badge
+          tone="danger"
+          icon={TriangleAlert}
+          label={`Your allergy: ${formatAllergens(line.allergenMatches.map(({ allergen }) => allergen))}`}
+        />
+      )}
       <FieldError message={getError?.(line)} />
     </Stack>
   ));

@@ -1,3 +1,4 @@
+import { formatCount } from '@chef-hire/core/common/text';
 import { formatAllergies, hasAllergies } from '@chef-hire/core/diet/allergen-matches';
 import { countPortions } from '@chef-hire/core/orders/cart-lines';
 import type { CookListLine, CookListMeal } from '@chef-hire/core/orders/cook-list';
@@ -23,7 +24,7 @@ function LineRow({ line, timeZone }: { line: CookListLine; timeZone: string }): 
       <Row>
         <Stack gap={2} grow>
           <Text bold>
-            {line.quantity} by {formatTime(line.readyAt, timeZone)}
+            {formatCount(line.quantity, 'portion')} by {formatTime(line.readyAt, timeZone)}
           </Text>
           <Text size="small" color="muted">
             Order {line.shortCode}
