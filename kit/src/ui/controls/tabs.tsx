@@ -58,7 +58,7 @@ const TAB_LAYOUT: ViewStyle = {
 const useSegmentedStyles = createThemedStyles((colors) => ({
   list: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.sunken },
   tab: { borderWidth: 3, borderColor: colors.sunken, borderRadius: RADII.control },
-  selectedTab: { backgroundColor: colors.surface },
+  selectedTab: { backgroundColor: colors.raised },
 }));
 
 const useUnderlinedStyles = createThemedStyles((colors) => ({

@@ -1,0 +1,85 @@
+import type { Page } from '@playwright/test';
+import { createCustomer } from '../support/users';
+import { expect, expectAccessible, test } from './support/journey-test';
+
+async function typeUnsavedName(page: Page) {
+  await page.getByRole('link', { name: /^Edit/ }).first().click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Unsaved Name');
+}
+
+test('Back asks before typed text is lost', async ({ server, openCustomerApp }) => {
+  const page = await openCustomerApp(await createCustomer(server), '/profile');
+  await typeUnsavedName(page);
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Unsaved Name');
+});
+
+test("the browser's Back leaves a changed form only after Discard", async ({
+  server,
+  openCustomerApp,
+}) => {
+  const page = await openCustomerApp(await createCustomer(server), '/profile');
+  await typeUnsavedName(page);
+
+  // page.goBack() would wait for the navigation, which the app cancels.
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Profile', selected: true })).toBeVisible();
+});
+
+test('Back leads into the app from an unknown address', async ({ server, openCustomerApp }) => {
+  const page = await openCustomerApp(await createCustomer(server), '/no-such-page');
+  await expect(page).toHaveTitle('Page not found · Chef Hire');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Discover', selected: true })).toBeVisible();
+});
+
+test('the offline banner follows the connection', async ({ server, openCustomerApp }) => {
+  const page = await openCustomerApp(await createCustomer(server));
+  const banner = page.getByRole('alert').filter({ hasText: "You're offline" });
+  await expect(page.getByRole('searchbox')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(banner).toBeVisible();
+  await expectAccessible(page);
+
+  await page.context().setOffline(false);
+  await expect(banner).toBeHidden();
+});
+
+test('a revoked session returns to sign-in', async ({ server, openCustomerApp }) => {
+  const customer = await createCustomer(server);
+  const page = await openCustomerApp(customer);
+  await expect(page.getByRole('searchbox')).toBeVisible();
+
+  await customer.delete('/api/auth/sessions/current');
+
+  await expect(page).toHaveURL('/sign-in');
+});
+
+test('a crashed screen offers a way back', async ({
+  server,
+  openCustomerApp,
+  allowedConsoleErrors,
+}) => {
+  allowedConsoleErrors.push(/TypeError/);
+  const page = await openCustomerApp(await createCustomer(server));
+  await page.route('**/api/me/favourites*', (route) =>
+    route.fulfill({ json: { items: [null], nextCursor: null } }),
+  );
+  await page.goto('/favourites');
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Back to the start' }).click();
+
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
