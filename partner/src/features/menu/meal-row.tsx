@@ -41,11 +41,11 @@ export function MealRow({ meal }: { meal: KitchenMeal }): ReactNode {
       <Stack grow>
         <Touchable href={`/menu/meals/${meal.id}`}>
           <Row gap={12}>
-            <Photo uri={getPhotoUrl(meal.photoId, 'thumbnail')} seed={meal.name} width={60} />
+            <Photo uri={getPhotoUrl(meal.photoId, 'thumbnail')} seed={meal.name} width={52} />
             <Stack gap={2} grow>
               <Text
                 bold
-                numberOfLines={2}
+                numberOfLines={3}
                 color={meal.available ? 'text' : 'muted'}
                 decoration={meal.available ? undefined : 'line-through'}
               >
