@@ -1,8 +1,9 @@
 import { formatCount } from '@chef-hire/core/common/text';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../format';
-import { Card, createThemedStyles, Heading, RADII, Row, Stack, Stars, Text } from '../ui';
+import { Card, createThemedStyles, Heading, Icon, RADII, Row, Stack, Text } from '../ui';
 import { useChefRating } from './review-queries';
 
 /** Renders nothing until there is a rating. The list beside it shows the loading, error and empty states. */
@@ -15,8 +16,10 @@ export function RatingBreakdown({ chefId }: { chefId: string }): ReactNode {
     <Card>
       <Row gap={20}>
         <Stack gap={4} align="center">
-          <Heading size="large">{formatNumber(rating.ratingAvg, 1)}</Heading>
-          <Stars value={Math.round(rating.ratingAvg)} />
+          <Row gap={4}>
+            <Icon icon={Star} color="star" isFilled />
+            <Heading size="large">{formatNumber(rating.ratingAvg, 1)}</Heading>
+          </Row>
           <Text size="small" color="muted">
             {formatCount(rating.ratingCount, 'review')}
           </Text>

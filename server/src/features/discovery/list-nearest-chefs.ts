@@ -8,7 +8,7 @@ import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/datab
 import { selectCardColumns, type CardRow } from './chef-cards';
 import { buildFilterQuery } from './filter-query';
 
-export interface SearchRow extends CardRow {
+interface SearchRow extends CardRow {
   chefId: string;
   distance: number;
 }

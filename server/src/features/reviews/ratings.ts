@@ -7,7 +7,7 @@ import { setUserRating } from '../accounts';
 import { lockChef, setChefRating } from '../chefs';
 
 /** The subject of a review is the party who is not its author. */
-export type ReviewParties = Pick<Selectable<Reviews>, 'authorRole' | 'chefId' | 'customerId'>;
+type ReviewParties = Pick<Selectable<Reviews>, 'authorRole' | 'chefId' | 'customerId'>;
 type ReviewQuery = SelectQueryBuilder<DB, 'reviews', object>;
 
 function selectVisibleReviews(db: Database, authorRole: ReviewParties['authorRole']): ReviewQuery {

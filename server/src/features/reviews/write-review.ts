@@ -10,6 +10,7 @@ import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
 import { lockUser } from '../accounts';
+import { lockChef } from '../chefs';
 import { publishChange } from '../engagements';
 import { attachPhotos, deletePhotos } from '../photos';
 import { getAuthorship, presentOwnReview, type Authorship, type Review } from './own-review';
@@ -78,6 +79,8 @@ export async function editReview(
     );
   }
 
+  // The chef is locked before the review's row, which is the order that account deletion takes.
+  if (authorship.authorRole === 'customer') await lockChef(tx, authorship.engagement.chefId);
   const review = await tx.db
     .updateTable('reviews')
     .set({ ...input, editedAt: tx.now })

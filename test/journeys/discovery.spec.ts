@@ -1,0 +1,99 @@
+import { createKitchen, createMeal } from '../support/kitchens';
+import { createCustomer, createUser } from '../support/users';
+import { signIn } from './steps/sign-in-steps';
+import { expect, expectAccessible, test } from './support/journey-test';
+
+const AUSTIN = { baseLat: 30.27, baseLng: -97.74, serviceRegions: ['US-TX'] };
+
+test("check 2: with location denied, a region prompt leads to that region's chefs", async ({
+  server,
+  openCustomerApp,
+}) => {
+  await createKitchen(server, { displayName: 'Chicago Table' });
+  await createKitchen(server, { displayName: 'Austin Smokehouse', ...AUSTIN });
+  const page = await openCustomerApp(await createUser(server), '/', { permissions: [] });
+
+  await expect(page.getByRole('heading', { name: 'Choose your region' })).toBeVisible();
+  await page.getByRole('button', { name: 'Texas' }).click();
+
+  await expect(page.getByRole('link', { name: 'Austin Smokehouse' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Chicago Table' })).toBeHidden();
+  await expectAccessible(page);
+});
+
+test('check 3: a specialty searched in another region finds only chefs who serve it', async ({
+  server,
+  openCustomerApp,
+}) => {
+  await createKitchen(server, { displayName: 'Chicago Grill', specialties: ['Barbecue'] });
+  await createKitchen(server, {
+    displayName: 'Austin Smokehouse',
+    specialties: ['Barbecue'],
+    ...AUSTIN,
+  });
+  await createKitchen(server, { displayName: 'Austin Noodles', ...AUSTIN });
+  const page = await openCustomerApp(await createCustomer(server), '/');
+  const chefNames = page.getByRole('link').getByRole('heading');
+  await expect(chefNames).toHaveText(['Chicago Grill']);
+
+  await page.getByRole('button', { name: 'Change area' }).click();
+  await page.getByRole('button', { name: 'Texas' }).click();
+  await page.getByRole('searchbox', { name: 'Chef, dish or specialty' }).fill('barbecue');
+
+  await expect(chefNames).toHaveText(['Austin Smokehouse']);
+});
+
+test('a shared link opens without sign-in, and adding a meal leads through sign-in and back', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const kitchen = await createKitchen(server);
+  const customer = await createCustomer(server);
+  const page = await openCustomerApp(null, `/chefs/${kitchen.id}`);
+
+  await page.getByRole('button', { name: 'Add Mapo tofu' }).click();
+  await signIn(page, server, customer.contact);
+
+  await expect(page).toHaveURL(new RegExp(`/chefs/${kitchen.id}$`));
+  await expect(page.getByRole('link', { name: 'View cart · 1' })).toBeVisible();
+});
+
+test('"Hide what I can\'t eat" removes conflicts and allergen matches, and keeps unmarked meals', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const { id } = await createKitchen(server);
+  await createMeal(server, id, {
+    name: 'Satay',
+    dietaryTags: ['vegan'],
+    containsAllergens: ['peanuts'],
+  });
+  await createMeal(server, id, { name: 'Plain rice' });
+  const customer = await createCustomer(server, { dietaryTags: ['vegan'], allergens: ['peanuts'] });
+  const page = await openCustomerApp(customer, `/chefs/${id}`);
+  const getMeal = (name: string) => page.getByRole('article', { name });
+  await expect(getMeal('Satay')).toContainText('Contains peanuts');
+  await expect(getMeal('Mapo tofu')).toContainText('Not vegan');
+  await expectAccessible(page);
+
+  await page.getByRole('switch', { name: "Hide what I can't eat" }).click();
+
+  await expect(getMeal('Satay')).toBeHidden();
+  await expect(getMeal('Mapo tofu')).toBeHidden();
+  await expect(getMeal('Plain rice')).toContainText('Not marked vegan');
+});
+
+test('a chef marked with the heart is listed under Favourites', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const { displayName } = await createKitchen(server);
+  const page = await openCustomerApp(await createCustomer(server), '/');
+
+  await page.getByRole('link', { name: displayName }).click();
+  await page.getByRole('button', { name: 'Add to favourites' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('link', { name: 'Favourites' }).click();
+
+  await expect(page.getByRole('heading')).toHaveText(['Favourites', displayName]);
+});
