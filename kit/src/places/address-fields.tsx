@@ -27,6 +27,28 @@ interface AddressFormValues {
   address: PostalAddressInput;
 }
 
+function StreetFields(): ReactNode {
+  const { control } = useFormContext<AddressFormValues>();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="address.line1"
+        label="Street and number"
+        autoComplete="address-line1"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="address.line2"
+        label="Apartment or floor (optional)"
+        autoComplete="address-line2"
+      />
+    </>
+  );
+}
+
+/** The city comes first, so that its suggestions have room above the keyboard. */
 function LocationFields(): ReactNode {
   const { control, getValues, setValue } = useFormContext<AddressFormValues>();
   const address = useWatch({ control, name: 'address' });
@@ -81,6 +103,7 @@ function LocationFields(): ReactNode {
           placePin(position);
         }}
       />
+      <StreetFields />
       {address.region !== '' && (
         <PinMap point={{ lat: address.lat, lng: address.lng }} onChange={placePin} />
       )}
@@ -97,19 +120,6 @@ export function AddressFields({
   const { control } = useFormContext<AddressFormValues>();
   return (
     <>
-      <FormTextField
-        control={control}
-        name="address.line1"
-        label="Street and number"
-        autoComplete="address-line1"
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={control}
-        name="address.line2"
-        label="Apartment or floor (optional)"
-        autoComplete="address-line2"
-      />
       <LocationFields />
       <FormTextField
         control={control}

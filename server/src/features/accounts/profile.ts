@@ -24,14 +24,17 @@ export async function getProfile(db: Database, viewer: Viewer): Promise<Profile>
     .selectFrom('users')
     .leftJoin('chefs', 'chefs.userId', 'users.id')
     .select(PROFILE_COLUMNS)
-    .select(({ exists, selectFrom }) => [
+    .select((expression) => [
       'chefs.id as chefId',
       'chefs.active as isAdmittedChef',
-      exists(
-        selectFrom('couriers')
-          .select('couriers.id')
-          .whereRef('couriers.authId', '=', 'users.authId'),
-      ).as('isCourier'),
+      expression
+        .exists(
+          expression
+            .selectFrom('couriers')
+            .select('couriers.id')
+            .whereRef('couriers.authId', '=', 'users.authId'),
+        )
+        .as('isCourier'),
     ])
     .where('users.id', '=', viewer.userId)
     .executeTakeFirstOrThrow();
