@@ -5,7 +5,7 @@ import { defineConfig } from '@playwright/test';
 // The server runs in the test's process, in a zone far from the browser's and from every venue's.
 process.env.TZ = 'Pacific/Auckland';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
   const executablePath = (process.env.PATH ?? '')

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@chef-hire/core/common/durations';
 import createFetchClient from 'openapi-fetch';
 import createQueryHooks from 'openapi-react-query';
 import { createNetworkError, parseErrorResponse } from './api-error';
-import type { components, paths } from './api.gen';
+import type { paths } from './api.gen';
 import { checkReachability } from './online-state';
 import { SERVER_URL } from './server-url';
 import { endSession, useSessionStore } from './session';
@@ -11,8 +11,6 @@ const READ_TIMEOUT_MS = 15 * SECOND_MS;
 /** A payment waits for the card gateway. */
 const WRITE_TIMEOUT_MS = 45 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
-
-export type Schemas = components['schemas'];
 
 export function getAuthorizationHeaders(): Record<string, string> {
   const { token } = useSessionStore.getState();

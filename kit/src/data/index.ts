@@ -1,13 +1,6 @@
-export {
-  api,
-  fetchClient,
-  getAuthorizationHeaders,
-  PAGING_OPTIONS,
-  readData,
-  type Schemas,
-} from './api-client';
+export { api, fetchClient, getAuthorizationHeaders, PAGING_OPTIONS, readData } from './api-client';
 export { ApiError, getErrorMessage } from './api-error';
-export type { operations, paths } from './api.gen';
+export type { operations } from './api.gen';
 export { useConfig, useMoneyFormatter } from './config-queries';
 export { randomUUID as createId } from 'expo-crypto';
 export { DataProvider } from './data-provider';

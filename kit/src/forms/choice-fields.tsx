@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import {
-  Checkbox,
   ChipGroup,
   FieldError,
   MultiChipGroup,
@@ -62,22 +61,6 @@ export function FormSwitch<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <SwitchRow
-      {...props}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-export function FormCheckbox<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<ToggleProps, Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <Checkbox
       {...props}
       value={field.value}
       onChange={field.onChange}

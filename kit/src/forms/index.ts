@@ -1,5 +1,4 @@
 export {
-  FormCheckbox,
   FormChipGroup,
   FormMultiChipGroup,
   FormStarInput,

@@ -43,6 +43,5 @@ export {
   useColors,
   useIsDarkTheme,
   useIsDesktop,
-  type ColorName,
   type Tone,
 } from './theme';

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
 import { Row, Stack } from '../layout';
@@ -34,14 +34,18 @@ export function ScreenHeader({
   header,
   headerAction,
   backHref,
-}: ScreenHeaderProps): ReactNode {
+  style,
+}: ScreenHeaderProps & { style: ViewStyle }): ReactNode {
   const insets = useSafeAreaInsets();
   const backProps = { icon: ArrowLeft, label: 'Back', onPress: () => navigateBack(backHref) };
 
   if (header === 'none') return null;
   if (header === 'floating') {
     return (
-      <Row justify="space-between" style={[styles.header, styles.floating, { top: insets.top }]}>
+      <Row
+        justify="space-between"
+        style={[style, styles.header, styles.floating, { top: insets.top }]}
+      >
         <IconButton variant="outline" {...backProps} />
         <Row>{headerAction}</Row>
       </Row>
@@ -50,7 +54,7 @@ export function ScreenHeader({
 
   const hasBackButton = header === 'back';
   return (
-    <Row gap={4} style={[styles.header, hasBackButton && styles.withBackButton]}>
+    <Row gap={4} style={[style, styles.header, hasBackButton && styles.withBackButton]}>
       {hasBackButton && <IconButton {...backProps} />}
       <Stack gap={0} grow>
         <Heading level={1} size={hasBackButton ? 'medium' : 'large'} numberOfLines={2}>
@@ -75,5 +79,5 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
   },
   withBackButton: { paddingStart: 4 },
-  floating: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
 });

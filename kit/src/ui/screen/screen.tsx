@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   KeyboardAvoidingView,
@@ -12,6 +12,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
 interface BodyProps {
+  width?: 'narrow' | 'wide';
   /** A photo or map that reaches the edges, above the content. It makes the header float. */
   hero?: ReactNode;
   /** The main action, in a bar above the keyboard and the home indicator. */
@@ -21,7 +22,6 @@ interface BodyProps {
 }
 
 export interface ScreenProps extends ScreenHeaderProps, BodyProps {
-  width?: 'narrow' | 'wide';
   /** Pass false when the content is a List, which scrolls and pads itself. */
   isScrollable?: boolean;
 }
@@ -32,27 +32,39 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   return children ? <View style={styles.actionBar}>{children}</View> : null;
 }
 
-function ScrollingBody({ hero, footer, onRefresh, children }: BodyProps): ReactNode {
+function getColumnStyle(width: BodyProps['width'] = 'narrow'): ViewStyle {
+  return { alignSelf: 'center', width: '100%', maxWidth: MAX_WIDTHS[width] };
+}
+
+/** The scroll view is wider than its column, so that a mouse wheel also works over the margins. */
+function ScrollingBody({ width, hero, footer, onRefresh, children }: BodyProps): ReactNode {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView footerHeight={footerHeight} refreshControl={refreshControl}>
-        {hero}
-        <View style={[styles.content, Boolean(hero) && styles.contentUnderHero]}>{children}</View>
+        <View style={getColumnStyle(width)}>{hero}</View>
+        <View
+          style={[getColumnStyle(width), styles.content, Boolean(hero) && styles.contentUnderHero]}
+        >
+          {children}
+        </View>
       </KeyboardAwareScrollView>
-      <KeyboardStickyView onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+      <KeyboardStickyView
+        style={getColumnStyle(width)}
+        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      >
         <ActionBar>{footer}</ActionBar>
       </KeyboardStickyView>
     </>
   );
 }
 
-function FixedBody({ hero, footer, children }: BodyProps): ReactNode {
+function FixedBody({ width, hero, footer, children }: BodyProps): ReactNode {
   const styles = useStyles();
   return (
-    <KeyboardAvoidingView style={styles.fill}>
+    <KeyboardAvoidingView style={[getColumnStyle(width), styles.fill]}>
       {hero}
       <View style={styles.fill}>{children}</View>
       <ActionBar>{footer}</ActionBar>
@@ -62,7 +74,7 @@ function FixedBody({ hero, footer, children }: BodyProps): ReactNode {
 
 /** The root of every screen. It owns the safe area, the header, scrolling and the keyboard. */
 export function Screen({
-  width = 'narrow',
+  width,
   isScrollable = true,
   hero,
   footer,
@@ -84,19 +96,16 @@ export function Screen({
   return (
     <View role="main" style={[styles.screen, safeAreaPadding]}>
       <DocumentTitle title={headerProps.title} />
-      <View style={[styles.column, { maxWidth: MAX_WIDTHS[width] }]}>
-        <ScreenHeader header={header} {...headerProps} />
-        <Body hero={hero} footer={footer} onRefresh={onRefresh}>
-          {children}
-        </Body>
-      </View>
+      <ScreenHeader header={header} style={getColumnStyle(width)} {...headerProps} />
+      <Body width={width} hero={hero} footer={footer} onRefresh={onRefresh}>
+        {children}
+      </Body>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
-  column: { flex: 1, width: '100%' },
   fill: { flex: 1 },
   content: {
     flexGrow: 1,
