@@ -12,7 +12,7 @@ const lineTargetSchema = z.object({
 });
 export type LineTarget = z.infer<typeof lineTargetSchema>;
 
-export const refundTargetSchema = z.discriminatedUnion(
+const refundTargetSchema = z.discriminatedUnion(
   'scope',
   [
     lineTargetSchema,

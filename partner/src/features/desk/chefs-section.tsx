@@ -31,7 +31,7 @@ export function ChefsSection(): ReactNode {
   const query = useChefSearch(searchText);
   return (
     <>
-      <SearchBar label="Kitchen, e-mail or phone" onSearch={setSearchText} />
+      <SearchBar label="Kitchen or contact" onSearch={setSearchText} />
       <PagedList
         query={query}
         desktopColumnCount={2}

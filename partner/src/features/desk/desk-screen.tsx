@@ -1,6 +1,6 @@
 import { formatCount } from '@chef-hire/core/common/text';
 import type { QueueCounts } from '@chef-hire/core/operations/queue';
-import { Screen, SCREEN_PADDING, Stack, Tabs } from '@chef-hire/kit/ui';
+import { ChipGroup, Screen, SCREEN_PADDING, Stack } from '@chef-hire/kit/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LogSection } from './action-log';
@@ -36,8 +36,9 @@ export function DeskScreen(): ReactNode {
       isScrollable={false}
     >
       <Stack paddingHorizontal={SCREEN_PADDING} paddingVertical={8}>
-        <Tabs
-          label="Desk sections"
+        <ChipGroup
+          label="Section"
+          isLabelHidden
           options={SECTIONS}
           value={section.value}
           onChange={(value) => router.setParams({ section: value })}

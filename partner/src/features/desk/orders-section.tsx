@@ -59,7 +59,7 @@ export function OrdersSection(): ReactNode {
   const [searchText, setSearchText] = useState('');
   return (
     <>
-      <SearchBar label="Code, e-mail or phone" onSearch={setSearchText} />
+      <SearchBar label="Code or contact" onSearch={setSearchText} />
       {searchText === '' ? (
         <EmptyState
           icon={Search}

@@ -2,7 +2,6 @@ import type { EngagementCase } from '@chef-hire/core/operations/engagement-cases
 import {
   computeRefund,
   refundInputSchema,
-  refundTargetSchema,
   type LineTarget,
   type RefundBasis,
   type RefundTarget,
@@ -16,6 +15,9 @@ import { useWatch } from 'react-hook-form';
 import { MoneyField } from '../fields/money-field';
 import { refundEngagement } from './desk-actions';
 import { FormSheet } from './form-sheet';
+
+/** A number field shows NaN as empty. */
+const EMPTY_AMOUNT_TARGET: RefundTarget = { scope: 'amount', amount: NaN };
 
 interface TargetChoiceProps {
   basis: RefundBasis;
@@ -40,7 +42,7 @@ function TargetChoice({ basis, target, onChange }: TargetChoiceProps): ReactNode
       <RadioRow
         label="An amount"
         isSelected={target.scope === 'amount'}
-        onPress={() => onChange({ scope: 'amount', amount: NaN })}
+        onPress={() => onChange(EMPTY_AMOUNT_TARGET)}
       />
       <RadioRow
         label="All that is left"
@@ -56,6 +58,10 @@ function getRefundableQuantity({ lines }: RefundBasis, { lineId }: LineTarget): 
   return line ? line.quantity - line.refundedQuantity : 0;
 }
 
+function isPreviewable({ keptAmount }: RefundBasis, target: RefundTarget): boolean {
+  return target.scope !== 'amount' || (target.amount > 0 && target.amount <= keptAmount);
+}
+
 interface RefundSheetProps extends Pick<EngagementCase, 'engagement' | 'refundBasis'> {
   onClose: () => void;
 }
@@ -64,7 +70,7 @@ export function RefundSheet({ engagement, refundBasis, onClose }: RefundSheetPro
   const [refundId] = useState(createId);
   const form = useAppForm({
     schema: refundInputSchema,
-    defaultValues: { id: refundId, target: { scope: 'amount', amount: NaN }, reason: '' },
+    defaultValues: { id: refundId, target: EMPTY_AMOUNT_TARGET, reason: '' },
     async onSubmit(input) {
       await refundEngagement(engagement.id, input);
       onClose();
@@ -75,9 +81,7 @@ export function RefundSheet({ engagement, refundBasis, onClose }: RefundSheetPro
 
   const formatAmount = (amount: number): string => formatPrice(amount, engagement.currency);
   const maxQuantity = target.scope === 'line' ? getRefundableQuantity(refundBasis, target) : 0;
-  const preview = refundTargetSchema.safeParse(target).success
-    ? computeRefund(refundBasis, target)
-    : null;
+  const preview = isPreviewable(refundBasis, target) ? computeRefund(refundBasis, target) : null;
 
   function selectTarget(nextTarget: RefundTarget): void {
     form.clearErrors('target');

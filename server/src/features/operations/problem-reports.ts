@@ -10,7 +10,7 @@ export async function listProblemReports(
     .selectFrom('problemReports')
     .select(['id', 'reporterRole', 'category', 'text', 'photoIds'])
     .select(['outcome', 'createdAt', 'resolvedAt'])
-    .where(({ and }) => and(filter))
+    .where((builder) => builder.and(filter))
     .orderBy('createdAt')
     .execute();
   return reports.map((report) => ({

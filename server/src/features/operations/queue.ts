@@ -62,13 +62,13 @@ export async function listQueueItems(
     .innerJoin('engagements', 'engagements.id', 'queue.engagementId')
     .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
     .select(['priority', 'queue.kind', 'queue.id', 'detail', 'waitingSince'])
-    .select(({ ref }) => [
+    .select((builder) => [
       'chefs.displayName as chefName',
       jsonBuildObject({
-        id: ref('engagements.id'),
-        kind: ref('engagements.kind'),
-        shortCode: ref('engagements.shortCode'),
-        status: ref('engagements.status'),
+        id: builder.ref('engagements.id'),
+        kind: builder.ref('engagements.kind'),
+        shortCode: builder.ref('engagements.shortCode'),
+        status: builder.ref('engagements.status'),
       }).as('engagement'),
     ])
     .orderBy('priority')

@@ -15,14 +15,15 @@ export async function loadRefundBasis(db: Database, engagementId: string): Promi
   const { total, refundTotal, serviceFee, refundedChefShare, lines } = await db
     .selectFrom('engagements')
     .leftJoin('orders', 'orders.engagementId', 'engagements.id')
-    .select(({ selectFrom }) => [
+    .select((builder) => [
       'total',
       'refundTotal',
       // A booking has no service fee.
       sql<number>`coalesce(orders.service_fee, 0)`.as('serviceFee'),
       REFUNDED_CHEF_SHARE.as('refundedChefShare'),
       jsonArrayFrom(
-        selectFrom('orderLines')
+        builder
+          .selectFrom('orderLines')
           .select(['orderLines.id', 'name', 'unitPrice', 'quantity'])
           .select(REFUNDED_QUANTITY.as('refundedQuantity'))
           .whereRef('orderLines.engagementId', '=', 'engagements.id')

@@ -18,7 +18,7 @@ export async function withdrawMeal(
   const line = await tx.db
     .selectFrom('orderLines')
     .select('name')
-    .where(({ and }) => and({ engagementId, mealId }))
+    .where((builder) => builder.and({ engagementId, mealId }))
     .executeTakeFirst();
   if (!line) throw new InvalidFieldError('mealId', 'Choose a meal of this order.');
 
