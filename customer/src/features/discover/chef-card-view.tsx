@@ -27,6 +27,14 @@ const AVATAR_SIZE = 56;
 interface ChefCardViewProps {
   chef: ChefCard;
   mode: SearchMode;
+  /** The day on which a booking request opens. */
+  bookingDate?: string | null;
+}
+
+function getProfileHref({ chef, mode, bookingDate }: ChefCardViewProps): string {
+  const path = `/chefs/${chef.id}`;
+  if (mode === 'delivery') return path;
+  return bookingDate ? `${path}?tab=book&date=${bookingDate}` : `${path}?tab=book`;
 }
 
 function formatOffer(
@@ -67,11 +75,7 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
   const facts = joinFacts([distance, formatOffer(props, formatMoney)]);
 
   return (
-    <Card
-      padding={0}
-      gap={0}
-      href={mode === 'booking' ? `/chefs/${chef.id}?tab=book` : `/chefs/${chef.id}`}
-    >
+    <Card padding={0} gap={0} href={getProfileHref(props)}>
       <Photo
         uri={getPhotoUrl(chef.coverPhotoId, 'card')}
         seed={chef.id}

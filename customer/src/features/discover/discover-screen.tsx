@@ -44,7 +44,9 @@ export function DiscoverScreen(): ReactNode {
       <PagedList
         query={search}
         getKey={(chef) => chef.id}
-        renderItem={(chef) => <ChefCardView chef={chef} mode={filters.mode} />}
+        renderItem={(chef) => (
+          <ChefCardView chef={chef} mode={filters.mode} bookingDate={filters.freeOn} />
+        )}
         desktopColumnCount={3}
         header={
           <>
