@@ -20,7 +20,12 @@ function createProject(platform) {
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+        {
+          presets: ['babel-preset-expo'],
+          // Jest runs CommonJS, in which import() needs an experimental Node flag.
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+          caller: { name: 'metro', bundler: 'jest', platform },
+        },
       ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
