@@ -33,7 +33,7 @@ function Headline({ engagement, hasMap }: { engagement: Engagement; hasMap: bool
       <Text color="muted">{detail}</Text>
       {hasMap && !engagement.order?.courierPosition && (
         <Text size="small" color="muted">
-          The courier's position isn't on the map yet.
+          Your courier is not on the map yet.
         </Text>
       )}
     </Stack>

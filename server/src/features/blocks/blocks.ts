@@ -24,7 +24,7 @@ export async function blockOtherParty(
     .select(['engagements.customerId', 'chefs.userId as chefUserId'])
     .where('engagements.id', '=', engagementId)
     .where('engagements.status', '<>', 'draft')
-    .where(({ or }) => or({ 'engagements.customerId': userId, 'chefs.userId': userId }))
+    .where((builder) => builder.or({ 'engagements.customerId': userId, 'chefs.userId': userId }))
     .executeTakeFirstOrThrow(() => new NotFoundError('order or booking'));
 
   const isCustomer = userId === customerId;
@@ -59,8 +59,12 @@ export async function listBlocks(
     .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
     const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('blocks.createdAt', 'blocks.id'), '<', tuple(new Date(createdAt), id)),
+    query = query.where((builder) =>
+      builder(
+        builder.refTuple('blocks.createdAt', 'blocks.id'),
+        '<',
+        builder.tuple(new Date(createdAt), id),
+      ),
     );
   }
 

@@ -10,10 +10,10 @@ export async function isBlocked(
   const block = await db
     .selectFrom('blocks')
     .select('id')
-    .where(({ or, and }) =>
-      or([
-        and({ blockerId: firstUserId, blockedId: secondUserId }),
-        and({ blockerId: secondUserId, blockedId: firstUserId }),
+    .where((builder) =>
+      builder.or([
+        builder.and({ blockerId: firstUserId, blockedId: secondUserId }),
+        builder.and({ blockerId: secondUserId, blockedId: firstUserId }),
       ]),
     )
     .executeTakeFirst();

@@ -4,7 +4,7 @@ import type { Transaction } from '../../platform/database/transaction';
 export async function eraseBlockData(tx: Transaction, userId: string): Promise<void> {
   await tx.db
     .deleteFrom('blocks')
-    .where(({ or }) => or({ blockerId: userId, blockedId: userId }))
+    .where((builder) => builder.or({ blockerId: userId, blockedId: userId }))
     .execute();
 }
 

@@ -5,7 +5,7 @@ import type { Transaction } from '../../platform/database/transaction';
 export async function eraseMessageData(tx: Transaction, userId: string): Promise<void> {
   await tx.db
     .deleteFrom('messages')
-    .where(({ or }) => or({ authorId: userId, recipientId: userId }))
+    .where((builder) => builder.or({ authorId: userId, recipientId: userId }))
     .execute();
 }
 
@@ -13,7 +13,7 @@ export function exportMessageData(db: Database, userId: string): Promise<object[
   return db
     .selectFrom('messages')
     .select(['engagementId', 'authorRole', 'text', 'createdAt'])
-    .where(({ or }) => or({ authorId: userId, recipientId: userId }))
+    .where((builder) => builder.or({ authorId: userId, recipientId: userId }))
     .orderBy('createdAt')
     .orderBy('sequence')
     .execute();

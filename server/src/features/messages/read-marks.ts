@@ -19,7 +19,7 @@ export async function markMessagesRead(
   const { numUpdatedRows } = await tx.db
     .updateTable('messages')
     .set({ isRead: true })
-    .where(({ and }) => and({ engagementId, recipientId: viewer.userId, isRead: false }))
+    .where((builder) => builder.and({ engagementId, recipientId: viewer.userId, isRead: false }))
     .where('sequence', '<=', sequence)
     .executeTakeFirst();
   if (numUpdatedRows > 0n) publishMessageEvent(tx, engagement);
@@ -34,7 +34,7 @@ export function listUnreadCounts(
   return db
     .selectFrom('messages')
     .select(({ fn }) => ['engagementId', fn.countAll<number>().as('unreadCount')])
-    .where(({ and }) => and({ recipientId: userId, isRead: false }))
+    .where((builder) => builder.and({ recipientId: userId, isRead: false }))
     .where('authorRole', app === 'partner' ? '=' : '<>', 'customer')
     .groupBy('engagementId')
     .orderBy(({ fn }) => fn.max('createdAt'), 'desc')

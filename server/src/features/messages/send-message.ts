@@ -61,7 +61,7 @@ async function insertMessage(
   const existingRow = await tx.db
     .selectFrom('messages')
     .selectAll()
-    .where(({ and }) => and({ engagementId, authorId, id: message.id }))
+    .where((builder) => builder.and({ engagementId, authorId, id: message.id }))
     .executeTakeFirst();
   if (existingRow) return presentMessage(existingRow);
 

@@ -29,8 +29,9 @@ export async function registerPushToken(
         .column('token')
         .doUpdateSet({ sessionId, app })
         .where(
-          ({ selectFrom }) =>
-            selectFrom('sessions')
+          (builder) =>
+            builder
+              .selectFrom('sessions')
               .select('sessions.expiresAt')
               .whereRef('sessions.id', '=', 'pushTokens.sessionId'),
           '<=',
