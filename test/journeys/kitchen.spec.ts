@@ -48,3 +48,20 @@ test('unclear opening hours are refused beside their day, and saved once correct
     /Open until.* 2(:00)?\sAM/,
   );
 });
+
+test('a menu of 300 meals stays virtualised after another screen has covered it', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const kitchen = await createKitchen(server);
+  const meals = Array.from({ length: 298 }, () => ({ ...kitchen.main, id: undefined }));
+  await server.db.insertInto('meals').values(meals).execute();
+  const page = await openPartnerApp(kitchen.chef, '/menu');
+  const soldOutToggles = page.getByRole('checkbox');
+
+  await page.getByRole('link', { name: 'Add a meal' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(soldOutToggles.first()).toBeVisible();
+  expect(await soldOutToggles.count()).toBeLessThan(50);
+});

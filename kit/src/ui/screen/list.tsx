@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, useIsDesktop, type Space } from '../theme';
 import { ListCell } from './list-cell';
+import { FocusBoundary } from './focus-boundary';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
 /** Half of the gap between two columns. */
@@ -55,30 +56,32 @@ export function List<Item>({
   const isDesktop = useIsDesktop();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
-      )}
-      CellRendererComponent={ListCell}
-      numColumns={isDesktop ? desktopColumnCount : 1}
-      ListHeaderComponent={
-        <>
-          <View style={styles.hero}>{hero}</View>
-          {header ? <View style={[styles.cell, styles.header]}>{header}</View> : null}
-        </>
-      }
-      ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
-      ListFooterComponent={<View style={[styles.cell, styles.header]}>{footer}</View>}
-      contentContainerStyle={styles.content}
-      refreshControl={refreshControl}
-      onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      // By default FlashList keeps a new first row out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      {...forwardedProps}
-    />
+    <FocusBoundary>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item, index }) => (
+          <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
+        )}
+        CellRendererComponent={ListCell}
+        numColumns={isDesktop ? desktopColumnCount : 1}
+        ListHeaderComponent={
+          <>
+            <View style={styles.hero}>{hero}</View>
+            {header ? <View style={[styles.cell, styles.header]}>{header}</View> : null}
+          </>
+        }
+        ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
+        ListFooterComponent={<View style={[styles.cell, styles.header]}>{footer}</View>}
+        contentContainerStyle={styles.content}
+        refreshControl={refreshControl}
+        onEndReachedThreshold={1}
+        keyboardShouldPersistTaps="handled"
+        // By default FlashList keeps a new first row out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        {...forwardedProps}
+      />
+    </FocusBoundary>
   );
 }
 
