@@ -5,6 +5,6 @@ import { registerProfileRoutes } from './profile-routes';
 export { findAddress } from './addresses';
 export { isEmailContact, isPhoneNumberInCountries, parseContact } from './contacts';
 export { eraseAccountData, exportAccountData } from './personal-data';
-export { findOrCreateUser, lockUser, setUserRating, type User } from './users';
+export { findOrCreateUser, lockUser, setUserRating } from './users';
 
 export const accountsFeature: Feature = { routes: [registerProfileRoutes, registerAddressRoutes] };

@@ -4,7 +4,7 @@ import type { Transaction } from '../../platform/database/transaction';
 import { UnauthorizedError } from '../../platform/errors';
 import { isEmailContact } from './contacts';
 
-export type User = Selectable<Users>;
+type User = Selectable<Users>;
 
 /** Serializes the user's writes with each other and with account deletion. */
 export function lockUser(tx: Transaction, userId: string): Promise<User> {
