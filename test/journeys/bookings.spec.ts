@@ -164,9 +164,14 @@ test('the booking form names each thing that it refuses', async ({ server, openC
     await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 28.');
   });
 
-  await test.step("a venue outside the chef's regions", async () => {
+  await test.step('a time that was taken while the form was open', async () => {
     await selectOption(page, 'Dinner');
-    await expect(page.getByRole('button', { name: 'Go to checkout' })).toBeEnabled();
+    await placeBooking({ customer: await createCustomer(server), kitchen });
+    await page.getByRole('button', { name: 'Go to checkout' }).click();
+    await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 21.');
+  });
+
+  await test.step("a venue outside the chef's regions", async () => {
     await page.getByRole('button', { name: 'Home' }).click();
     await page.getByRole('radio', { name: 'Cabin' }).click();
     await expectRefusal(page, "This address is outside the chef's regions.");

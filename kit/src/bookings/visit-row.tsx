@@ -17,8 +17,13 @@ interface VisitRowProps {
 
 /** The customer's right to cancel a planned visit. The other roles have no deadline. */
 function describeDeadline({ engagement, visit, timeZone, isInSeries }: VisitRowProps): string {
-  if (engagement.status === 'requested') return 'Free to cancel until the chef confirms';
-  if (!visit.canSkip) return `Can't be cancelled in the last ${FREE_CANCELLATION_HOURS} hours`;
+  const answerDeadline = engagement.deadlineAt;
+  if (answerDeadline !== null && visit.freeCancellationEndsAt < answerDeadline) {
+    return 'Free to cancel until the chef confirms';
+  }
+  if (answerDeadline === null && !visit.canSkip) {
+    return `Can't be cancelled in the last ${FREE_CANCELLATION_HOURS} hours`;
+  }
   const deadline = formatDateTime(visit.freeCancellationEndsAt, timeZone);
   return `Free to ${isInSeries ? 'skip' : 'cancel'} before ${deadline}`;
 }

@@ -55,7 +55,8 @@ export function createCalendarFile(engagement: Engagement): string {
   if (!booking || engagement.status === 'draft') throw new NotFoundError('booking');
 
   const events = booking.visits.map((visit) => createEvent(engagement, booking, visit));
-  const { value, error } = createEvents(events, { productId: 'Chef Hire' });
-  if (!value) throw new Error(`createEvents failed for booking ${engagement.id}: ${error?.name}`);
+  const { value } = createEvents(events, { productId: 'Chef Hire' });
+  // The library's own error holds the event, whose address must not reach the log.
+  if (!value) throw new Error(`createEvents rejected the events of engagement ${engagement.id}`);
   return value;
 }
