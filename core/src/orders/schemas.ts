@@ -8,7 +8,7 @@ import { amountSchema } from '../money/amounts';
 import { postalAddressSchema } from '../places/address';
 import { pointSchema } from '../places/geometry';
 
-export const MAX_LINE_COUNT = 50;
+const MAX_LINE_COUNT = 50;
 export const MAX_QUANTITY = 99;
 export const MAX_LINE_NOTE_LENGTH = 200;
 

@@ -6,7 +6,7 @@ const MONTH_FIRST_PATTERN = /^(?<month>0?[1-9]|1[0-2])[\s/.-]{0,3}(?:20)?(?<year
 /** 2029-04, as browsers autofill it. */
 const YEAR_FIRST_PATTERN = /^20(?<year>\d{2})[/-](?<month>0?[1-9]|1[0-2])$/;
 
-export interface CardExpiry {
+interface CardExpiry {
   expiryMonth: number;
   expiryYear: number;
 }

@@ -4,7 +4,7 @@ import { APPROVED_CARD } from '../../support/engagements';
 const TRACKING_URL_PATTERN = /\/orders\/[\da-f-]{36}$/;
 
 /** On Checkout or Tracking. */
-export function getEngagementId(page: Page) {
+function getEngagementId(page: Page) {
   return page.url().slice(page.url().lastIndexOf('/') + 1);
 }
 

@@ -33,7 +33,7 @@ export async function loadCartMeals(
   const meals = await db
     .selectFrom('meals')
     .innerJoin('categories', 'categories.id', 'meals.categoryId')
-    .select(({ selectFrom }) => [
+    .select((builder) => [
       'meals.id',
       'meals.name',
       'categories.name as categoryName',
@@ -43,7 +43,8 @@ export async function loadCartMeals(
       'mayContainAllergens',
       'dailyPortions',
       jsonArrayFrom(
-        selectFrom('portionReservations')
+        builder
+          .selectFrom('portionReservations')
           .select(({ fn }) => ['serviceDate', fn.sum<number>('quantity').as('quantity')])
           .whereRef('mealId', '=', 'meals.id')
           .where('meals.dailyPortions', 'is not', null)

@@ -57,13 +57,14 @@ export async function recheckOrder(
 ): Promise<DraftRecheck> {
   const { lines, tip, windowStartAt, ...travel } = await tx.db
     .selectFrom('orders')
-    .select(({ selectFrom }) => [
+    .select((builder) => [
       'tip',
       'windowStartAt',
       'roadDistanceMeters',
       'travelMinutes',
       jsonArrayFrom(
-        selectFrom('orderLines')
+        builder
+          .selectFrom('orderLines')
           .selectAll('orderLines')
           .whereRef('orderLines.engagementId', '=', 'orders.engagementId')
           .orderBy('sort'),
