@@ -5,10 +5,6 @@ export function getCard(page: Page, shortCode?: string) {
   return page.getByRole('article', { name: shortCode });
 }
 
-export async function openInboxSection(page: Page, name: 'New' | 'Cooking' | 'Later') {
-  await page.getByRole('tablist', { name: 'Orders' }).getByRole('tab', { name }).click();
-}
-
 export async function openTicket(page: Page, shortCode?: string) {
   await getCard(page, shortCode).getByRole('link').click();
   await expect(page.getByRole('button', { name: 'Print ticket' })).toBeVisible();
