@@ -79,7 +79,7 @@ export const skipRequestSchema = z.object({
 export type SkipRequest = z.infer<typeof skipRequestSchema>;
 
 /** All that decides when a chef is free, so that the app can check any slot without a request. */
-export const bookingCalendarSchema = z.object({
+const bookingCalendarSchema = z.object({
   timeZone: z.string(),
   bookingHours: weeklyHoursSchema,
   daysOff: z.array(dateSchema),
