@@ -1,30 +1,45 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
-import type { Pool } from 'pg';
+import pg from 'pg';
 
 /** Bounds the memory that statements with a variable number of parameters could take in PostgreSQL. */
 const MAX_STATEMENT_COUNT = 1000;
 const MAX_PARAMETER_COUNT = 100;
 
+/** PostgreSQL's answer to a prepared `select *` after a migration has changed the table. */
+const CHANGED_RESULT_TYPE_CODE = '0A000';
+
 /** Names each distinct statement, so that PostgreSQL parses and plans it once for each connection. */
-export function enablePreparedStatements(pool: Pool): PostgresPool {
+export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   const namesByText = new Map<string, string>();
+  let issuedNameCount = 0;
 
   function getStatementName(text: string, parameterCount: number): string | undefined {
     if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return undefined;
-    if (!namesByText.has(text) && namesByText.size < MAX_STATEMENT_COUNT) {
-      namesByText.set(text, `statement_${namesByText.size}`);
-    }
+    if (!namesByText.has(text) && namesByText.size < MAX_STATEMENT_COUNT)
+      namesByText.set(text, `statement_${issuedNameCount++}`);
     return namesByText.get(text);
+  }
+
+  async function runQuery(
+    client: pg.PoolClient,
+    text: string,
+    values: unknown[],
+  ): Promise<unknown> {
+    try {
+      return await client.query({ name: getStatementName(text, values.length), text, values });
+    } catch (error) {
+      if (error instanceof pg.DatabaseError && error.code === CHANGED_RESULT_TYPE_CODE)
+        namesByText.clear();
+      throw error;
+    }
   }
 
   return {
     async connect() {
       const client = await pool.connect();
-      const runQuery = (text: string, values: unknown[]): Promise<unknown> =>
-        client.query({ name: getStatementName(text, values.length), text, values });
       return {
         // The cast drops the cursor overload, which only streaming queries use.
-        query: runQuery as PostgresPoolClient['query'],
+        query: runQuery.bind(null, client) as PostgresPoolClient['query'],
         release: client.release.bind(client),
       };
     },

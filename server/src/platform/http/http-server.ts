@@ -3,16 +3,13 @@ import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import fastifyCompress from '@fastify/compress';
 import fastifyCors from '@fastify/cors';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Context } from '../context';
 import { NotFoundError } from '../errors';
 import type { Api } from './api';
 import { handleError } from './error-handler';
-import { registerSecurityHeaders } from './security-headers';
+import { computeSecurityHeaders } from './security-headers';
+import { compileSerializer } from './serializer';
 
 const MAX_BODY_BYTES = 128 * 1024;
 
@@ -34,7 +31,7 @@ export async function createHttpServer({ settings, logger }: Context): Promise<A
   }).withTypeProvider<ZodTypeProvider>();
 
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler(compileSerializer);
   http.setErrorHandler(handleError);
   http.setNotFoundHandler(() => {
     throw new NotFoundError('page');
@@ -53,12 +50,13 @@ export async function createHttpServer({ settings, logger }: Context): Promise<A
     );
     done();
   });
+
+  const securityHeaders = computeSecurityHeaders(settings);
   http.addHook('onRequest', (request, reply, done) => {
-    reply.header('x-request-id', request.id);
+    reply.headers(securityHeaders).header('x-request-id', request.id);
     done();
   });
 
-  await registerSecurityHeaders(http, settings);
   await http.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
   if (settings.allowedOrigins.length > 0) {
     await http.register(fastifyCors, {

@@ -1,13 +1,15 @@
-import fastifyHelmet from '@fastify/helmet';
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from 'node:http';
+import { Socket } from 'node:net';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
-import type { Api } from './api';
 
-export async function registerSecurityHeaders(http: Api, settings: Settings): Promise<void> {
+/** The headers are the same for every reply, so helmet runs once, on a response that is never sent. */
+export function computeSecurityHeaders(settings: Settings): OutgoingHttpHeaders {
   const { publicUrl, mapStyleUrl, allowedOrigins } = settings;
   const socketOrigin = new URL(publicUrl).origin.replace(/^http/, 'ws');
   const mapOrigins = mapStyleUrl ? [new URL(mapStyleUrl).origin, ...settings.mapOrigins] : [];
 
-  await http.register(fastifyHelmet, {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -30,4 +32,7 @@ export async function registerSecurityHeaders(http: Api, settings: Settings): Pr
       policy: allowedOrigins.length > 0 ? 'cross-origin' : 'same-origin',
     },
   });
+  const response = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(response.req, response, () => undefined);
+  return response.getHeaders();
 }
