@@ -45,6 +45,7 @@ create index on engagements (short_code);
 create index on engagements (customer_id, paid_at desc, id desc);
 create index on engagements (chef_id, paid_at desc, id desc);
 create index engagements_active on engagements (chef_id) where paid_at is not null and ended_at is null;
+create index on engagements (customer_id) where paid_at is not null and ended_at is null;
 create index engagements_drafts on engagements (updated_at) where paid_at is null;
 create index on engagements (deadline_at) where deadline_at is not null;
 

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Viewer } from '../../platform/viewer';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -25,27 +26,30 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
   return token;
 }
 
+const selectLiveSession = precompileQuery(
+  (db, { tokenHash, now }: Placeholders<{ tokenHash: Buffer; now: Date }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['sessions.id', 'expiresAt', 'userId', 'authId'])
+      .where('tokenHash', '=', tokenHash)
+      .where('expiresAt', '>', now),
+);
+
 export async function authenticateToken(
   { db, clock, settings }: Context,
   token: string,
 ): Promise<Viewer | null> {
-  const session = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([
-      'sessions.id as sessionId',
-      'sessions.expiresAt as sessionExpiresAt',
-      'sessions.userId',
-      'users.authId',
-    ])
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .where('sessions.expiresAt', '>', clock.now())
-    .executeTakeFirst();
+  const [session] = await selectLiveSession(db, { tokenHash: hashToken(token), now: clock.now() });
   if (!session?.authId) return null;
+
+  const { id: sessionId, expiresAt: sessionExpiresAt, userId, authId } = session;
   return {
-    ...session,
-    authId: session.authId,
-    isOperator: settings.operatorEmails.includes(session.authId),
+    userId,
+    authId,
+    isOperator: settings.operatorEmails.includes(authId),
+    sessionId,
+    sessionExpiresAt,
   };
 }
 

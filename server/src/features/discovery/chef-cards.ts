@@ -61,7 +61,9 @@ function countFittingMeals(
 }
 
 /** The `chef_search` columns of a `CardRow`. The viewer's profile comes along to save a round trip. */
-export function selectCardColumns(viewerId: string | null): RawBuilder<unknown> {
+export function selectCardColumns(
+  viewerId: string | RawBuilder<string | null>,
+): RawBuilder<unknown> {
   return sql`
     summary, schedule, meal_compositions,
     (

@@ -1,6 +1,7 @@
 import type { Role } from '@chef-hire/core/engagements/statuses';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { DB, Engagements } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import { NotFoundError } from '../../platform/errors';
@@ -41,17 +42,30 @@ export function createEngagementNotFoundError(): NotFoundError {
   return new NotFoundError('order or booking');
 }
 
-export function getEngagement(db: Database, engagementId: string): Promise<EngagementRecord> {
-  return selectEngagementRecords(db)
+type EngagementKey = Placeholders<{ engagementId: string }>;
+
+const selectById = precompileQuery((db, { engagementId }: EngagementKey) =>
+  selectEngagementRecords(db).where('engagements.id', '=', engagementId),
+);
+const lockById = precompileQuery((db, { engagementId }: EngagementKey) =>
+  selectEngagementRecords(db)
     .where('engagements.id', '=', engagementId)
-    .executeTakeFirstOrThrow(createEngagementNotFoundError);
+    .forNoKeyUpdate('engagements'),
+);
+
+export async function getEngagement(db: Database, engagementId: string): Promise<EngagementRecord> {
+  const [engagement] = await selectById(db, { engagementId });
+  if (!engagement) throw createEngagementNotFoundError();
+  return engagement;
 }
 
-export function lockEngagement(tx: Transaction, engagementId: string): Promise<EngagementRecord> {
-  return selectEngagementRecords(tx.db)
-    .where('engagements.id', '=', engagementId)
-    .forNoKeyUpdate('engagements')
-    .executeTakeFirstOrThrow(createEngagementNotFoundError);
+export async function lockEngagement(
+  tx: Transaction,
+  engagementId: string,
+): Promise<EngagementRecord> {
+  const [engagement] = await lockById(tx.db, { engagementId });
+  if (!engagement) throw createEngagementNotFoundError();
+  return engagement;
 }
 
 /** Throws `NotFoundError` for a stranger. An operator who is also a party acts as that party. */

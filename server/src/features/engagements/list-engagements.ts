@@ -1,3 +1,4 @@
+import { memoize } from '@chef-hire/core/common/memoize';
 import type { Page } from '@chef-hire/core/common/pagination';
 import { idSchema, instantSchema } from '@chef-hire/core/common/scalars';
 import type { EngagementListQuery, EngagementSummary } from '@chef-hire/core/engagements/schemas';
@@ -6,69 +7,83 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Database } from '../../platform/database/connection';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Viewer } from '../../platform/viewer';
 import { matchParty } from './party-filter';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
+const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
-/** An order's ETA, or a booking's next visit. An ended booking shows its last served visit, or its first. */
-const SCHEDULED_AT = sql<Date | null>`case engagements.kind
-  when 'order' then (select eta_at from orders where engagement_id = engagements.id)
-  else (
-    select coalesce(min(start_at) filter (where status = 'planned'), max(start_at) filter (where status = 'done'), min(start_at))
+/** An active order's ETA, or a booking's next visit. An ended booking has its last served visit, or its first. */
+const SCHEDULED_AT = sql<Date | null>`case
+  when engagements.kind = 'booking' then (
+    select coalesce(
+      min(start_at) filter (where status = 'planned'), max(start_at) filter (where status = 'done'), min(start_at)
+    )
     from visits where engagement_id = engagements.id
   )
+  when engagements.ended_at is null then (select eta_at from orders where engagement_id = engagements.id)
 end`;
+
+const getPageQuery = memoize(
+  (role: EngagementListQuery['role'], state: EngagementListQuery['state']) =>
+    precompileQuery(
+      (db, { userId, paidAt, id }: Placeholders<{ userId: string; paidAt: string; id: string }>) =>
+        db
+          .selectFrom('engagements')
+          .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
+          .select([
+            'engagements.id',
+            'kind',
+            'shortCode',
+            'status',
+            'total',
+            'currency',
+            'description',
+            'paidAt',
+            'chefId',
+            'displayName',
+            'portraitPhotoId',
+            SCHEDULED_AT.as('scheduledAt'),
+            sql<string | null>`address ->> 'timeZone'`.as('timeZone'),
+            sql<number | null>`(
+          select stars from reviews where engagement_id = engagements.id and author_role::text = ${sql.lit(role)}
+        )`.as('reviewStars'),
+          ])
+          .where(matchParty(userId, role))
+          .where('paidAt', 'is not', null)
+          .where('endedAt', state === 'active' ? 'is' : 'is not', null)
+          .where(sql<boolean>`(paid_at, engagements.id) < (${paidAt}, ${id})`)
+          .$narrowType<{ paidAt: Date }>()
+          .orderBy('paidAt', 'desc')
+          .orderBy('engagements.id', 'desc')
+          .limit(sql.lit(PAGE_QUERY_LIMIT)),
+    ),
+);
 
 export async function listEngagements(
   db: Database,
-  viewer: Viewer,
+  { userId }: Viewer,
   { role, state, cursor }: EngagementListQuery,
 ): Promise<Page<EngagementSummary>> {
-  let query = db
-    .selectFrom('engagements')
-    .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
-    .select([
-      'engagements.id',
-      'engagements.kind',
-      'engagements.shortCode',
-      'engagements.status',
-      'engagements.total',
-      'engagements.currency',
-      'engagements.description',
-      'engagements.paidAt',
-      'engagements.chefId',
-      'chefs.displayName',
-      'chefs.portraitPhotoId',
-      SCHEDULED_AT.as('scheduledAt'),
-      sql<string | null>`engagements.address ->> 'timeZone'`.as('timeZone'),
-      sql<
-        number | null
-      >`(select stars from reviews where engagement_id = engagements.id and author_role::text = ${role})`.as(
-        'reviewStars',
-      ),
-    ])
-    .where(matchParty(viewer, role))
-    .where('engagements.paidAt', 'is not', null)
-    .where('engagements.endedAt', state === 'active' ? 'is' : 'is not', null)
-    .$narrowType<{ paidAt: Date }>()
-    .orderBy('engagements.paidAt', 'desc')
-    .orderBy('engagements.id', 'desc')
-    .limit(sql.lit(PAGE_QUERY_LIMIT));
+  const [paidAt, id] =
+    cursor === undefined ? FIRST_PAGE_SORT_KEY : decodeCursor(cursor, sortKeySchema);
+  const rows = await getPageQuery(role, state)(db, { userId, paidAt, id });
 
-  if (cursor !== undefined) {
-    const [paidAt, id] = decodeCursor(cursor, sortKeySchema);
-    query = query.where(sql<boolean>`(engagements.paid_at, engagements.id) < (${paidAt}, ${id})`);
-  }
-
-  const summaries = (await query.execute()).map(
-    ({ chefId, displayName, portraitPhotoId, paidAt, scheduledAt, ...row }) => ({
-      ...row,
-      chef: { id: chefId, displayName, portraitPhotoId },
-      paidAt: paidAt.toISOString(),
-      scheduledAt: scheduledAt?.toISOString() ?? null,
-      isReviewable: isServedStatus(row.status),
-    }),
-  );
-  return createPage(summaries, ({ paidAt, id }) => [paidAt, id]);
+  const summaries = rows.map((row) => ({
+    id: row.id,
+    kind: row.kind,
+    shortCode: row.shortCode,
+    status: row.status,
+    total: row.total,
+    currency: row.currency,
+    description: row.description,
+    chef: { id: row.chefId, displayName: row.displayName, portraitPhotoId: row.portraitPhotoId },
+    paidAt: row.paidAt.toISOString(),
+    scheduledAt: row.scheduledAt?.toISOString() ?? null,
+    timeZone: row.timeZone,
+    isReviewable: isServedStatus(row.status),
+    reviewStars: row.reviewStars,
+  }));
+  return createPage(summaries, (summary) => [summary.paidAt, summary.id]);
 }

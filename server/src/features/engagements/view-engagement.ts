@@ -1,24 +1,24 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { Context } from '../../platform/context';
-import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Viewer } from '../../platform/viewer';
-import { selectEngagementDetails, type EngagementDetailRow } from './detail-query';
+import { selectEngagementDetails } from './detail-query';
 import { createEngagementNotFoundError, getViewerRole } from './engagement-record';
 import { matchParty } from './party-filter';
 import { presentEngagement } from './present-engagement';
 
-function getDetailRow(db: Database, engagementId: string): Promise<EngagementDetailRow> {
-  return selectEngagementDetails(db)
-    .where('engagements.id', '=', engagementId)
-    .executeTakeFirstOrThrow(createEngagementNotFoundError);
-}
+const selectDetailsById = precompileQuery(
+  (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
+    selectEngagementDetails(db).where('engagements.id', '=', engagementId),
+);
 
 export async function viewEngagement(
   { db, clock }: Context,
   viewer: Pick<Viewer, 'userId' | 'isOperator'>,
   engagementId: string,
 ): Promise<Engagement> {
-  const row = await getDetailRow(db, engagementId);
+  const [row] = await selectDetailsById(db, { engagementId });
+  if (!row) throw createEngagementNotFoundError();
   return presentEngagement(row, getViewerRole(row, viewer), clock.now());
 }
 
@@ -29,7 +29,7 @@ export async function viewInbox(
   role: 'chef' | 'courier',
 ): Promise<Engagement[]> {
   const rows = await selectEngagementDetails(db)
-    .where(matchParty(viewer, role))
+    .where(matchParty(viewer.userId, role))
     .where('engagements.paidAt', 'is not', null)
     .where('engagements.endedAt', 'is', null)
     .orderBy('engagements.deadlineAt')

@@ -1,4 +1,4 @@
-import { sql, type Compilable, type CompiledQuery, type RawBuilder } from 'kysely';
+import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './connection';
 
 /** An expression for each value that a precompiled query is given when it runs. */
@@ -18,12 +18,15 @@ const placeholders = new Proxy(
  * the orders list and checkout), where building a query takes longer than running it.
  */
 export function precompileQuery<Values, Row>(
-  buildQuery: (db: Database, values: Placeholders<Values>) => Compilable<Row>,
+  buildQuery: (
+    db: Database,
+    values: Placeholders<Values>,
+  ) => { compile(db: Database): CompiledQuery<Row> },
 ): (db: Database, values: Values) => Promise<Row[]> {
   let compiledQuery: CompiledQuery<Row> | undefined;
 
   return async (db, values) => {
-    compiledQuery ??= buildQuery(db, placeholders as Placeholders<Values>).compile();
+    compiledQuery ??= buildQuery(db, placeholders as Placeholders<Values>).compile(db);
     const parameters = compiledQuery.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );

@@ -47,6 +47,9 @@ export function createWebAppsFeature({
   partnerDirectory,
 }: WebAppDirectories): Feature {
   function registerWebApps(api: Api): void {
+    api.get('/partner', { config: { access: 'public' } }, (_request, reply) =>
+      reply.redirect('/partner/'),
+    );
     api.register((scope: Api) => registerWebApp(scope, customerDirectory), { prefix: '/' });
     api.register((scope: Api) => registerWebApp(scope, partnerDirectory), { prefix: '/partner' });
   }
