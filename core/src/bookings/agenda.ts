@@ -2,7 +2,7 @@ import { groupItems } from '../common/group-items';
 import type { Engagement } from '../engagements/schemas';
 import type { Interval } from '../hours/intervals';
 import { getLocalDate } from '../hours/calendar-dates';
-import { WINDOW_DURATION_MS } from '../orders/window-duration';
+import { WINDOW_DURATION_MS } from '../orders/delivery-windows';
 import type { Visit } from './schemas';
 
 /** A visit, or the delivery window of an order that was placed ahead. */

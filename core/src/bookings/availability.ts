@@ -2,11 +2,10 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../common/durations';
 import { isCoveredBy, isOverlapping, mergeIntervals, type Interval } from '../hours/intervals';
 import { MINUTES_PER_DAY } from '../hours/schemas';
 import { addDays, getLocalDate } from '../hours/calendar-dates';
-import { resolveWallClockMs } from '../hours/wall-clock';
+import { isExistingWallClock, resolveWallClockMs } from '../hours/wall-clock';
 import { listWeeklyPeriods } from '../hours/weekly-periods';
 import { listDates } from './month-grid';
 import type { BookingCalendar } from './schemas';
-import { isExistingWallClock } from './series';
 import { MAX_ADVANCE_DAYS, MIN_NOTICE_HOURS } from './time-limits';
 
 const SLOT_STEP_MINUTES = 30;
@@ -98,7 +97,7 @@ function listDayStarts({ date, timeZone }: VisitDay): { startMinute: number; sta
     }));
   }
   return SLOT_START_MINUTES.filter((startMinute) =>
-    isExistingWallClock({ startDate: date, startMinute, timeZone }),
+    isExistingWallClock(date, startMinute, timeZone),
   ).map((startMinute) => ({
     startMinute,
     startMs: resolveWallClockMs(date, startMinute, timeZone),

@@ -1,5 +1,6 @@
 import type { DraftProblem } from '../engagements/draft';
 import { getLocalDate, getWeekday } from '../hours/calendar-dates';
+import { isExistingWallClock } from '../hours/wall-clock';
 import { getPublicPoint } from '../orders/delivery-area';
 import { computeDistanceMeters, type Point } from '../places/geometry';
 import {
@@ -11,13 +12,7 @@ import {
   type VisitDay,
 } from './availability';
 import type { BookingCalendar } from './schemas';
-import {
-  formatVisitDate,
-  isExistingWallClock,
-  listVisitSlots,
-  type Series,
-  type VisitSlot,
-} from './series';
+import { formatVisitDate, listVisitSlots, type Series, type VisitSlot } from './series';
 import { MIN_NOTICE_HOURS } from './time-limits';
 
 const NOTICE_MESSAGES: Record<NoticeProblem, string> = {
@@ -78,7 +73,7 @@ export function listSeriesProblems(
   series: Series,
   now: Date,
 ): DraftProblem[] {
-  if (!isExistingWallClock(series)) {
+  if (!isExistingWallClock(series.startDate, series.startMinute, series.timeZone)) {
     const message = "This time doesn't exist on that day, because the clocks go forward.";
     return [{ code: 'nonexistent_time', field: 'startMinute', message }];
   }

@@ -1,4 +1,3 @@
-import { Temporal } from 'temporal-polyfill';
 import { HOUR_MS } from '../common/durations';
 import type { Interval } from '../hours/intervals';
 import { addDays } from '../hours/calendar-dates';
@@ -6,14 +5,11 @@ import { resolveWallClockMs } from '../hours/wall-clock';
 
 const DATE_FORMAT = { weekday: 'short', month: 'short', day: 'numeric' } as const;
 
-interface SeriesStart {
+export interface Series {
   startDate: string;
   startMinute: number;
   /** The venue's zone. */
   timeZone: string;
-}
-
-export interface Series extends SeriesStart {
   billedHours: number;
   repeatWeeks: number;
 }
@@ -35,12 +31,6 @@ export function listVisitSlots(series: Series): VisitSlot[] {
       endMs: startMs + series.billedHours * HOUR_MS,
     };
   });
-}
-
-/** False for a time that the clocks skip when they go forward. */
-export function isExistingWallClock({ startDate, startMinute, timeZone }: SeriesStart): boolean {
-  const wallClock = Temporal.PlainDateTime.from(startDate).add({ minutes: startMinute });
-  return wallClock.toZonedDateTime(timeZone).toPlainDateTime().equals(wallClock);
 }
 
 /** "Sun, Feb 21", for sentences that the server writes. */

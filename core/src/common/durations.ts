@@ -3,7 +3,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-/** Adds elapsed time. Wall-clock arithmetic belongs to Temporal. */
+/** Adds elapsed time. Wall-clock arithmetic belongs to `resolveWallClockMs`. */
 export function addMilliseconds(instant: Date, durationMs: number): Date {
   return new Date(instant.getTime() + durationMs);
 }

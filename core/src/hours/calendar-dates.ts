@@ -1,5 +1,4 @@
-// Dates here are ISO strings, such as 2027-02-21, which `Date` parses as midnight UTC. The customer
-// app's first screen imports this module, so it must not import Temporal, which adds 27 kB.
+// Dates here are ISO strings, such as 2027-02-21, which `Date` parses as midnight UTC.
 import { DAY_MS, MINUTE_MS } from '../common/durations';
 import { memoize } from '../common/memoize';
 

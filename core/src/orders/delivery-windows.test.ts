@@ -7,8 +7,8 @@ import {
   findNextWindowStart,
   getCookingStart,
   listWindowStarts,
+  WINDOW_DURATION_MS,
 } from './delivery-windows';
-import { WINDOW_DURATION_MS } from './window-duration';
 
 const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 const FRIDAY = 5;

@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '../common/durations';
 import { isCoveredBy } from '../hours/intervals';
 import { listOpenIntervals, type KitchenSchedule } from '../hours/opening';
-import { WINDOW_DURATION_MS } from './window-duration';
 
+export const WINDOW_DURATION_MS = 30 * MINUTE_MS;
 const MAX_ADVANCE_MS = 7 * DAY_MS;
 
 export interface OrderTiming {

@@ -1,6 +1,6 @@
 import { formatCount } from '@chef-hire/core/common/text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { WINDOW_DURATION_MS } from '@chef-hire/core/orders/window-duration';
+import { WINDOW_DURATION_MS } from '@chef-hire/core/orders/delivery-windows';
 import type { OrderDetails } from '@chef-hire/core/orders/schemas';
 import {
   formatDate,

@@ -1,5 +1,5 @@
 import { groupItems } from '@chef-hire/core/common/group-items';
-import { WINDOW_DURATION_MS } from '@chef-hire/core/orders/window-duration';
+import { WINDOW_DURATION_MS } from '@chef-hire/core/orders/delivery-windows';
 import type { OrderQuote } from '@chef-hire/core/orders/schemas';
 import { formatDuration, formatRelativeDate, formatTimeRange, useNow } from '@chef-hire/kit/format';
 import { ChipGroup, RadioRow, Sheet, Text } from '@chef-hire/kit/ui';
