@@ -5,7 +5,7 @@ import { openStateSchema } from '../hours/open-state';
 import { weeklyHoursSchema } from '../hours/schemas';
 import { regionSchema } from '../places/place';
 
-/** What anyone can read about a chef. It must never hold the kitchen's address. */
+/** What anyone can read about a chef. It holds neither the kitchen's address nor the permit number, which leads to it. */
 export const chefProfileSchema = z
   .object({
     id: idSchema,
@@ -15,7 +15,6 @@ export const chefProfileSchema = z
     dietaryTags: z.array(dietSchema),
     portraitPhotoId: idSchema.nullable(),
     photoIds: z.array(idSchema).describe('The first one is the cover'),
-    permitNumber: z.string(),
     verifiedAt: instantSchema.nullable(),
     ratingAvg: z.number().nullable(),
     ratingCount: z.int(),

@@ -12,6 +12,7 @@ export const kitchenSchema = chefProfileSchema
     daysOff: z.array(dateSchema),
     travelBufferMinutes: z.int(),
 
+    permitNumber: z.string(),
     hasIdPhoto: z.boolean(),
     hasSelfiePhoto: z.boolean(),
     status: applicationStatusSchema,

@@ -6,7 +6,7 @@ import { test } from '../../support/api-test';
 import { createParties, placeOrder } from '../../support/engagements';
 import { ALWAYS_OPEN, createCourier, createKitchen, KITCHEN_ADDRESS } from '../../support/kitchens';
 
-const EXACT_ADDRESS_PATTERN = /Armitage|"60614"|41\.9183|87\.6415/;
+const PRIVATE_DETAILS_PATTERN = /Armitage|"60614"|41\.9183|87\.6415|TEST-1/;
 const FRIDAY_NIGHT = [{ weekday: 5, startMinute: 18 * 60, endMinute: 26 * 60 }];
 const SERVICE_AREA = {
   serviceRegions: ['US-WI', 'US-IL'],
@@ -26,11 +26,13 @@ const BOOKING_SETTINGS = {
   travelBufferMinutes: 30,
 };
 
-test('the public profile never holds the exact address', async ({ server }) => {
+test('the public profile holds neither the exact address nor the permit number', async ({
+  server,
+}) => {
   const { id, chef } = await createKitchen(server);
-  expect(JSON.stringify(await chef.get('/api/kitchen'))).toMatch(EXACT_ADDRESS_PATTERN);
+  expect(JSON.stringify(await chef.get('/api/kitchen'))).toMatch(PRIVATE_DETAILS_PATTERN);
   expect(JSON.stringify(await server.anonymous.get(`/api/chefs/${id}`))).not.toMatch(
-    EXACT_ADDRESS_PATTERN,
+    PRIVATE_DETAILS_PATTERN,
   );
 });
 

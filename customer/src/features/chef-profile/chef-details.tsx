@@ -6,7 +6,6 @@ import { PhotoGallery } from '@chef-hire/kit/gallery';
 import { ListGroup, ListRow, Stack, Text } from '@chef-hire/kit/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
-import FileCheck from 'lucide-react-native/icons/file-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 
@@ -40,9 +39,6 @@ export function ChefDetails({ chef }: { chef: ChefProfile }): ReactNode {
             title="Identity checked"
             subtitle={`ID, selfie and portrait matched on ${formatDateWithYear(chef.verifiedAt)}`}
           />
-        )}
-        {chef.permitNumber !== '' && (
-          <ListRow icon={FileCheck} title="Food permit" subtitle={chef.permitNumber} />
         )}
       </ListGroup>
     </Stack>
