@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { AppName } from '@chef-hire/core/notifications/schemas';
 import { createTemporaryDatabase, dropDatabase } from '@chef-hire/dev/databases';
 import {
@@ -9,16 +8,14 @@ import {
   type Page,
 } from '@playwright/test';
 import type { TestServer, TestServerOptions } from '../../support/test-server';
+import { createSignedInState } from './browser-setup';
 import { startJourneyServer, type WebAppDirectories } from './journey-server';
 import { getBuildDirectory } from './web-builds';
 
 export { expect };
 export { expectAccessible } from './expect-accessible';
 
-const APPS = {
-  customer: { basePath: '', sessionKey: 'chef-hire.secure.session' },
-  partner: { basePath: '/partner', sessionKey: 'chef-hire-partner.secure.session' },
-};
+const BASE_PATHS = { customer: '', partner: '/partner' };
 
 /** Chromium itself logs each request that the API refuses, and each one that is made offline. */
 const NETWORK_LOG_PATTERNS = [
@@ -44,14 +41,6 @@ interface JourneyFixtures {
   openPartnerApp: OpenApp;
   /** Moves the clocks of the server and of every open browser, then runs the server's sweeps. */
   advanceClock: (durationMs: number) => Promise<void>;
-}
-
-function createSignedInState(origin: string, app: AppName, token: string) {
-  const value = JSON.stringify({ state: { token, cacheId: randomUUID() }, version: 0 });
-  return {
-    cookies: [],
-    origins: [{ origin, localStorage: [{ name: APPS[app].sessionKey, value }] }],
-  };
 }
 
 function recordErrors(context: BrowserContext, errors: string[]) {
@@ -98,7 +87,7 @@ export const test = baseTest.extend<JourneyFixtures>({
       recordErrors(context, errors);
       await context.clock.setSystemTime(server.clock.now());
       const page = await context.newPage();
-      await page.goto(APPS[app].basePath + path);
+      await page.goto(BASE_PATHS[app] + path);
       return page;
     });
 
