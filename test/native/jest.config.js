@@ -6,7 +6,6 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   'standard-navigation',
-  'temporal-',
 ];
 
 // A reserved name that never resolves. Tests replace `fetch` and `WebSocket`.

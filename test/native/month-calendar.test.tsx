@@ -1,4 +1,4 @@
-import { MonthCalendar } from '@chef-hire/kit/calendar';
+import { MonthCalendar } from '@chef-hire/kit/ui';
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 

@@ -1,5 +1,5 @@
 import { TabLayout } from '@chef-hire/kit/shell';
-import { useUnreadCounts } from '@chef-hire/kit/unread';
+import { useUnreadCounts } from '@chef-hire/kit/engagements';
 import Compass from 'lucide-react-native/icons/compass';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import User from 'lucide-react-native/icons/user';

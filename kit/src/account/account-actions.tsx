@@ -5,17 +5,13 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
-import { getErrorMessage, signOut } from '../data';
-import { ListGroup, ListRow, showToast, Spinner, useConfirm } from '../ui';
+import { signOut } from '../data';
+import { ListGroup, ListRow, showErrorToast, showToast, Spinner, useConfirm } from '../ui';
 import { deleteAccount, downloadAccountData } from './account-requests';
 import { useLegalLinks } from './use-legal-links';
 
-function showFailure(error: unknown): void {
-  showToast(getErrorMessage(error), { isError: true });
-}
-
 function DownloadRow(): ReactNode {
-  const download = useMutation({ mutationFn: downloadAccountData, onError: showFailure });
+  const download = useMutation({ mutationFn: downloadAccountData, onError: showErrorToast });
   return (
     <ListRow
       icon={Download}
@@ -31,7 +27,7 @@ function DeleteAccountRow({ warning }: { warning: string }): ReactNode {
   const deletion = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => showToast('Your account has been deleted.'),
-    onError: showFailure,
+    onError: showErrorToast,
   });
 
   async function confirmDeletion(): Promise<void> {

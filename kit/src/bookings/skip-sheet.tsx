@@ -5,8 +5,8 @@ import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { formatDate, formatPrice } from '../format';
-import { FormTextField, SubmitButton, useAppForm, useDiscardGuard } from '../forms';
-import { PriceLines, Sheet, Text } from '../ui';
+import { FormSheet, FormTextField, useAppForm } from '../forms';
+import { PriceLines, Text } from '../ui';
 
 const optionalReasonSchema = z.object({ reason: reasonSchema });
 const requiredReasonSchema = z.object({ reason: reasonSchema.min(1, 'Give a reason.') });
@@ -45,18 +45,17 @@ export function SkipSheet({
       onClose();
     },
   });
-  const guardDiscard = useDiscardGuard(form.formState.isDirty);
 
   const actionLabel = visits.length === 1 ? 'Skip this visit' : `Cancel ${visits.length} visits`;
   // An operator's earlier refund can leave less than the price of the visits.
   const refundAmount = Math.min(booking.visitPrice * visits.length, total - refundTotal);
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      form={form}
       title={`${actionLabel}?`}
-      onClose={() => guardDiscard(onClose)}
-      footer={<SubmitButton form={form} label={actionLabel} variant="danger" />}
+      submitButton={{ label: actionLabel, variant: 'danger' }}
+      onClose={onClose}
     >
       <PriceLines
         lines={visits.map(({ startAt }) => ({
@@ -80,6 +79,6 @@ export function SkipSheet({
           onSubmitEditing={form.submit}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

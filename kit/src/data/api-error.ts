@@ -1,9 +1,8 @@
 import { errorBodySchema, type ErrorBody } from '@chef-hire/core/common/errors';
+import { UNEXPECTED_ERROR_MESSAGE, UserFacingError } from '../format';
 
-const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
-
-/** Every failed request throws this. `message` is a sentence for the user. */
-export class ApiError extends Error implements ErrorBody {
+/** Every failed request throws this. */
+export class ApiError extends UserFacingError implements ErrorBody {
   override readonly name = 'ApiError';
   readonly code: string;
   readonly fields: Record<string, string>;
@@ -40,9 +39,4 @@ export async function parseErrorResponse(response: Response): Promise<ApiError> 
     response.status,
     body ?? { code: 'unexpected_response', message: UNEXPECTED_ERROR_MESSAGE, fields: {} },
   );
-}
-
-/** Returns a sentence for the user, never the text of a programming error. */
-export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? error.message : UNEXPECTED_ERROR_MESSAGE;
 }

@@ -1,5 +1,5 @@
 export { api, fetchClient, getAuthorizationHeaders, PAGING_OPTIONS, readData } from './api-client';
-export { ApiError, getErrorMessage } from './api-error';
+export { ApiError } from './api-error';
 export type { operations } from './api.gen';
 export { useConfig, useMoneyFormatter } from './config-queries';
 export { randomUUID as createId } from 'expo-crypto';

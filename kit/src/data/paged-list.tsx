@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { getErrorMessage } from '../format';
 import { ErrorState, List, Spinner, type ListProps } from '../ui';
-import { getErrorMessage } from './api-error';
 import { useIsOnline } from './online-state';
 import { getUsableData, QueryFallback, type QueryState } from './query-view';
 

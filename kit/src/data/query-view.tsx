@@ -2,6 +2,7 @@ import type { FetchStatus } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { getErrorMessage } from '../format';
 import {
   EmptyState,
   ErrorState,
@@ -11,7 +12,7 @@ import {
   Stack,
   type ScreenProps,
 } from '../ui';
-import { ApiError, getErrorMessage } from './api-error';
+import { ApiError } from './api-error';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -29,13 +30,13 @@ interface QueryViewProps<Data> extends QueryFallbackProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-function isNotFoundError(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status === 404;
+function isInaccessibleError(error: unknown): error is ApiError {
+  return error instanceof ApiError && (error.status === 403 || error.status === 404);
 }
 
-/** Cached data outlives a failed refetch, unless the server says that the record is gone. */
+/** Cached data outlives a failed refetch, unless the server says that the record is gone or forbidden. */
 export function getUsableData<Data>({ data, error }: QueryState<Data>): Data | undefined {
-  return isNotFoundError(error) ? undefined : data;
+  return isInaccessibleError(error) ? undefined : data;
 }
 
 /** The offline, error or loading state of a query that has no usable data. */
@@ -44,7 +45,7 @@ export function QueryFallback({
   skeleton = <SkeletonCards />,
 }: QueryFallbackProps<unknown>): ReactNode {
   const { error, fetchStatus } = query;
-  if (isNotFoundError(error)) {
+  if (isInaccessibleError(error)) {
     return (
       <EmptyState
         icon={SearchX}

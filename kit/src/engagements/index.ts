@@ -1,3 +1,4 @@
+export { EngagementPriceLines } from './engagement-price-lines';
 export { cacheEngagement, useEngagement, useEngagementList, useInbox } from './engagement-queries';
 export {
   formatDeliveryWindow,
@@ -6,6 +7,8 @@ export {
   formatTimestamp,
 } from './format-engagement';
 export { MoveButtons } from './move-buttons';
+export { getAuthorName, getOtherPartyName } from './party-names';
 export { RefundNotice } from './refund-notice';
 export { StatusBadge } from './status-badge';
 export { Timeline } from './timeline';
+export { UnreadBadge, useUnreadCounts } from './unread-messages';

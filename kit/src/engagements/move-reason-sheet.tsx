@@ -3,8 +3,8 @@ import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { EngagementKind } from '@chef-hire/core/engagements/statuses';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { FormTextField, SubmitButton, useAppForm, useDiscardGuard } from '../forms';
-import { Chip, ChipRow, Sheet, Text } from '../ui';
+import { FormSheet, FormTextField, useAppForm } from '../forms';
+import { Chip, ChipRow, Text } from '../ui';
 
 const formSchema = z.object({ reason: reasonSchema.min(1, 'Give a reason.') });
 
@@ -34,20 +34,13 @@ export function MoveReasonSheet({
       onClose();
     },
   });
-  const guardDiscard = useDiscardGuard(form.formState.isDirty);
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      form={form}
       title={`${move.label} ${engagement.shortCode}`}
-      onClose={() => guardDiscard(onClose)}
-      footer={
-        <SubmitButton
-          form={form}
-          label={move.label}
-          variant={move.endsEarly ? 'danger' : 'primary'}
-        />
-      }
+      submitButton={{ label: move.label, variant: move.endsEarly ? 'danger' : 'primary' }}
+      onClose={onClose}
     >
       {move.endsEarly && (
         <Text color="muted">The customer is refunded for all that has not been served.</Text>
@@ -70,6 +63,6 @@ export function MoveReasonSheet({
         hint="The customer and the chef both see it."
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

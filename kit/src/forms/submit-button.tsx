@@ -4,11 +4,10 @@ import { OFFLINE_REASON, useIsOnline } from '../data';
 import { Button, ErrorNotice, Stack, Text, type ButtonProps } from '../ui';
 import type { AppForm } from './use-app-form';
 
-interface SubmitButtonProps<Values extends FieldValues, Output> extends Omit<
+export interface SubmitButtonOptions extends Omit<
   ButtonProps,
-  'onPress' | 'href' | 'grow'
+  'grow' | 'href' | 'isPending' | 'onPress'
 > {
-  form: AppForm<Values, Output>;
   /** Shown while the button is blocked offline. Pass null for a form that needs no server. */
   offlineReason?: string | null;
 }
@@ -28,12 +27,16 @@ export function SubmitButton<Values extends FieldValues, Output>({
   form,
   offlineReason = OFFLINE_REASON,
   disabledReason,
-  isPending = false,
   ...buttonProps
-}: SubmitButtonProps<Values, Output>): ReactNode {
+}: SubmitButtonOptions & { form: AppForm<Values, Output> }): ReactNode {
   const isOnline = useIsOnline();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const summary = summarizeFieldErrors(errors);
+
+  function getDisabledReason(): string | undefined {
+    if (!isOnline && offlineReason !== null) return offlineReason;
+    return form.isUploading ? 'A photo is still uploading.' : disabledReason;
+  }
 
   return (
     <Stack gap={8}>
@@ -45,8 +48,8 @@ export function SubmitButton<Values extends FieldValues, Output>({
       )}
       <Button
         {...buttonProps}
-        isPending={isPending || isSubmitting}
-        disabledReason={!isOnline && offlineReason !== null ? offlineReason : disabledReason}
+        isPending={isSubmitting}
+        disabledReason={getDisabledReason()}
         onPress={form.submit}
       />
     </Stack>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -9,15 +9,18 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { ApiError, getErrorMessage } from '../data';
+import { ApiError } from '../data';
+import { getErrorMessage, UserFacingError } from '../format';
 
 export interface AppForm<Values extends FieldValues, Output = Values> extends UseFormReturn<
   Values,
   unknown,
   Output
 > {
-  /** Validates and calls `onSubmit`. It does nothing while a submission is in flight. */
+  /** Validates and calls `onSubmit`. It does nothing while a submission or an upload is in flight. */
   submit: () => void;
+  isUploading: boolean;
+  setUploading: (fieldName: string, isUploading: boolean) => void;
 }
 
 interface AppFormOptions<Values extends FieldValues, Output> {
@@ -31,7 +34,7 @@ function showSubmitError<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   error: unknown,
 ): void {
-  if (!(error instanceof ApiError)) console.error(error);
+  if (!(error instanceof UserFacingError)) console.error(error);
 
   const messagesByField = error instanceof ApiError ? error.fields : {};
   const fieldNames = Object.keys(messagesByField).filter(
@@ -55,6 +58,12 @@ export function useAppForm<Values extends FieldValues, Output>({
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   // formState.isSubmitting changes only at the next render, which is too late for a double tap.
   const isInFlight = useRef(false);
+  const [isUploadingByField, setIsUploadingByField] = useState<Record<string, boolean>>({});
+  const isUploading = Object.values(isUploadingByField).includes(true);
+
+  function setUploading(fieldName: string, isFieldUploading: boolean): void {
+    setIsUploadingByField((current) => ({ ...current, [fieldName]: isFieldUploading }));
+  }
 
   async function submitValues(values: Output): Promise<void> {
     try {
@@ -65,7 +74,7 @@ export function useAppForm<Values extends FieldValues, Output>({
   }
 
   function submitForm(): void {
-    if (isInFlight.current) return;
+    if (isInFlight.current || isUploading) return;
     isInFlight.current = true;
     void form
       .handleSubmit(submitValues)()
@@ -74,5 +83,5 @@ export function useAppForm<Values extends FieldValues, Output>({
       });
   }
 
-  return { ...form, submit: submitForm };
+  return { ...form, submit: submitForm, isUploading, setUploading };
 }

@@ -4,14 +4,18 @@ import { useLocalSearchParams } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { QueryScreen } from '../data';
-import { formatEngagementTitle, useEngagement } from '../engagements';
+import {
+  formatEngagementTitle,
+  getAuthorName,
+  getOtherPartyName,
+  useEngagement,
+} from '../engagements';
 import { useNow } from '../format';
 import { EmptyState, List, Notice, Screen, useAnnouncement } from '../ui';
 import { MessageBubble } from './message-bubble';
 import { MessageComposer } from './message-composer';
 import { EarlierMessagesButton } from './message-history';
 import { useConversation, type ConversationQuery } from './message-queries';
-import { getAuthorName, getOtherPartyName } from './party-names';
 import { useReadMark } from './use-read-mark';
 
 /** Opens at the newest message, and follows new ones unless the reader has scrolled up. */

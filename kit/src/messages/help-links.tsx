@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
+import { getOtherPartyName } from '../engagements';
 import { ListGroup, ListRow, showErrorToast, showToast, useConfirm } from '../ui';
 import { blockOtherParty } from './block-queries';
-import { getOtherPartyName } from './party-names';
 
 function BlockRow({ engagement }: { engagement: Engagement }): ReactNode {
   const name = getOtherPartyName(engagement);

@@ -1,5 +1,5 @@
 export { BlockedScreen } from './blocked-screen';
 export { ConversationScreen } from './conversation-screen';
 export { HelpLinks } from './help-links';
+export { MessageButton } from './message-button';
 export { MessageHistory } from './message-history';
-export { MessageButton, UnreadBadge } from './unread-marks';

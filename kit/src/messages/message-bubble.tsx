@@ -2,9 +2,9 @@ import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { Message } from '@chef-hire/core/messages/schemas';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatTimestamp } from '../engagements';
+import { formatTimestamp, getAuthorName } from '../engagements';
+import { joinFacts } from '../format';
 import { createThemedStyles, RADII, Stack, Text } from '../ui';
-import { getAuthorName } from './party-names';
 
 interface MessageBubbleProps {
   engagement: Engagement;
@@ -15,11 +15,11 @@ interface MessageBubbleProps {
 export function MessageBubble({ engagement, message, now }: MessageBubbleProps): ReactNode {
   const styles = useStyles();
   const isOwn = message.authorRole === engagement.viewerRole;
-  const captionParts = [
+  const caption = joinFacts([
     isOwn ? 'You' : getAuthorName(engagement, message.authorRole),
     formatTimestamp(message.createdAt, now),
-    ...(isOwn && message.isRead ? ['Read'] : []),
-  ];
+    isOwn && message.isRead && 'Read',
+  ]);
 
   return (
     <Stack accessible gap={4} align={isOwn ? 'flex-end' : 'flex-start'}>
@@ -29,7 +29,7 @@ export function MessageBubble({ engagement, message, now }: MessageBubbleProps):
         </Text>
       </View>
       <Text size="caption" color="muted">
-        {captionParts.join(' · ')}
+        {caption}
       </Text>
     </Stack>
   );

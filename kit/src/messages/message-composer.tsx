@@ -3,7 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useRef, type ReactNode } from 'react';
 import { Platform, type TextInput } from 'react-native';
-import { createId, createPersistedStore, getErrorMessage, useOfflineReason } from '../data';
+import { createId, createPersistedStore, useOfflineReason } from '../data';
+import { getErrorMessage } from '../format';
 import { IconButton, TextField } from '../ui';
 import { sendMessage } from './message-queries';
 

@@ -1,2 +1,5 @@
+export { ChefAvatar } from './chef-avatar';
+export { FormPhotoField, FormPhotoListField } from './photo-fields';
+export { PhotoGallery } from './photo-gallery';
 export { PhotoPicker } from './photo-picker';
-export { PrivatePhoto } from './private-photo';
+export { ZoomablePhoto } from './zoomable-photo';

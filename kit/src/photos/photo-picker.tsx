@@ -4,13 +4,13 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
-import { ApiError } from '../data';
 import {
   CameraPermissionError,
   PHOTO_SOURCES,
   pickPhotos,
   type PhotoSource,
 } from '../device/photos';
+import { UserFacingError } from '../format';
 import {
   Button,
   createThemedStyles,
@@ -24,7 +24,7 @@ import {
   Touchable,
   type FieldProps,
 } from '../ui';
-import { PrivatePhoto } from './private-photo';
+import { StoredPhoto } from './stored-photo';
 import { uploadPhoto } from './upload-photo';
 
 /** Three tiles fit side by side on a 320-point screen. */
@@ -36,7 +36,7 @@ const SOURCE_BUTTONS = {
 };
 
 function describePickError(error: Error): string {
-  if (error instanceof ApiError) return error.message;
+  if (error instanceof UserFacingError) return error.message;
   if (error instanceof CameraPermissionError)
     return 'Allow the camera in Settings, or add a photo from your library.';
   return "We couldn't open this photo. Try another one.";
@@ -53,7 +53,7 @@ function PhotoTile({ photoId, label, isLocked, onRemove }: PhotoTileProps): Reac
   const styles = useStyles();
   return (
     <View>
-      <PrivatePhoto photoId={photoId} size="thumbnail" label={label} width={TILE_SIZE} />
+      <StoredPhoto photoId={photoId} size="thumbnail" label={label} width={TILE_SIZE} />
       {!isLocked && (
         <Touchable aria-label={`Remove ${label}`} onPress={onRemove} style={styles.removeButton}>
           <View style={styles.removeIcon}>

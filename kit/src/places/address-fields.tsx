@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { PinMap } from '../device/map';
 import { FormTextField } from '../forms';
-import { PlaceSearch } from '../place-search';
+import { PlaceSearch } from './search';
 import { CurrentLocationButton } from './current-location-button';
 
 /** A pin that the person has placed stays when they correct the city or postcode to one this near. */

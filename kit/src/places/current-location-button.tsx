@@ -3,9 +3,9 @@ import type { Place } from '@chef-hire/core/places/place';
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../data';
+import { getErrorMessage } from '../format';
 import { getCurrentPosition } from '../device/location';
-import { fetchNearestPlace } from '../place-search';
+import { fetchNearestPlace } from './search';
 import { Button, FieldError, Stack } from '../ui';
 
 interface CurrentLocationButtonProps {

@@ -1,10 +1,8 @@
 import { PROBLEM_LABELS, type ProblemReport } from '@chef-hire/core/operations/reports';
 import type { ReactNode } from 'react';
 import { formatDateTime } from '../format';
+import { PhotoGallery } from '../photos';
 import { Badge, Card, Notice, Row, Text, TitleBlock } from '../ui';
-import { ZoomablePhoto } from './zoomable-photo';
-
-const THUMBNAIL_SIZE = 76;
 
 interface ProblemCardProps {
   report: ProblemReport;
@@ -25,19 +23,7 @@ export function ProblemCard({ report, children }: ProblemCardProps): ReactNode {
         <Badge label={isOpen ? 'Open' : 'Resolved'} tone={isOpen ? 'caution' : 'good'} />
       </Row>
       {report.text !== '' && <Text>{report.text}</Text>}
-      {report.photoIds.length > 0 && (
-        <Row wrap>
-          {report.photoIds.map((photoId, index) => (
-            <ZoomablePhoto
-              key={photoId}
-              photoId={photoId}
-              label={`Photo ${index + 1}`}
-              size="thumbnail"
-              width={THUMBNAIL_SIZE}
-            />
-          ))}
-        </Row>
-      )}
+      <PhotoGallery photoIds={report.photoIds} isPublic={false} />
       {isOpen && children}
       {report.outcome !== '' && <Notice tone="good" title="Outcome" message={report.outcome} />}
     </Card>

@@ -7,18 +7,12 @@ import {
 } from '@chef-hire/core/operations/reports';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { createId, QueryScreen } from '../data';
-import { formatEngagementTitle, useEngagement } from '../engagements';
-import {
-  FormChipGroup,
-  FormTextField,
-  SubmitButton,
-  useAppForm,
-  useUnsavedChangesGuard,
-} from '../forms';
-import { PhotoPicker } from '../photos';
-import { createOptions, LiveRegion, navigateBack, Notice, Screen, showToast } from '../ui';
+import { formatEngagementTitle, getOtherPartyName, useEngagement } from '../engagements';
+import { FormChipGroup, FormScreen, FormTextField, useAppForm } from '../forms';
+import { FormPhotoListField } from '../photos';
+import { createOptions, LiveRegion, navigateBack, Notice, showToast } from '../ui';
 import { reportProblem } from './report-queries';
 
 const TITLE = 'Report a problem';
@@ -38,7 +32,6 @@ function ProblemForm({ engagement }: { engagement: Engagement }): ReactNode {
   const engagementHref = `/orders/${engagement.id}`;
   const role = engagement.viewerRole === 'chef' ? 'chef' : 'customer';
   const [reportId] = useState(createId);
-  const [isUploading, setIsUploading] = useState(false);
   const form = useAppForm({
     schema: problemInputSchema,
     defaultValues: { id: reportId, text: '', photoIds: [] },
@@ -50,20 +43,14 @@ function ProblemForm({ engagement }: { engagement: Engagement }): ReactNode {
   });
   const { control } = form;
   const category = useWatch({ control, name: 'category' });
-  useUnsavedChangesGuard(form);
 
   return (
-    <Screen
+    <FormScreen
+      form={form}
       title={TITLE}
-      subtitle={`${formatEngagementTitle(engagement)} · ${engagement.chef.displayName}`}
+      subtitle={`${formatEngagementTitle(engagement)} · ${getOtherPartyName(engagement)}`}
       backHref={engagementHref}
-      footer={
-        <SubmitButton
-          form={form}
-          label="Send report"
-          disabledReason={isUploading ? 'Wait for the photo to upload.' : undefined}
-        />
-      }
+      submitLabel="Send report"
     >
       <FormChipGroup
         control={control}
@@ -79,21 +66,13 @@ function ProblemForm({ engagement }: { engagement: Engagement }): ReactNode {
         hint="Only the Chef Hire team sees your report."
         multiline
       />
-      <Controller
-        control={control}
+      <FormPhotoListField
+        form={form}
         name="photoIds"
-        render={({ field, fieldState }) => (
-          <PhotoPicker
-            label="Photos (optional)"
-            maxCount={MAX_PROBLEM_PHOTO_COUNT}
-            value={field.value ?? []}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-            onUploadingChange={setIsUploading}
-          />
-        )}
+        label="Photos (optional)"
+        maxCount={MAX_PROBLEM_PHOTO_COUNT}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,8 +1,8 @@
 import { reviewReportInputSchema } from '@chef-hire/core/operations/reports';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { FormTextField, SubmitButton, useAppForm, useUnsavedChangesGuard } from '../forms';
-import { navigateBack, Screen, showToast, Text } from '../ui';
+import { FormScreen, FormTextField, useAppForm } from '../forms';
+import { navigateBack, showToast, Text } from '../ui';
 import { reportReview } from './report-queries';
 
 export function ReportReviewScreen(): ReactNode {
@@ -16,10 +16,9 @@ export function ReportReviewScreen(): ReactNode {
       navigateBack();
     },
   });
-  useUnsavedChangesGuard(form);
 
   return (
-    <Screen title="Report a review" footer={<SubmitButton form={form} label="Send report" />}>
+    <FormScreen form={form} title="Report a review" submitLabel="Send report">
       <Text color="muted">
         We hide reviews that are abusive, fake or spam, or that reveal private details. A review
         stays up if it is only critical.
@@ -31,6 +30,6 @@ export function ReportReviewScreen(): ReactNode {
         hint="The author isn't told who reported it."
         multiline
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { OwnReview, PublicReview } from '@chef-hire/core/reviews/schemas';
 import type { ReactNode } from 'react';
 import { formatDateWithYear } from '../format';
-import { PhotoGallery } from '../gallery';
+import { PhotoGallery } from '../photos';
 import { Avatar, Card, createThemedStyles, RADII, Row, Stack, Stars, Text, TextLink } from '../ui';
 
 export function ReviewContent({ review }: { review: OwnReview | PublicReview }): ReactNode {

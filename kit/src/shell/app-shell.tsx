@@ -4,9 +4,15 @@ import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router'
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { DataProvider } from '../data';
+import { DataProvider, useIsSignedIn } from '../data';
 import { KeyboardProvider } from '../device/keyboard';
-import { HeadingFontContext, OverlayHost, useColors, useIsDarkTheme } from '../ui';
+import {
+  clearAnnouncement,
+  HeadingFontContext,
+  OverlayHost,
+  useColors,
+  useIsDarkTheme,
+} from '../ui';
 import { OfflineBannerFrame } from './offline-banner-frame';
 import { ScreenStack } from './screen-stack';
 
@@ -43,6 +49,12 @@ function useHeadingFont(): boolean {
 export function AppShell(): ReactNode {
   const navigationTheme = useNavigationTheme();
   const isFontLoaded = useHeadingFont();
+  const isSignedIn = useIsSignedIn();
+
+  // An announcement can hold a message or an order of the previous account.
+  useEffect(() => {
+    if (!isSignedIn) clearAnnouncement();
+  }, [isSignedIn]);
   return (
     <ThemeProvider value={navigationTheme}>
       <HeadingFontContext value={isFontLoaded ? HEADING_FONT_FAMILY : undefined}>

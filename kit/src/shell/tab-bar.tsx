@@ -16,6 +16,7 @@ import {
 
 /** Five labels must fit side by side on a 320-point screen. */
 const MAX_LABEL_FONT_SCALE = 1.2;
+const MAX_BADGE_COUNT = 9;
 
 export interface TabDefinition {
   /** The route's file name within the tabs directory. */
@@ -50,7 +51,13 @@ function TabButton({
     >
       <View>
         <Icon icon={icon} size={22} color={color} />
-        {badgeCount > 0 && <View style={styles.badge} />}
+        {badgeCount > 0 && (
+          <View aria-hidden style={styles.badge}>
+            <Text size="caption" bold color="onBrand" allowFontScaling={false}>
+              {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+            </Text>
+          </View>
+        )}
       </View>
       <Text
         size={isDesktop ? 'body' : 'caption'}
@@ -81,7 +88,7 @@ export function TabBar({
       aria-label="Main"
       style={
         isDesktop
-          ? [styles.sideBar, { paddingTop: insets.top }]
+          ? [styles.sideBar, { paddingTop: insets.top, marginLeft: insets.left }]
           : [styles.bottomBar, { paddingBottom: insets.bottom }]
       }
     >
@@ -127,10 +134,11 @@ const useStyles = createThemedStyles((colors) => ({
   selectedSideTab: { backgroundColor: colors.sunken },
   badge: {
     position: 'absolute',
-    top: -3,
-    end: -5,
-    width: 12,
-    height: 12,
+    top: -8,
+    end: -14,
+    width: 24,
+    height: 20,
+    alignItems: 'center',
     borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: RADII.pill,

@@ -13,7 +13,7 @@ function TabScene({ routeKey, children }: { routeKey: string; children: ReactNod
   // On the web an unselected tab stays in the document, where the Tab key would reach its controls.
   const isHidden = Platform.OS === 'web' && !isSelected;
   return (
-    <SafeAreaInsetsContext value={isDesktop ? insets : { ...insets, bottom: 0 }}>
+    <SafeAreaInsetsContext value={isDesktop ? { ...insets, left: 0 } : { ...insets, bottom: 0 }}>
       <Stack grow style={isHidden && { display: 'none' }}>
         {children}
       </Stack>

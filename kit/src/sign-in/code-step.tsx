@@ -8,6 +8,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { BackHandler, Platform } from 'react-native';
 import { FormTextField, SubmitButton, useAppForm } from '../forms';
 import { Button, ListGroup, ListRow, Screen, showErrorToast, showToast } from '../ui';
 import { requestCode, signInWithCode, type Challenge } from './sign-in-requests';
@@ -16,6 +17,18 @@ interface CodeStepProps {
   challenge: Challenge;
   onCodeSent: (challenge: Challenge) => void;
   onEditContact: () => void;
+}
+
+/** Both steps share one route, so Android's Back would otherwise leave sign-in. */
+function useAndroidBack(onBack: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
 }
 
 export function CodeStep({ challenge, onCodeSent, onEditContact }: CodeStepProps): ReactNode {
@@ -40,6 +53,8 @@ export function CodeStep({ challenge, onCodeSent, onEditContact }: CodeStepProps
   useEffect(() => {
     if (completeCode) submitForm();
   }, [completeCode]);
+
+  useAndroidBack(onEditContact);
 
   return (
     <Screen

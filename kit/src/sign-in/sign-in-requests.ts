@@ -1,4 +1,5 @@
 import { ApiError, fetchClient, readData, startSession } from '../data';
+import { UserFacingError } from '../format';
 
 export interface Challenge {
   id: string;
@@ -9,12 +10,7 @@ export interface Challenge {
 function rethrowSignInError(error: unknown): never {
   const isUnreachable =
     error instanceof ApiError && (error.isNetworkError || error.code === 'unexpected_response');
-  if (!isUnreachable) throw error;
-  throw new ApiError(error.status, {
-    code: error.code,
-    message: "Can't reach sign-in, try again",
-    fields: {},
-  });
+  throw isUnreachable ? new UserFacingError("Can't reach sign-in, try again") : error;
 }
 
 export async function requestCode(contact: string): Promise<Challenge> {

@@ -1,7 +1,7 @@
 export { Badge } from './content/badge';
 export { Card } from './content/card';
 export { ListGroup, ListRow } from './content/list-row';
-export { Avatar, Photo } from './content/photo';
+export { Avatar, Photo, type AvatarProps, type PhotoProps } from './content/photo';
 export { PriceLines } from './content/price-lines';
 export { Rating, Stars } from './content/rating';
 export { TitleBlock } from './content/title-block';
@@ -10,6 +10,7 @@ export { Chip, ChipRow } from './controls/chip';
 export { ChipGroup, MultiChipGroup, type ChipFieldProps } from './controls/chip-groups';
 export { Field, FieldError, type FieldProps } from './controls/field';
 export { IconButton } from './controls/icon-button';
+export { MonthCalendar } from './controls/month-calendar';
 export { createOptions, type Option, type OptionValue } from './controls/option';
 export { StarInput } from './controls/star-input';
 export { Stepper, type StepperProps } from './controls/stepper';
@@ -18,7 +19,7 @@ export { SearchField, TextField, type TextFieldProps } from './controls/text-fie
 export { TextLink } from './controls/text-link';
 export { Checkbox, RadioRow, SwitchRow, type ToggleProps } from './controls/toggles';
 export { Touchable } from './controls/touchable';
-export { announceMessage } from './feedback/announce-message';
+export { announceMessage, clearAnnouncement } from './feedback/announce-message';
 export { EmptyState, ErrorState } from './feedback/empty-state';
 export { LiveRegion } from './feedback/live-region';
 export { ErrorNotice, Notice } from './feedback/notice';

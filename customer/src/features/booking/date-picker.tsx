@@ -1,9 +1,8 @@
 import { listDates } from '@chef-hire/core/bookings/month-grid';
 import { MAX_ADVANCE_DAYS } from '@chef-hire/core/bookings/time-limits';
 import { addDays } from '@chef-hire/core/hours/calendar-dates';
-import { MonthCalendar } from '@chef-hire/kit/calendar';
 import { formatCalendarDate } from '@chef-hire/kit/format';
-import { Button, Row, Sheet, Stack, Text } from '@chef-hire/kit/ui';
+import { Button, MonthCalendar, Row, Sheet, Stack, Text } from '@chef-hire/kit/ui';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { DayStrip } from './day-strip';

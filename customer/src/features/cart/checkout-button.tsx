@@ -1,10 +1,6 @@
 import type { OrderDraft } from '@chef-hire/core/orders/schemas';
-import {
-  ApiError,
-  getErrorMessage,
-  useMoneyFormatter,
-  useOfflineReason,
-} from '@chef-hire/kit/data';
+import { ApiError, useMoneyFormatter, useOfflineReason } from '@chef-hire/kit/data';
+import { getErrorMessage } from '@chef-hire/kit/format';
 import { Button, ErrorNotice, showErrorToast } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';

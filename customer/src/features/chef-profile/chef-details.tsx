@@ -2,7 +2,7 @@ import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { formatList } from '@chef-hire/core/common/text';
 import { MEAL_TAG_LABELS } from '@chef-hire/core/diet/vocabulary';
 import { formatDateWithYear, formatDistance, joinFacts } from '@chef-hire/kit/format';
-import { PhotoGallery } from '@chef-hire/kit/gallery';
+import { PhotoGallery } from '@chef-hire/kit/photos';
 import { ListGroup, ListRow, Stack, Text } from '@chef-hire/kit/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import ChefHat from 'lucide-react-native/icons/chef-hat';

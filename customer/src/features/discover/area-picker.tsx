@@ -1,6 +1,6 @@
 import { formatStreet } from '@chef-hire/core/places/format-address';
 import type { Place } from '@chef-hire/core/places/place';
-import { PlaceSearch } from '@chef-hire/kit/place-search';
+import { PlaceSearch } from '@chef-hire/kit/places/search';
 import { FieldError, ListGroup, ListRow, Spinner, Stack } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';

@@ -1,9 +1,8 @@
 import { MAX_ADVANCE_DAYS, MIN_NOTICE_HOURS } from '@chef-hire/core/bookings/time-limits';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@chef-hire/core/common/durations';
 import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
-import { MonthCalendar } from '@chef-hire/kit/calendar';
 import { DEVICE_TIME_ZONE, formatCalendarDate, useNow } from '@chef-hire/kit/format';
-import { Button } from '@chef-hire/kit/ui';
+import { Button, MonthCalendar } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { FilterChip } from './filter-chip';
 

@@ -1,9 +1,8 @@
 import type { EngagementSummary } from '@chef-hire/core/engagements/schemas';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import { getPhotoUrl } from '@chef-hire/kit/data';
-import { formatTimestamp, StatusBadge } from '@chef-hire/kit/engagements';
+import { formatTimestamp, StatusBadge, UnreadBadge } from '@chef-hire/kit/engagements';
 import { formatDateTime, formatDateWithYear, formatPrice } from '@chef-hire/kit/format';
-import { UnreadBadge } from '@chef-hire/kit/messages';
 import { Avatar, Button, Card, Heading, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Star from 'lucide-react-native/icons/star';

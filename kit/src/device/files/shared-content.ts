@@ -9,6 +9,3 @@ export interface Link {
   title: string;
   url: string;
 }
-
-/** `copied` means that there is no share sheet, so the caller must tell the user about the clipboard. */
-export type ShareOutcome = 'presented' | 'copied';

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import { setStringAsync } from 'expo-clipboard';
-import type { Link, ShareOutcome, TextFile } from './shared-content';
+import { showToast } from '../../ui';
+import type { Link, TextFile } from './shared-content';
 
 export function saveFile({ name, mimeType, content }: TextFile): Promise<void> {
   const anchor = document.createElement('a');
@@ -12,14 +13,18 @@ export function saveFile({ name, mimeType, content }: TextFile): Promise<void> {
   return Promise.resolve();
 }
 
-export async function shareLink(link: Link): Promise<ShareOutcome> {
+async function copyLink(url: string): Promise<void> {
+  const isCopied = await setStringAsync(url).catch(() => false);
+  if (isCopied) showToast('Link copied');
+  else showToast(`We couldn't copy the link. It is ${url}`, { isError: true });
+}
+
+/** Copies the link in a browser that has no share sheet. */
+export async function shareLink(link: Link): Promise<void> {
   try {
     await navigator.share(link);
-    return 'presented';
   } catch (error) {
     const isCancelled = error instanceof DOMException && error.name === 'AbortError';
-    if (isCancelled) return 'presented';
-    await setStringAsync(link.url);
-    return 'copied';
+    if (!isCancelled) await copyLink(link.url);
   }
 }

@@ -3,4 +3,5 @@ export {
   KeyboardAwareScrollView,
   KeyboardProvider,
   KeyboardStickyView,
+  ShrinkingScrollView,
 } from './keyboard-views';

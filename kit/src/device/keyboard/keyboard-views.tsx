@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, TextInput, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import * as KeyboardController from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COMMON_SCROLL_VIEW_PROPS, type KeyboardAwareScrollViewProps } from './scroll-view-props';
@@ -7,9 +7,7 @@ import { COMMON_SCROLL_VIEW_PROPS, type KeyboardAwareScrollViewProps } from './s
 /** Leaves room under the caret for the field's border and its error. */
 const FIELD_CLEARANCE = 56;
 
-export function KeyboardProvider({ children }: { children: ReactNode }): ReactNode {
-  return <KeyboardController.KeyboardProvider>{children}</KeyboardController.KeyboardProvider>;
-}
+export { KeyboardProvider } from 'react-native-keyboard-controller';
 
 /** Scrolls the focused field clear of the keyboard. */
 export function KeyboardAwareScrollView({
@@ -34,4 +32,27 @@ export function KeyboardStickyView(props: ViewProps): ReactNode {
 /** Shrinks its content to the space above the keyboard. */
 export function KeyboardAvoidingView(props: ViewProps): ReactNode {
   return <KeyboardController.KeyboardAvoidingView behavior="padding" automaticOffset {...props} />;
+}
+
+/** For use in a KeyboardAvoidingView. iOS does not keep the focused field in view when that shrinks. */
+export function ShrinkingScrollView({ children }: { children: ReactNode }): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // React Native's type omits the null that it returns while no field has the focus.
+    const field = TextInput.State.currentlyFocusedInput() as TextInput | null;
+    if (!field || !contentRef.current) return;
+
+    field.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      const hiddenHeight = top + height + FIELD_CLEARANCE - layout.height;
+      if (hiddenHeight > 0) scrollViewRef.current?.scrollTo({ y: hiddenHeight, animated: false });
+    });
+  }
+
+  return (
+    <ScrollView ref={scrollViewRef} onLayout={revealFocusedField} {...COMMON_SCROLL_VIEW_PROPS}>
+      <View ref={contentRef}>{children}</View>
+    </ScrollView>
+  );
 }

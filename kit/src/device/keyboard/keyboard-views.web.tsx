@@ -4,7 +4,11 @@ import { ScrollView } from 'react-native';
 import { COMMON_SCROLL_VIEW_PROPS, type KeyboardAwareScrollViewProps } from './scroll-view-props';
 
 export { Fragment as KeyboardProvider } from 'react';
-export { View as KeyboardAvoidingView, View as KeyboardStickyView } from 'react-native';
+export {
+  ScrollView as ShrinkingScrollView,
+  View as KeyboardAvoidingView,
+  View as KeyboardStickyView,
+} from 'react-native';
 
 /** Focusable, so that arrow keys can scroll a screen that has no controls. */
 export function KeyboardAwareScrollView({ children }: KeyboardAwareScrollViewProps): ReactNode {

@@ -64,7 +64,7 @@ function PlateIllustration({ seed }: { seed: string }): ReactNode {
   );
 }
 
-interface PhotoProps extends ImageProps {
+export interface PhotoProps extends ImageProps {
   /** Selects the illustration that replaces a missing photo. Pass the subject's name or id. */
   seed?: string;
   width?: DimensionValue;
@@ -91,7 +91,7 @@ export function Photo({
   );
 }
 
-interface AvatarProps {
+export interface AvatarProps {
   uri?: string;
   name: string;
   size?: number;

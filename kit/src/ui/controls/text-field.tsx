@@ -33,7 +33,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const isInvalid = Boolean(error);
-  const isTextArea = inputProps.multiline === true && inputProps.submitBehavior !== 'submit';
+  const multilineStyle = inputProps.submitBehavior === 'submit' ? styles.composer : styles.textArea;
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
@@ -53,7 +53,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           cursorColor={colors.brand}
-          style={[styles.input, isTextArea && styles.textArea]}
+          style={[styles.input, inputProps.multiline && multilineStyle]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -135,5 +135,6 @@ const useStyles = createThemedStyles((colors) => ({
     outlineWidth: 0,
   },
   textArea: { minHeight: 92, textAlignVertical: 'top' },
+  composer: { maxHeight: 140 },
   unit: { flexShrink: 0, paddingEnd: 12 },
 }));

@@ -62,15 +62,15 @@ export function SwitchRow({
       <View style={styles.row}>
         <TitleBlock title={label} subtitle={hint} color={color} />
         <Switch
-          aria-label={label}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={label}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
           trackColor={{ false: colors.fieldBorder, true: colors.brand }}
           thumbColor={colors.switchThumb}
-          {...Platform.select({
-            web: { activeThumbColor: colors.switchThumb, style: styles.webSwitch },
-          })}
+          style={styles.switch}
+          {...Platform.select({ web: { activeThumbColor: colors.switchThumb } })}
         />
       </View>
       <FieldError message={error} />
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 4,
   },
-  webSwitch: { height: 26 },
+  // iOS aligns a Switch to the top of its row, and the web's is too small to tap.
+  switch: { alignSelf: 'center', ...Platform.select({ web: { height: 26 } }) },
 });

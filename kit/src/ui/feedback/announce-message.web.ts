@@ -11,8 +11,12 @@ document.body.append(region);
 
 let clearTimer: ReturnType<typeof setTimeout> | undefined;
 
+export function clearAnnouncement(): void {
+  region.replaceChildren();
+}
+
 export function announceMessage(message: string): void {
   region.textContent = message;
   clearTimeout(clearTimer);
-  clearTimer = setTimeout(() => region.replaceChildren(), MESSAGE_LIFETIME_MS);
+  clearTimer = setTimeout(clearAnnouncement, MESSAGE_LIFETIME_MS);
 }

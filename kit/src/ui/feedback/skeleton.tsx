@@ -38,5 +38,5 @@ export function SkeletonCards({ count = 3, photoHeight }: SkeletonCardsProps): R
 
 export function Spinner({ label }: { label: string }): ReactNode {
   const colors = useColors();
-  return <ActivityIndicator aria-label={label} color={colors.muted} />;
+  return <ActivityIndicator accessibilityLabel={label} color={colors.muted} />;
 }

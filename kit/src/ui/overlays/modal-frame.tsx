@@ -18,6 +18,7 @@ export function ModalFrame({ label, onClose, children }: ModalFrameProps): React
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       // On the web a modal has no role and traps no focus until its animation ends.
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}

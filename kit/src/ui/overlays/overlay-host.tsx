@@ -7,7 +7,7 @@ const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
 
 /**
  * Renders toasts and confirm dialogs. The app's root and each open Sheet mount a host, and only the
- * newest one renders: a modal hides what is behind it, and iOS presents a modal only from the top one.
+ * newest one renders, because a modal covers what is behind it.
  */
 export function OverlayHost(): ReactNode {
   const hostId = useId();

@@ -1,8 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardAvoidingView } from '../../device/keyboard';
+import { KeyboardAvoidingView, ShrinkingScrollView } from '../../device/keyboard';
 import { IconButton } from '../controls/icon-button';
 import { Row, Stack } from '../layout';
 import { Heading } from '../text';
@@ -28,6 +29,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
       style={[styles.container, isDesktop && styles.desktopContainer, { marginTop: insets.top }]}
     >
       <View
+        onAccessibilityEscape={onClose}
         style={[styles.panel, isDesktop && styles.desktopPanel, { paddingBottom: insets.bottom }]}
       >
         <Row style={styles.header}>
@@ -36,9 +38,9 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
           </Heading>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <ShrinkingScrollView>
+          <View style={styles.content}>{children}</View>
+        </ShrinkingScrollView>
         {footer ? (
           <Stack gap={8} style={styles.footer}>
             {footer}
@@ -52,7 +54,9 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
 /** A bottom sheet on a phone, and a centred dialog on a desktop. Its content mounts when it opens. */
 export function Sheet(props: SheetProps): ReactNode {
   const styles = useStyles();
-  if (!props.isOpen) return null;
+  // A modal would otherwise stay above a screen that a link or a notification opens.
+  const isScreenFocused = useIsFocused();
+  if (!props.isOpen || !isScreenFocused) return null;
   return (
     <ModalFrame label={props.title} onClose={props.onClose}>
       <KeyboardAvoidingView style={styles.keyboardArea}>

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { getErrorMessage } from '../../format';
 import { IconButton } from '../controls/icon-button';
 import { Touchable } from '../controls/touchable';
 import { LiveRegion } from '../feedback/live-region';
@@ -37,8 +38,8 @@ export function showToast(message: string, options?: ToastOptions): void {
 }
 
 /** Fits a mutation's `onError`. */
-export function showErrorToast(error: { message: string }): void {
-  showToast(error.message, { isError: true });
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), { isError: true });
 }
 
 function dismissToast(): void {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, useIsDesktop, type Space } from '../theme';
 import { ListCell } from './list-cell';
 import { FocusBoundary } from './focus-boundary';
@@ -77,6 +77,8 @@ export function List<Item>({
         refreshControl={refreshControl}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
+        // The web would also blur the field when new results move the scroll position.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         // By default FlashList keeps a new first row out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         {...forwardedProps}

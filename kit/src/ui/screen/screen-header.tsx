@@ -1,12 +1,12 @@
 import { router, type Href } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/icon-button';
 import { Row, Stack } from '../layout';
 import { Heading, Text } from '../text';
-import { HEADER_HEIGHT, SCREEN_PADDING } from '../theme';
+import { createThemedStyles, HEADER_HEIGHT, SCREEN_PADDING } from '../theme';
 
 /** Opens `fallbackHref` when there is no history, as after a deep link or a reload. */
 export function navigateBack(fallbackHref: Href = '/'): void {
@@ -36,19 +36,23 @@ export function ScreenHeader({
   backHref,
   style,
 }: ScreenHeaderProps & { style: ViewStyle }): ReactNode {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const backProps = { icon: ArrowLeft, label: 'Back', onPress: () => navigateBack(backHref) };
 
   if (header === 'none') return null;
   if (header === 'floating') {
     return (
-      <Row
-        justify="space-between"
-        style={[style, styles.header, styles.floating, { top: insets.top }]}
-      >
-        <IconButton variant="outline" {...backProps} />
-        <Row>{headerAction}</Row>
-      </Row>
+      <>
+        <View style={[styles.statusBarBackdrop, { height: insets.top }]} />
+        <Row
+          justify="space-between"
+          style={[style, styles.header, styles.floating, { top: insets.top }]}
+        >
+          <IconButton variant="outline" {...backProps} />
+          <Row>{headerAction}</Row>
+        </Row>
+      </>
     );
   }
 
@@ -71,7 +75,7 @@ export function ScreenHeader({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   header: {
     minHeight: HEADER_HEIGHT,
     paddingHorizontal: SCREEN_PADDING,
@@ -80,4 +84,13 @@ const styles = StyleSheet.create({
   },
   withBackButton: { paddingStart: 4 },
   floating: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
-});
+  // Keeps the status bar legible over a photo, a map or scrolled text.
+  statusBarBackdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    opacity: 0.85,
+    backgroundColor: colors.background,
+  },
+}));

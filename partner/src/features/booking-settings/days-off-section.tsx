@@ -1,8 +1,7 @@
 import { MAX_ADVANCE_DAYS } from '@chef-hire/core/bookings/time-limits';
 import { addDays } from '@chef-hire/core/hours/calendar-dates';
-import { MonthCalendar } from '@chef-hire/kit/calendar';
 import { formatCalendarDate } from '@chef-hire/kit/format';
-import { Chip, ChipRow, FieldError, Section } from '@chef-hire/kit/ui';
+import { Chip, ChipRow, FieldError, MonthCalendar, Section } from '@chef-hire/kit/ui';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';

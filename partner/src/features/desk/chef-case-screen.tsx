@@ -2,7 +2,7 @@ import { listChefDecisions, type ChefCase } from '@chef-hire/core/operations/che
 import { formatAddress } from '@chef-hire/core/places/format-address';
 import { QueryScreen } from '@chef-hire/kit/data';
 import { formatDateWithYear } from '@chef-hire/kit/format';
-import { ZoomablePhoto } from '@chef-hire/kit/problems';
+import { ZoomablePhoto } from '@chef-hire/kit/photos';
 import { Columns, Notice, Row, Screen, Section, Stack, Text } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';

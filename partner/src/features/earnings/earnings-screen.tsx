@@ -1,10 +1,6 @@
 import type { Balance } from '@chef-hire/core/earnings/earnings';
-import {
-  getErrorMessage,
-  PagedList,
-  useMoneyFormatter,
-  useOfflineReason,
-} from '@chef-hire/kit/data';
+import { PagedList, useMoneyFormatter, useOfflineReason } from '@chef-hire/kit/data';
+import { getErrorMessage } from '@chef-hire/kit/format';
 import {
   Button,
   Card,

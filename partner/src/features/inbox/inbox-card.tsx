@@ -1,8 +1,7 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { BookingSummary } from '@chef-hire/kit/bookings';
-import { formatEngagementTitle, MoveButtons } from '@chef-hire/kit/engagements';
+import { formatEngagementTitle, MoveButtons, UnreadBadge } from '@chef-hire/kit/engagements';
 import { formatPrice, useNow } from '@chef-hire/kit/format';
-import { UnreadBadge } from '@chef-hire/kit/messages';
 import { Badge, Card, Heading, Icon, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
 import Bike from 'lucide-react-native/icons/bike';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -1,7 +1,7 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { groupInbox, INBOX_SECTIONS, type InboxSection } from '@chef-hire/core/tracking/schedule';
 import { QueryScreen } from '@chef-hire/kit/data';
-import { useInbox } from '@chef-hire/kit/engagements';
+import { useInbox, useUnreadCounts } from '@chef-hire/kit/engagements';
 import { useNow } from '@chef-hire/kit/format';
 import {
   Button,
@@ -12,7 +12,6 @@ import {
   Screen,
   SegmentedControl,
 } from '@chef-hire/kit/ui';
-import { useUnreadCounts } from '@chef-hire/kit/unread';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Archive from 'lucide-react-native/icons/archive';

@@ -1,8 +1,7 @@
 import type { EngagementSummary } from '@chef-hire/core/engagements/schemas';
 import { PagedList } from '@chef-hire/kit/data';
-import { StatusBadge, useEngagementList } from '@chef-hire/kit/engagements';
+import { StatusBadge, UnreadBadge, useEngagementList } from '@chef-hire/kit/engagements';
 import { formatDateTime, formatPrice } from '@chef-hire/kit/format';
-import { UnreadBadge } from '@chef-hire/kit/messages';
 import { Card, EmptyState, Heading, Row, Screen, Text } from '@chef-hire/kit/ui';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';

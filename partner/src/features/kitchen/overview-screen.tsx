@@ -17,7 +17,6 @@ import {
   Row,
   Screen,
   Section,
-  showToast,
   Stack,
 } from '@chef-hire/kit/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
@@ -43,12 +42,13 @@ function SharePageButton({ kitchen }: KitchenProps): ReactNode {
   if (!config || kitchen.status !== 'admitted') return null;
   const url = `${config.publicUrl}/chefs/${kitchen.id}`;
 
-  async function sharePage(): Promise<void> {
-    const outcome = await shareLink({ title: kitchen.displayName, url });
-    if (outcome === 'copied') showToast('Link copied');
-  }
-
-  return <IconButton icon={Share} label="Share your page" onPress={() => void sharePage()} />;
+  return (
+    <IconButton
+      icon={Share}
+      label="Share your page"
+      onPress={() => void shareLink({ title: kitchen.displayName, url })}
+    />
+  );
 }
 
 function IdentityCard({ kitchen }: KitchenProps): ReactNode {

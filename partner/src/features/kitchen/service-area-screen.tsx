@@ -1,7 +1,7 @@
 import { serviceAreaSchema, type ServiceArea } from '@chef-hire/core/chefs/kitchen-settings';
 import type { Place, Region } from '@chef-hire/core/places/place';
 import { FormSwitch, useAppForm } from '@chef-hire/kit/forms';
-import { PlaceSearch } from '@chef-hire/kit/place-search';
+import { PlaceSearch } from '@chef-hire/kit/places/search';
 import { Chip, ChipRow, Section } from '@chef-hire/kit/ui';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';

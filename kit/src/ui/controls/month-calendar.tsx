@@ -4,17 +4,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatCalendarDate } from '../format';
-import {
-  createThemedStyles,
-  IconButton,
-  MIN_TOUCH_SIZE,
-  RADII,
-  Row,
-  Stack,
-  Text,
-  Touchable,
-} from '../ui';
+import { formatCalendarDate } from '../../format';
+import { Row, Stack } from '../layout';
+import { Text } from '../text';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../theme';
+import { IconButton } from './icon-button';
+import { Touchable } from './touchable';
 
 /** expo-localization numbers the weekdays from Sunday, and ISO 8601 from Monday. */
 function getFirstIsoWeekday(): number {

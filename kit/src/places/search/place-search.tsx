@@ -5,7 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
-import { QueryView } from '../data';
+import { QueryView } from '../../data';
 import {
   ListGroup,
   ListRow,
@@ -15,7 +15,7 @@ import {
   Text,
   useAnnouncement,
   type TextFieldProps,
-} from '../ui';
+} from '../../ui';
 import { usePlaceSuggestions } from './place-queries';
 
 const DEBOUNCE_MS = 150;

@@ -1,1 +1,0 @@
-export { PhotoGallery } from './photo-gallery';
