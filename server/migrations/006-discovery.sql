@@ -48,7 +48,7 @@ create index on search_vocabulary (variant) include (word, deleted_index);
 -- Meters from the centre of the earth. The earthdistance extension has the same function, but only
 -- a superuser can install it.
 create function compute_earth_point(lat double precision, lng double precision) returns cube
-language sql immutable strict as $$
+language sql immutable as $$
   select cube(array[
     6378168 * cos(radians(lat)) * cos(radians(lng)),
     6378168 * cos(radians(lat)) * sin(radians(lng)),

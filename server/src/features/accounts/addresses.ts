@@ -1,6 +1,7 @@
 import type { SavedAddress, SavedAddressInput } from '@chef-hire/core/accounts/saved-address';
 import type { PostalAddress } from '@chef-hire/core/places/address';
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import { resolveAddress } from '../places';
@@ -21,17 +22,22 @@ const POSTAL_COLUMNS = [
 ] as const;
 const SAVED_COLUMNS = ['id', 'label', 'isDefault', ...POSTAL_COLUMNS] as const;
 
-export function findAddress(
+const selectOwnAddress = precompileQuery(
+  (db, { userId, addressId }: Placeholders<{ userId: string; addressId: string }>) =>
+    db
+      .selectFrom('addresses')
+      .select(POSTAL_COLUMNS)
+      .where('id', '=', addressId)
+      .where('userId', '=', userId),
+);
+
+export async function findAddress(
   db: Database,
   userId: string,
   addressId: string,
 ): Promise<PostalAddress | undefined> {
-  return db
-    .selectFrom('addresses')
-    .select(POSTAL_COLUMNS)
-    .where('id', '=', addressId)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+  const [address] = await selectOwnAddress(db, { userId, addressId });
+  return address;
 }
 
 /** The default address first, then the newest. */

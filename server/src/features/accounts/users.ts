@@ -1,4 +1,5 @@
 import type { Selectable } from 'kysely';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Users } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import { UnauthorizedError } from '../../platform/errors';
@@ -6,15 +7,20 @@ import { isEmailContact } from './contacts';
 
 type User = Selectable<Users>;
 
-/** Serializes the user's writes with each other and with account deletion. */
-export function lockUser(tx: Transaction, userId: string): Promise<User> {
-  return tx.db
+const lockLiveUser = precompileQuery((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new UnauthorizedError());
+    .forNoKeyUpdate(),
+);
+
+/** Serializes the user's writes with each other and with account deletion. */
+export async function lockUser(tx: Transaction, userId: string): Promise<User> {
+  const [user] = await lockLiveUser(tx.db, { userId });
+  if (!user) throw new UnauthorizedError();
+  return user;
 }
 
 /** Returns the id of the account that `authId` signs in to, which is created on first use. */

@@ -1,5 +1,18 @@
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import { ForbiddenError } from '../../platform/errors';
+
+const selectBlocksBetween = precompileQuery(
+  (
+    db,
+    { firstUserId, secondUserId }: Placeholders<{ firstUserId: string; secondUserId: string }>,
+  ) =>
+    db
+      .selectFrom('blocks')
+      .select('id')
+      .where('blockerId', 'in', [firstUserId, secondUserId])
+      .where('blockedId', 'in', [firstUserId, secondUserId]),
+);
 
 /** A block works in both directions, whichever user made it. */
 export async function isBlocked(
@@ -7,17 +20,8 @@ export async function isBlocked(
   firstUserId: string,
   secondUserId: string,
 ): Promise<boolean> {
-  const block = await db
-    .selectFrom('blocks')
-    .select('id')
-    .where((builder) =>
-      builder.or([
-        builder.and({ blockerId: firstUserId, blockedId: secondUserId }),
-        builder.and({ blockerId: secondUserId, blockedId: firstUserId }),
-      ]),
-    )
-    .executeTakeFirst();
-  return block !== undefined;
+  const blocks = await selectBlocksBetween(db, { firstUserId, secondUserId });
+  return blocks.length > 0;
 }
 
 /** The message does not say who made the block. */

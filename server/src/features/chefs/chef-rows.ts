@@ -1,5 +1,6 @@
 import type { Selectable, Updateable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Chefs } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import { NotFoundError } from '../../platform/errors';
@@ -18,23 +19,26 @@ export async function getOwnChef(db: Database, userId: string): Promise<Chef> {
   return chef;
 }
 
-export function getActiveChef(db: Database, chefId: string): Promise<Chef> {
-  return db
-    .selectFrom('chefs')
-    .selectAll()
-    .where('id', '=', chefId)
-    .where('active', '=', true)
-    .executeTakeFirstOrThrow(() => new NotFoundError('chef'));
+type ChefKey = Placeholders<{ chefId: string }>;
+
+const selectById = precompileQuery((db, { chefId }: ChefKey) =>
+  db.selectFrom('chefs').selectAll().where('id', '=', chefId),
+);
+const lockById = precompileQuery((db, { chefId }: ChefKey) =>
+  db.selectFrom('chefs').selectAll().where('id', '=', chefId).forNoKeyUpdate(),
+);
+
+export async function getActiveChef(db: Database, chefId: string): Promise<Chef> {
+  const [chef] = await selectById(db, { chefId });
+  if (!chef?.active) throw new NotFoundError('chef');
+  return chef;
 }
 
 /** The lock serializes changes to the chef's settings, menu, portions and visits. The chef may be inactive. */
-export function lockChef(tx: Transaction, chefId: string): Promise<Chef> {
-  return tx.db
-    .selectFrom('chefs')
-    .selectAll()
-    .where('id', '=', chefId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new NotFoundError('chef'));
+export async function lockChef(tx: Transaction, chefId: string): Promise<Chef> {
+  const [chef] = await lockById(tx.db, { chefId });
+  if (!chef) throw new NotFoundError('chef');
+  return chef;
 }
 
 /** A request that waited for the lock during account deletion finds no address, and so no kitchen. */

@@ -60,7 +60,9 @@ function buildSearchQuery(
   // A region search without a point is sorted from the region's own position.
   const regionPoint = sql`select compute_earth_point(lat, lng) from places where kind = 'region' and region = ${values.region} limit 1`;
   const origin =
-    area === 'nearby' ? sql`(select ${point})` : sql`(select coalesce(${point}, (${regionPoint})))`;
+    area === 'nearby'
+      ? sql`(select ${point})`
+      : sql`coalesce((select ${point} where ${values.lat}::float8 is not null), (${regionPoint}))`;
   // The bounding box ends the index scan, and the distance cuts off its corners.
   const isNearby = sql`earth_point <@ cube_enlarge(${origin}, ${RADIUS}, 3) and earth_point <-> ${origin} <= ${RADIUS}`;
   const filters = sql`${values.filterQuery}::tsquery`;

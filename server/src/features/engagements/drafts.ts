@@ -7,6 +7,7 @@ import type { PostalAddress } from '@chef-hire/core/places/address';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
 import {
   ConflictError,
@@ -112,35 +113,42 @@ async function explainUneditableDraft(db: Database, draft: DraftFields): Promise
   return new ConflictError('already_paid', `This ${draft.kind} has already been paid.`);
 }
 
-/** Creates the draft, or replaces the customer's own unpaid one with the same id. */
-export async function saveDraft(tx: Transaction, draft: DraftFields): Promise<void> {
-  assertPayableTotal(draft.total);
-  const { id, kind, customerId, ...editableFields } = draft;
-  // Payment starts under the same lock, so no attempt can begin while the draft changes.
-  const { allergens, allergies } = await lockUser(tx, customerId);
-  const columns = {
-    ...editableFields,
-    allergens,
-    allergies,
-    currency: tx.settings.currency,
-    updatedAt: tx.now,
-  };
+type DraftRow = DraftFields &
+  Pick<EngagementRecord, 'shortCode' | 'allergens' | 'allergies' | 'currency' | 'updatedAt'>;
 
-  const savedDraft = await tx.db
+const upsertDraft = precompileQuery((db, row: Placeholders<DraftRow>) => {
+  const { id, kind, customerId, shortCode, ...editableColumns } = row;
+  return db
     .insertInto('engagements')
-    .values({ id, kind, customerId, ...columns, shortCode: generateShortCode(), createdAt: tx.now })
+    .values({ ...row, createdAt: row.updatedAt })
     .onConflict((conflict) =>
       conflict
         .column('id')
-        .doUpdateSet({ ...columns, revision: sql`engagements.revision + 1` })
+        .doUpdateSet({ ...editableColumns, revision: sql`engagements.revision + 1` })
         .where('engagements.customerId', '=', customerId)
         .where('engagements.kind', '=', kind)
         .where('engagements.status', '=', 'draft')
         .where(HAS_NO_PENDING_PAYMENT),
     )
-    .returning('id')
-    .executeTakeFirst();
+    .returning('revision');
+});
+
+/** Creates the draft, or replaces the customer's own unpaid one with the same id. */
+export async function saveDraft(tx: Transaction, draft: DraftFields): Promise<{ isNew: boolean }> {
+  assertPayableTotal(draft.total);
+  // Payment starts under the same lock, so no attempt can begin while the draft changes.
+  const { allergens, allergies } = await lockUser(tx, draft.customerId);
+
+  const [savedDraft] = await upsertDraft(tx.db, {
+    ...draft,
+    allergens,
+    allergies,
+    shortCode: generateShortCode(),
+    currency: tx.settings.currency,
+    updatedAt: tx.now,
+  });
   if (!savedDraft) throw await explainUneditableDraft(tx.db, draft);
+  return { isNew: savedDraft.revision === 1 };
 }
 
 /** Stores what a recheck found, as a new revision that the customer has yet to see. */

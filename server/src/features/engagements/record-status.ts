@@ -1,5 +1,6 @@
 import { hasAllergies } from '@chef-hire/core/diet/allergen-matches';
 import { isFinalStatus, type Actor, type Status } from '@chef-hire/core/engagements/statuses';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
 import type { EngagementRecord } from './engagement-record';
 import { publishStatus } from './publish-events';
@@ -12,6 +13,37 @@ interface StatusChange {
   isAcceptance: boolean;
 }
 
+type StatusColumns = Pick<EngagementRecord, 'id' | 'status' | 'sequence' | 'updatedAt'> &
+  Partial<
+    Pick<
+      EngagementRecord,
+      'deadlineAt' | 'paidAt' | 'acceptedAt' | 'allergiesConfirmedAt' | 'endedAt'
+    >
+  >;
+
+const updateStatus = precompileQuery(
+  (
+    db,
+    {
+      id,
+      actor,
+      reason,
+      ...columns
+    }: Placeholders<StatusColumns & Pick<StatusChange, 'actor' | 'reason'>>,
+  ) => {
+    const { sequence, status, updatedAt } = columns;
+    return db
+      .with('event', (query) =>
+        query
+          .insertInto('statusEvents')
+          .values({ engagementId: id, sequence, status, actor, reason, at: updatedAt }),
+      )
+      .updateTable('engagements')
+      .set(columns)
+      .where('id', '=', id);
+  },
+);
+
 /** Writes a status and its numbered event. The caller holds the lock and has checked the move. */
 export async function recordStatus(
   tx: Transaction,
@@ -19,10 +51,9 @@ export async function recordStatus(
   change: StatusChange,
 ): Promise<EngagementRecord> {
   const { status, actor, reason, deadlineAt, isAcceptance } = change;
-  const sequence = engagement.sequence + 1;
   const columns = {
     status,
-    sequence,
+    sequence: engagement.sequence + 1,
     deadlineAt,
     updatedAt: tx.now,
     paidAt: engagement.paidAt ?? tx.now,
@@ -33,16 +64,7 @@ export async function recordStatus(
     }),
   };
 
-  await tx.db
-    .with('event', (db) =>
-      db
-        .insertInto('statusEvents')
-        .values({ engagementId: engagement.id, sequence, status, actor, reason, at: tx.now }),
-    )
-    .updateTable('engagements')
-    .set(columns)
-    .where('id', '=', engagement.id)
-    .execute();
+  await updateStatus(tx.db, { id: engagement.id, actor, reason, ...columns });
 
   const updatedEngagement = { ...engagement, ...columns };
   publishStatus(tx, updatedEngagement);

@@ -1,6 +1,7 @@
 import { findAllergenMatches, formatAllergens } from '@chef-hire/core/diet/allergen-matches';
 import { formatMoney } from '@chef-hire/core/money/format-money';
 import type { PaymentRequest } from '@chef-hire/core/payments/card';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
 import type { Card } from '../../ports/payment-provider';
@@ -10,18 +11,12 @@ import {
   assertCanRequest,
   createEngagementNotFoundError,
   createPaymentPendingError,
-  getEngagement,
   lockEngagement,
   reviseDraft,
   type DraftRecheck,
   type EngagementRecord,
 } from '../engagements';
-import {
-  assertBelowDeclineLimit,
-  insertAttempt,
-  listAttempts,
-  type HoldRequest,
-} from '../payments';
+import { insertAttempt, listAttempts, type HoldRequest } from '../payments';
 import { OPERATIONS_BY_KIND } from './kinds';
 
 export interface PaymentCommand extends Omit<PaymentRequest, 'card'> {
@@ -42,6 +37,15 @@ type PaymentStart =
   | { status: 'changed'; changes: DraftRecheck['changes'] };
 
 type Allergies = Pick<EngagementRecord, 'allergens' | 'allergies'>;
+
+const selectOwnEngagement = precompileQuery(
+  (db, { customerId, engagementId }: Placeholders<{ customerId: string; engagementId: string }>) =>
+    db
+      .selectFrom('engagements')
+      .select(['chefId', 'address'])
+      .where('id', '=', engagementId)
+      .where('customerId', '=', customerId),
+);
 
 function listChanges(
   draft: EngagementRecord,
@@ -86,8 +90,9 @@ export async function startPayment(
   const { customerId, engagementId } = command;
   const { allergens, allergies } = await lockUser(tx, customerId);
   // Editing a draft takes the user's lock, so its chef cannot change after this read.
-  const { chefId, customerId: ownerId, address } = await getEngagement(tx.db, engagementId);
-  if (ownerId !== customerId || !address) throw createEngagementNotFoundError();
+  const [ownEngagement] = await selectOwnEngagement(tx.db, { customerId, engagementId });
+  if (!ownEngagement?.address) throw createEngagementNotFoundError();
+  const { chefId, address } = ownEngagement;
   const chef = await lockChef(tx, chefId);
   const draft = await lockEngagement(tx, engagementId);
   if (draft.status !== 'draft') return { status: 'already_paid' };
@@ -95,7 +100,6 @@ export async function startPayment(
   const earlierAttempts = await listAttempts(tx.db, engagementId);
   if (earlierAttempts.some(({ state }) => state === 'pending')) throw createPaymentPendingError();
   if (command.revision !== draft.revision) return { status: 'changed', changes: {} };
-  await assertBelowDeclineLimit(tx, customerId);
   await assertCanRequest(tx.db, customerId, chef);
 
   const operations = OPERATIONS_BY_KIND[draft.kind];

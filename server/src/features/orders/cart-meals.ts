@@ -5,6 +5,7 @@ import type { OrderLineInput } from '@chef-hire/core/orders/schemas';
 import { sql, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Chef } from '../chefs';
 
 /** A meal that is on sale, with what the cart and other orders need of it. */
@@ -23,17 +24,17 @@ export interface CartMeal {
   cartQuantity: number;
 }
 
-export async function loadCartMeals(
-  db: Database,
-  chef: Chef,
-  lines: OrderLineInput[],
-  now: Date,
-): Promise<CartMeal[]> {
-  const earliestServiceDate = addDays(getLocalDate(now, chef.timeZone), -1);
-  const meals = await db
+interface MealFilter {
+  chefId: string;
+  mealIds: string[];
+  earliestServiceDate: string;
+}
+
+const selectMealsOnSale = precompileQuery((db, filter: Placeholders<MealFilter>) =>
+  db
     .selectFrom('meals')
     .innerJoin('categories', 'categories.id', 'meals.categoryId')
-    .select((builder) => [
+    .select(({ selectFrom }) => [
       'meals.id',
       'meals.name',
       'categories.name as categoryName',
@@ -43,21 +44,32 @@ export async function loadCartMeals(
       'mayContainAllergens',
       'dailyPortions',
       jsonArrayFrom(
-        builder
-          .selectFrom('portionReservations')
+        selectFrom('portionReservations')
           .select(({ fn }) => ['serviceDate', fn.sum<number>('quantity').as('quantity')])
           .whereRef('mealId', '=', 'meals.id')
           .where('meals.dailyPortions', 'is not', null)
-          .where('serviceDate', '>=', earliestServiceDate)
+          .where('serviceDate', '>=', filter.earliestServiceDate)
           .groupBy('serviceDate'),
       ).as('reservations'),
     ])
-    .where('meals.id', '=', sql<string>`any(${lines.map(({ mealId }) => mealId)})`)
-    .where('meals.chefId', '=', chef.id)
+    // The subquery hides the list's length from the planner, which would otherwise plan every call anew.
+    .where('meals.id', '=', sql<string>`any((select ${filter.mealIds}::uuid[])::uuid[])`)
+    .where('meals.chefId', '=', filter.chefId)
     .where('available', '=', true)
-    .$narrowType<{ containsAllergens: NotNull }>()
-    .execute();
+    .$narrowType<{ containsAllergens: NotNull }>(),
+);
 
+export async function loadCartMeals(
+  db: Database,
+  chef: Chef,
+  lines: OrderLineInput[],
+  now: Date,
+): Promise<CartMeal[]> {
+  const meals = await selectMealsOnSale(db, {
+    chefId: chef.id,
+    mealIds: lines.map(({ mealId }) => mealId),
+    earliestServiceDate: addDays(getLocalDate(now, chef.timeZone), -1),
+  });
   return meals.map((meal) => ({
     ...meal,
     cartQuantity: countPortions(lines.filter(({ mealId }) => mealId === meal.id)),

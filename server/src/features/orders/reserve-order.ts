@@ -1,12 +1,15 @@
 import { formatMoney } from '@chef-hire/core/money/format-money';
 import { describeMealChange } from '@chef-hire/core/orders/meal-changes';
+import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
+import { NotFoundError } from '../../platform/errors';
 import type { Chef } from '../chefs';
 import { assertNoProblems, type DraftRecheck, type PayableDraft } from '../engagements';
 import { listCartProblems } from './cart-problems';
 import { priceCart, type LineSnapshot, type PricedCart } from './price-cart';
-import { writeOrder } from './save-order-draft';
+import { replaceOrder } from './save-order-draft';
 
 function listLineChanges(
   seenLines: LineSnapshot[],
@@ -29,25 +32,37 @@ async function reservePortions(
   engagementId: string,
   { meals, serviceDate, timing }: PricedCart,
 ): Promise<void> {
-  await db
-    // The day and the prep time can differ from the draft's, and need no consent.
-    .with('updatedOrder', (query) =>
-      query
-        .updateTable('orders')
-        .set({ serviceDate, prepMinutes: timing.prepMinutes })
-        .where('engagementId', '=', engagementId),
+  const mealIds = meals.map(({ id }) => id);
+  const quantities = meals.map(({ cartQuantity }) => cartQuantity);
+  // The day and the prep time can differ from the draft's, and need no consent.
+  await sql`
+    with updated_order as (
+      update orders set service_date = ${serviceDate}, prep_minutes = ${timing.prepMinutes}
+      where engagement_id = ${engagementId} returning engagement_id, service_date
     )
-    .insertInto('portionReservations')
-    .values(
-      meals.map(({ id, cartQuantity }) => ({
-        engagementId,
-        mealId: id,
-        serviceDate,
-        quantity: cartQuantity,
-      })),
-    )
-    .execute();
+    insert into portion_reservations (engagement_id, service_date, meal_id, quantity)
+    select * from updated_order, unnest(${mealIds}::uuid[], ${quantities}::integer[])
+  `.execute(db);
 }
+
+const selectSeenOrder = precompileQuery(
+  (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
+    db
+      .selectFrom('orders')
+      .select(({ selectFrom }) => [
+        'tip',
+        'windowStartAt',
+        'roadDistanceMeters',
+        'travelMinutes',
+        jsonArrayFrom(
+          selectFrom('orderLines')
+            .selectAll('orderLines')
+            .whereRef('orderLines.engagementId', '=', 'orders.engagementId')
+            .orderBy('sort'),
+        ).as('lines'),
+      ])
+      .where('engagementId', '=', engagementId),
+);
 
 /** Prices the draft again, and throws if it can no longer be ordered. The caller holds the chef's lock. */
 export async function recheckOrder(
@@ -55,24 +70,10 @@ export async function recheckOrder(
   draft: PayableDraft,
   chef: Chef,
 ): Promise<DraftRecheck> {
-  const { lines, tip, windowStartAt, ...travel } = await tx.db
-    .selectFrom('orders')
-    .select((builder) => [
-      'tip',
-      'windowStartAt',
-      'roadDistanceMeters',
-      'travelMinutes',
-      jsonArrayFrom(
-        builder
-          .selectFrom('orderLines')
-          .selectAll('orderLines')
-          .whereRef('orderLines.engagementId', '=', 'orders.engagementId')
-          .orderBy('sort'),
-      ).as('lines'),
-    ])
-    .where('engagementId', '=', draft.id)
-    .executeTakeFirstOrThrow();
+  const [seenOrder] = await selectSeenOrder(tx.db, { engagementId: draft.id });
+  if (!seenOrder) throw new NotFoundError('order');
 
+  const { lines, tip, windowStartAt, ...travel } = seenOrder;
   const cart = await priceCart(tx, {
     chef,
     destination: draft.address,
@@ -87,7 +88,7 @@ export async function recheckOrder(
     total: cart.totals.total,
     changes: listLineChanges(lines, cart.snapshots, draft.currency),
     allergenDeclarations: cart.snapshots,
-    saveChanges: () => writeOrder(tx, draft.id, cart),
+    saveChanges: () => replaceOrder(tx, draft.id, cart),
     reserveCapacity: () => reservePortions(tx, draft.id, cart),
   };
 }

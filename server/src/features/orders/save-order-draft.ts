@@ -1,34 +1,66 @@
 import type { OrderDraft } from '@chef-hire/core/orders/schemas';
+import { sql, type Insertable } from 'kysely';
 import type { Context } from '../../platform/context';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import type { Orders } from '../../platform/database/tables.gen';
 import { runTransaction, type Transaction } from '../../platform/database/transaction';
 import { assertNoProblems, saveDraft } from '../engagements';
 import { listCartProblems } from './cart-problems';
 import type { PricedCart } from './price-cart';
 import { priceOrderDraft } from './quote-order';
 
-/** Replaces the order's rows with snapshots of `cart`. */
-export async function writeOrder(
+const LINE_COLUMNS = [
+  'engagementId',
+  'sort',
+  'mealId',
+  'name',
+  'categoryName',
+  'unitPrice',
+  'quantity',
+  'note',
+  'containsAllergens',
+  'mayContainAllergens',
+] as const;
+
+const insertOrderWithLines = precompileQuery(
+  (db, { linesJson, ...order }: Placeholders<Insertable<Orders> & { linesJson: string }>) =>
+    db
+      .with('newOrder', (query) => query.insertInto('orders').values(order))
+      .insertInto('orderLines')
+      .columns(LINE_COLUMNS).expression(sql`
+      select ${order.engagementId}, line.* from json_to_recordset(${linesJson}) as line (
+        sort integer, "mealId" uuid, name text, "categoryName" text, "unitPrice" integer,
+        quantity integer, note text, "containsAllergens" text[], "mayContainAllergens" text[]
+      )
+    `),
+);
+
+async function insertOrder(
   { db }: Transaction,
   engagementId: string,
   cart: PricedCart,
 ): Promise<void> {
   const { total, ...fees } = cart.totals;
-  await db.deleteFrom('orders').where('engagementId', '=', engagementId).execute();
-  await db
-    .insertInto('orders')
-    .values({
-      engagementId,
-      ...fees,
-      ...cart.travel,
-      ...cart.timing,
-      windowStartAt: cart.windowStartAt,
-      serviceDate: cart.serviceDate,
-    })
-    .execute();
-  await db
-    .insertInto('orderLines')
-    .values(cart.snapshots.map((snapshot, sort) => ({ ...snapshot, engagementId, sort })))
-    .execute();
+  const { travel, timing, windowStartAt, serviceDate } = cart;
+  const linesJson = JSON.stringify(cart.snapshots.map((snapshot, sort) => ({ ...snapshot, sort })));
+  await insertOrderWithLines(db, {
+    engagementId,
+    ...fees,
+    ...travel,
+    ...timing,
+    windowStartAt,
+    serviceDate,
+    linesJson,
+  });
+}
+
+export async function replaceOrder(
+  tx: Transaction,
+  engagementId: string,
+  cart: PricedCart,
+): Promise<void> {
+  await tx.db.deleteFrom('orders').where('engagementId', '=', engagementId).execute();
+  await insertOrder(tx, engagementId, cart);
 }
 
 export async function saveOrderDraft(
@@ -41,7 +73,7 @@ export async function saveOrderDraft(
   assertNoProblems(listCartProblems(cart, context.settings.currency, context.clock.now()));
 
   await runTransaction(context, async (tx) => {
-    await saveDraft(tx, {
+    const { isNew } = await saveDraft(tx, {
       id,
       kind: 'order',
       customerId,
@@ -51,6 +83,7 @@ export async function saveOrderDraft(
       address,
       dietaryNote: draft.dietaryNote,
     });
-    await writeOrder(tx, id, cart);
+    if (isNew) await insertOrder(tx, id, cart);
+    else await replaceOrder(tx, id, cart);
   });
 }

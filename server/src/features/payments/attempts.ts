@@ -1,7 +1,8 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@chef-hire/core/common/durations';
 import { getCardBrand } from '@chef-hire/core/payments/card';
-import { sql, type Selectable, type Updateable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { PaymentAttempts } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import { RateLimitError } from '../../platform/errors';
@@ -12,12 +13,13 @@ const MAX_DECLINES_PER_HOUR = 8;
 
 export type PaymentAttempt = Selectable<PaymentAttempts>;
 
+const selectAttempts = precompileQuery(
+  (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
+    db.selectFrom('paymentAttempts').selectAll().where('engagementId', '=', engagementId),
+);
+
 export function listAttempts(db: Database, engagementId: string): Promise<PaymentAttempt[]> {
-  return db
-    .selectFrom('paymentAttempts')
-    .selectAll()
-    .where('engagementId', '=', engagementId)
-    .execute();
+  return selectAttempts(db, { engagementId });
 }
 
 export function listTimedOutAttempts(db: Database, now: Date): Promise<PaymentAttempt[]> {
@@ -29,48 +31,63 @@ export function listTimedOutAttempts(db: Database, now: Date): Promise<PaymentAt
     .execute();
 }
 
-/** Pending attempts count as declines, so that parallel requests cannot try more cards. The caller holds the user's lock. */
-export async function assertBelowDeclineLimit(tx: Transaction, customerId: string): Promise<void> {
-  const { declineCount } = await tx.db
-    .selectFrom('paymentAttempts')
-    .select(({ fn }) => fn.countAll<number>().as('declineCount'))
-    .where('customerId', '=', customerId)
-    .where('startedAt', '>', addMilliseconds(tx.now, -HOUR_MS))
-    .where(sql<boolean>`(is_declined or state = 'pending')`)
-    .executeTakeFirstOrThrow();
-  if (declineCount >= MAX_DECLINES_PER_HOUR)
-    throw new RateLimitError('Too many cards were declined. Try again in an hour.', HOUR_MS);
-}
+type NewAttempt = Pick<
+  PaymentAttempt,
+  'engagementId' | 'customerId' | 'cardBrand' | 'cardLastDigits' | 'startedAt'
+>;
 
-export function insertAttempt(
+/** Pending attempts count as declines, so that parallel requests cannot try more cards. */
+const insertAttemptRow = precompileQuery((db, row: Placeholders<NewAttempt>) =>
+  db
+    .insertInto('paymentAttempts')
+    .values(row)
+    .returningAll()
+    .returning(
+      sql<number>`(
+      select count(*) from payment_attempts
+      where customer_id = ${row.customerId} and started_at > ${row.startedAt}::timestamptz - interval '1 hour'
+        and (is_declined or state = 'pending')
+    )`.as('recentDeclineCount'),
+    ),
+);
+
+/** Throws past the limit on declines, which rolls the transaction back. The caller holds the user's lock. */
+export async function insertAttempt(
   tx: Transaction,
   engagement: { id: string; customerId: string },
   card: Card,
 ): Promise<PaymentAttempt> {
-  return tx.db
-    .insertInto('paymentAttempts')
-    .values({
-      engagementId: engagement.id,
-      customerId: engagement.customerId,
-      cardBrand: getCardBrand(card.number),
-      cardLastDigits: card.number.slice(-4),
-      startedAt: tx.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const [attempt] = await insertAttemptRow(tx.db, {
+    engagementId: engagement.id,
+    customerId: engagement.customerId,
+    cardBrand: getCardBrand(card.number),
+    cardLastDigits: card.number.slice(-4),
+    startedAt: tx.now,
+  });
+  if (attempt && attempt.recentDeclineCount < MAX_DECLINES_PER_HOUR) return attempt;
+  throw new RateLimitError('Too many cards were declined. Try again in an hour.', HOUR_MS);
 }
+
+type AttemptChanges = Partial<
+  Pick<PaymentAttempt, 'state' | 'providerPaymentId' | 'isDeclined' | 'isCleared'>
+>;
+
+const updateIfPending = precompileQuery(
+  (db, { id, ...changes }: Placeholders<AttemptChanges & { id: string }>) =>
+    db
+      .updateTable('paymentAttempts')
+      .set(changes)
+      .where('id', '=', id)
+      .where('state', '=', 'pending')
+      .returning('id'),
+);
 
 /** Returns false, and changes nothing, when the attempt has already been decided. */
 export async function updatePendingAttempt(
   db: Database,
   attemptId: string,
-  columns: Updateable<PaymentAttempts>,
+  changes: AttemptChanges,
 ): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('paymentAttempts')
-    .set(columns)
-    .where('id', '=', attemptId)
-    .where('state', '=', 'pending')
-    .executeTakeFirst();
-  return numUpdatedRows > 0n;
+  const updatedRows = await updateIfPending(db, { id: attemptId, ...changes });
+  return updatedRows.length > 0;
 }

@@ -1,6 +1,5 @@
 export { clearAbandonedAttempts } from './abandoned-holds';
 export {
-  assertBelowDeclineLimit,
   insertAttempt,
   listAttempts,
   listTimedOutAttempts,

@@ -2,35 +2,44 @@ import { sql, type CompiledQuery, type RawBuilder } from 'kysely';
 import type { Database } from './connection';
 
 /** An expression for each value that a precompiled query is given when it runs. */
-export type Placeholders<Values> = { [Name in keyof Values]: RawBuilder<Values[Name]> };
+export type Placeholders<Values> = {
+  [Name in keyof Values]: RawBuilder<Exclude<Values[Name], undefined>>;
+};
+
+interface QueryBuilder<Row> {
+  compile(db: Database): CompiledQuery<Row>;
+}
 
 class Placeholder {
   constructor(readonly name: string) {}
 }
 
-const placeholders = new Proxy(
-  {},
-  { get: (_target, name: string) => sql.val(new Placeholder(name)) },
-);
-
 /**
- * Builds a query's SQL once instead of on every call. It is for the hot paths (sessions, search,
- * the orders list and checkout), where building a query takes longer than running it.
+ * Builds a query's SQL once for each set of value names, instead of on every call. It is for the hot
+ * paths (sessions, search, the orders list and checkout), where building a query takes longer than
+ * running it. A value of `undefined` is sent as null.
  */
-export function precompileQuery<Values, Row>(
-  buildQuery: (
-    db: Database,
-    values: Placeholders<Values>,
-  ) => { compile(db: Database): CompiledQuery<Row> },
+export function precompileQuery<Values extends object, Row>(
+  buildQuery: (db: Database, values: Placeholders<Values>) => QueryBuilder<Row>,
 ): (db: Database, values: Values) => Promise<Row[]> {
-  let compiledQuery: CompiledQuery<Row> | undefined;
+  const queriesByNames = new Map<string, CompiledQuery<Row>>();
+
+  function compileQuery(db: Database, names: string[]): CompiledQuery<Row> {
+    const placeholders = Object.fromEntries(
+      names.map((name) => [name, sql.val(new Placeholder(name))]),
+    );
+    const query = buildQuery(db, placeholders as Placeholders<Values>).compile(db);
+    queriesByNames.set(names.join(), query);
+    return query;
+  }
 
   return async (db, values) => {
-    compiledQuery ??= buildQuery(db, placeholders as Placeholders<Values>).compile(db);
-    const parameters = compiledQuery.parameters.map((parameter) =>
+    const names = Object.keys(values);
+    const query = queriesByNames.get(names.join()) ?? compileQuery(db, names);
+    const parameters = query.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
-    const { rows } = await db.executeQuery<Row>({ ...compiledQuery, parameters });
+    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
     return rows;
   };
 }
