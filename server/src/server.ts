@@ -1,6 +1,6 @@
 import type { DestinationStream } from 'pino';
 import { FEATURES } from './features';
-import { authenticateToken } from './features/auth';
+import { createAuthenticator } from './features/auth';
 import type { Context, Ports } from './platform/context';
 import { createDatabase, createPool } from './platform/database/connection';
 import { migrateDatabase, runWithStartupLock } from './platform/database/migrate';
@@ -11,6 +11,7 @@ import { createHttpServer } from './platform/http/http-server';
 import { createMetricsServer } from './platform/http/metrics';
 import { registerOpenApi } from './platform/http/openapi';
 import { registerSystemRoutes } from './platform/http/system-routes';
+import { deleteFailedJobs } from './platform/jobs/job';
 import { startSweeper } from './platform/jobs/sweeper';
 import { migrateJobQueue, startWorker, WORKER_POOL_SIZE } from './platform/jobs/worker';
 import { startBroadcaster } from './platform/live/broadcaster';
@@ -47,6 +48,7 @@ async function registerApi(
   features: Feature[],
   sockets: SocketRegistry,
 ): Promise<void> {
+  const authenticateToken = createAuthenticator(context);
   await registerOpenApi(api);
   await registerSocketRoute(api, context, sockets, authenticateToken);
   registerAccessControl(api, context, authenticateToken);
@@ -103,7 +105,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
     const sweeper = startSweeper(
       context,
-      features.flatMap((feature) => feature.sweeps ?? []),
+      [deleteFailedJobs, ...features.flatMap((feature) => feature.sweeps ?? [])],
       sweepIntervalMs,
     );
     shutdownSteps.push(() => sweeper.stop());

@@ -4,7 +4,7 @@ import { deleteExpiredSessions } from './sessions';
 import { deleteExpiredChallenges } from './verify-code';
 
 export { eraseAuthData, exportAuthData } from './personal-data';
-export { authenticateToken, createSession } from './sessions';
+export { createAuthenticator, createSession } from './sessions';
 
 export const authFeature: Feature = {
   routes: [registerAuthRoutes],

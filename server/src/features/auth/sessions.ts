@@ -1,8 +1,11 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
+import DataLoader from 'dataloader';
+import { sql, type Nullable } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import type { Authenticator } from '../../platform/http/access';
 import type { Viewer } from '../../platform/viewer';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -26,31 +29,40 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
   return token;
 }
 
-const selectLiveSession = precompileQuery(
-  (db, { tokenHash, now }: Placeholders<{ tokenHash: Buffer; now: Date }>) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('users', 'users.id', 'sessions.userId')
-      .select(['sessions.id', 'expiresAt', 'userId', 'authId'])
-      .where('tokenHash', '=', tokenHash)
-      .where('expiresAt', '>', now),
+/** Returns one row for each hash, in order. Its columns are null unless the session is live. */
+const selectSessions = precompileQuery(
+  (_db, { tokenHashes, now }: Placeholders<{ tokenHashes: Buffer[]; now: Date }>) => sql<
+    Nullable<Omit<Viewer, 'isOperator'>>
+  >`
+  select sessions.id as session_id, expires_at as session_expires_at, user_id, auth_id
+  from unnest((select ${tokenHashes}::bytea[])) with ordinality as tokens (hash, position)
+  left join sessions on token_hash = hash and expires_at > ${now}
+  left join users on users.id = user_id
+  order by position
+`,
 );
 
-export async function authenticateToken(
-  { db, clock, settings }: Context,
-  token: string,
-): Promise<Viewer | null> {
-  const [session] = await selectLiveSession(db, { tokenHash: hashToken(token), now: clock.now() });
-  if (!session?.authId) return null;
+/** Tokens that arrive in the same turn of the event loop share one query. Nothing is cached. */
+export function createAuthenticator({ db, clock, settings }: Context): Authenticator {
+  async function findViewers(tokens: readonly string[]): Promise<(Viewer | null)[]> {
+    const sessions = await selectSessions(db, {
+      tokenHashes: tokens.map(hashToken),
+      now: clock.now(),
+    });
+    return sessions.map(({ userId, authId, sessionId, sessionExpiresAt }) => {
+      if (!userId || !authId || !sessionId || !sessionExpiresAt) return null;
+      return {
+        userId,
+        authId,
+        isOperator: settings.operatorEmails.includes(authId),
+        sessionId,
+        sessionExpiresAt,
+      };
+    });
+  }
 
-  const { id: sessionId, expiresAt: sessionExpiresAt, userId, authId } = session;
-  return {
-    userId,
-    authId,
-    isOperator: settings.operatorEmails.includes(authId),
-    sessionId,
-    sessionExpiresAt,
-  };
+  const loader = new DataLoader(findViewers, { cache: false, batchScheduleFn: setImmediate });
+  return (token) => loader.load(token);
 }
 
 /** The session's push token is deleted with it, by its foreign key. */

@@ -4,7 +4,6 @@ import { memoize } from '@chef-hire/core/common/memoize';
 import type { Allergen, MealTag } from '@chef-hire/core/diet/vocabulary';
 import { previewDeliveryFee } from '@chef-hire/core/discovery/delivery-preview';
 import {
-  hasRestrictions,
   isMealFitting,
   type DeclaredMeal,
   type DietaryProfile,
@@ -20,6 +19,7 @@ export interface CardRow {
   summary: string;
   schedule: string;
   mealCompositions: string;
+  /** Null unless the viewer has a diet or allergens. */
   viewerProfile: string | null;
   /** One name on each line. */
   matchingDishes?: string | null;
@@ -35,12 +35,19 @@ interface ChefSummary extends Omit<ChefCard, DerivedField> {
   pausedUntilMs: number;
 }
 
-// Both functions are keyed by the content that they read, so a result cannot go stale.
+// These functions are keyed by the content that they read, so a result cannot go stale.
 const parseComposition = memoize((compositionJson: string): DeclaredMeal => {
   const composition = JSON.parse(compositionJson) as [MealTag[], Allergen[], Allergen[]];
   const [dietaryTags, containsAllergens, mayContainAllergens] = composition;
   return { dietaryTags, containsAllergens, mayContainAllergens };
 });
+
+const parseCompositions = memoize((lines: string) =>
+  lines
+    .split('\n')
+    .filter(Boolean)
+    .map((line) => parseComposition(line)),
+);
 
 const getOpenStateOfMinute = memoize(
   (epochMinute: number, pausedUntilMs: number, scheduleJson: string) => {
@@ -54,22 +61,21 @@ function countFittingMeals(
   mealCompositions: string,
   profile: DietaryProfile | null,
 ): number | null {
-  if (!profile || !hasRestrictions(profile)) return null;
-  return mealCompositions
-    .split('\n')
-    .filter((line) => line !== '' && isMealFitting(parseComposition(line), profile)).length;
+  if (!profile) return null;
+  return parseCompositions(mealCompositions).filter((meal) => isMealFitting(meal, profile)).length;
 }
 
 /** The `chef_search` columns of a `CardRow`. The viewer's profile comes along to save a round trip. */
 export function selectCardColumns(
   viewerId: string | RawBuilder<string | null>,
 ): RawBuilder<unknown> {
+  const viewerProfile = sql`(
+    select json_build_object('dietaryTags', dietary_tags, 'allergens', allergens)::text
+    from users where id = ${viewerId} and (dietary_tags <> '{}' or allergens <> '{}')
+  )`;
   return sql`
-    summary, schedule, meal_compositions,
-    (
-      select json_build_object('dietaryTags', dietary_tags, 'allergens', allergens)::text
-      from users where id = ${viewerId}
-    ) as viewer_profile
+    summary, schedule, ${viewerProfile} as viewer_profile,
+    case when ${viewerProfile} is null then '' else meal_compositions end as meal_compositions
   `;
 }
 

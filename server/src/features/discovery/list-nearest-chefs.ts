@@ -56,13 +56,15 @@ function buildSearchQuery(
   match: Match,
   values: Placeholders<SearchValues>,
 ): RawBuilder<SearchRow> {
-  const point = sql`compute_earth_point(${values.lat}, ${values.lng})`;
   // A region search without a point is sorted from the region's own position.
-  const regionPoint = sql`select compute_earth_point(lat, lng) from places where kind = 'region' and region = ${values.region} limit 1`;
+  const regionOrigin = sql`(
+    select compute_earth_point(coalesce(${values.lat}, lat), coalesce(${values.lng}, lng))
+    from places where kind = 'region' and region = ${values.region} limit 1
+  )`;
   const origin =
-    area === 'nearby'
-      ? sql`(select ${point})`
-      : sql`coalesce((select ${point} where ${values.lat}::float8 is not null), (${regionPoint}))`;
+    area === 'region'
+      ? regionOrigin
+      : sql`(select compute_earth_point(${values.lat}, ${values.lng}))`;
   // The bounding box ends the index scan, and the distance cuts off its corners.
   const isNearby = sql`earth_point <@ cube_enlarge(${origin}, ${RADIUS}, 3) and earth_point <-> ${origin} <= ${RADIUS}`;
   const filters = sql`${values.filterQuery}::tsquery`;

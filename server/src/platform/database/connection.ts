@@ -10,6 +10,7 @@ import type { DB } from './tables.gen';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 // pg reads USER, which containers and service managers often leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -33,6 +34,8 @@ export function createPool(databaseUrl: string, maxSize: number, logger: Logger)
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // An idle connection is kept, because it holds the prepared statements.
     idleTimeoutMillis: 0,
+    // Frees the locks of a server that drops off the network in the middle of a transaction.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   });
   // Without a listener, a dropped connection would end the process.

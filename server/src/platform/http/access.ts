@@ -12,7 +12,7 @@ type Access = 'public' | 'optional' | 'user' | 'operator';
 /** A route that declares no access requires a token. */
 export const DEFAULT_ACCESS: Access = 'user';
 
-export type Authenticator = (context: Context, token: string) => Promise<Viewer | null>;
+export type Authenticator = (token: string) => Promise<Viewer | null>;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -53,7 +53,7 @@ export function registerAccessControl(
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (token === undefined && access === 'optional') return;
 
-    request.viewer = token === undefined ? null : await authenticateToken(context, token);
+    request.viewer = token === undefined ? null : await authenticateToken(token);
     if (!request.viewer) throw new UnauthorizedError();
     if (access === 'operator' && !request.viewer.isOperator)
       throw new ForbiddenError('Only an operator can do this.');

@@ -46,3 +46,11 @@ export async function insertJobs(db: Database, requests: JobRequest[]): Promise<
     ))
   `.execute(db);
 }
+
+/** graphile-worker keeps a job that has used up its attempts, and its payload can name a kitchen. */
+export async function deleteFailedJobs({ db }: Context): Promise<void> {
+  await sql`
+    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs
+    where attempts >= max_attempts and updated_at < now() - interval '1 day'
+  `.execute(db);
+}

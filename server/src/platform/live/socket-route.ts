@@ -48,7 +48,7 @@ export async function registerSocketRoute(
       );
       return;
     }
-    const viewer = await authenticateToken(context, token);
+    const viewer = await authenticateToken(token);
     if (!viewer) socket.close(UNAUTHORIZED_CLOSE_CODE, 'Invalid token');
     else if (socket.readyState === socket.OPEN) sockets.addSocket(socket, viewer);
   }
