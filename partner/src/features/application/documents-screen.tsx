@@ -1,10 +1,9 @@
 import { kitchenDocumentsSchema } from '@chef-hire/core/chefs/kitchen-settings';
-import { FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import { FormScreen, FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import { FormPhotoField } from '@chef-hire/kit/photos';
 import { Notice } from '@chef-hire/kit/ui';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactNode } from 'react';
-import { FormScreen } from '../fields/form-screen';
-import { PhotoField } from '../fields/photo-field';
+import { type ReactNode } from 'react';
 import { saveDocuments } from '../kitchen/kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from '../kitchen/kitchen-setting';
 
@@ -12,15 +11,13 @@ import { KitchenSetting, returnToKitchen, type SettingFormProps } from '../kitch
 const STORED_PHOTO_HINT = 'We have one already. Add another only to replace it.';
 
 function DocumentsForm({ kitchen, ...screenProps }: SettingFormProps): ReactNode {
-  const [isIdUploading, setIsIdUploading] = useState(false);
-  const [isSelfieUploading, setIsSelfieUploading] = useState(false);
   const form = useAppForm({
     schema: kitchenDocumentsSchema,
     defaultValues: { permitNumber: kitchen.permitNumber, idPhotoId: null, selfiePhotoId: null },
     onSubmit: (documents) => saveDocuments(documents).then(returnToKitchen),
   });
   return (
-    <FormScreen {...screenProps} form={form} isUploading={isIdUploading || isSelfieUploading}>
+    <FormScreen {...screenProps} form={form}>
       <FormTextField
         control={form.control}
         name="permitNumber"
@@ -33,19 +30,17 @@ function DocumentsForm({ kitchen, ...screenProps }: SettingFormProps): ReactNode
         icon={Lock}
         message="Only our team sees your ID and selfie. We erase them 30 days after our decision."
       />
-      <PhotoField
-        control={form.control}
+      <FormPhotoField
+        form={form}
         name="idPhotoId"
         label="Photo ID"
         hint={kitchen.hasIdPhoto ? STORED_PHOTO_HINT : "A passport, ID card or driver's license."}
-        onUploadingChange={setIsIdUploading}
       />
-      <PhotoField
-        control={form.control}
+      <FormPhotoField
+        form={form}
         name="selfiePhotoId"
         label="Selfie"
         hint={kitchen.hasSelfiePhoto ? STORED_PHOTO_HINT : 'Face the camera, in good light.'}
-        onUploadingChange={setIsSelfieUploading}
       />
     </FormScreen>
   );

@@ -1,9 +1,8 @@
 import { newKitchenSchema } from '@chef-hire/core/chefs/kitchen-settings';
-import { FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import { FormScreen, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import { EMPTY_ADDRESS } from '@chef-hire/kit/places';
 import { Section } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
-import { FormScreen } from '../fields/form-screen';
 import { KitchenAddressFields } from '../kitchen/kitchen-address-fields';
 import { createKitchen } from '../kitchen/kitchen-queries';
 import { returnToKitchen } from '../kitchen/kitchen-setting';

@@ -3,16 +3,21 @@ import { MAX_HOURS } from '@chef-hire/core/bookings/schemas';
 import { bookingSettingsSchema } from '@chef-hire/core/chefs/kitchen-settings';
 import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { formatDuration, useNow } from '@chef-hire/kit/format';
-import { FormChipGroup, FormStepper, FormSwitch, useAppForm } from '@chef-hire/kit/forms';
+import {
+  FormChipGroup,
+  FormScreen,
+  FormStepper,
+  FormSwitch,
+  useAppForm,
+} from '@chef-hire/kit/forms';
 import { Card, Section } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { DistanceField } from '../fields/distance-field';
-import { FormScreen } from '../fields/form-screen';
 import { MoneyField } from '../fields/money-field';
 import { WeeklyHoursField } from '../hours/weekly-hours-field';
+import { saveBookingSettings, type BookingSettings } from '../kitchen/kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from '../kitchen/kitchen-setting';
-import { saveBookingSettings, type BookingSettings } from './booking-settings-queries';
 import { DaysOffSection } from './days-off-section';
 
 const TRAVEL_BUFFER_OPTIONS = [0, 30, 60, 90, 120, 180, 240].map((minutes) => ({

@@ -5,7 +5,7 @@ import { Chip, ChipRow, FieldError, MonthCalendar, Section } from '@chef-hire/ki
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import type { BookingSettings } from './booking-settings-queries';
+import type { BookingSettings } from '../kitchen/kitchen-queries';
 
 interface DaysOffSectionProps {
   control: Control<BookingSettings>;

@@ -1,9 +1,8 @@
 import type { AgendaEntry } from '@chef-hire/core/bookings/agenda';
 import { describeOccasion } from '@chef-hire/core/bookings/descriptions';
-import { formatCount } from '@chef-hire/core/common/text';
 import { isUnanswered } from '@chef-hire/core/tracking/schedule';
-import { formatEngagementTitle } from '@chef-hire/kit/engagements';
-import { formatCalendarDate, formatTimeRange } from '@chef-hire/kit/format';
+import { formatEngagementTitle, formatItemCount } from '@chef-hire/kit/engagements';
+import { formatCalendarDate, formatTimeRange, joinFacts } from '@chef-hire/kit/format';
 import { Badge, ListGroup, ListRow, Section, Text, TextLink } from '@chef-hire/kit/ui';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -25,8 +24,7 @@ function describeEntry({ engagement, visit }: AgendaEntry): string {
       booking.repeatWeeks > 1 ? ` · week ${visit.weekNumber} of ${booking.repeatWeeks}` : '';
     return `${describeOccasion(booking)}${week}\n${customer.firstName} · ${customer.area}`;
   }
-  const itemCount = (order?.lines ?? []).reduce((count, { quantity }) => count + quantity, 0);
-  return `${formatEngagementTitle(engagement)} · ${formatCount(itemCount, 'item')}`;
+  return joinFacts([formatEngagementTitle(engagement), order && formatItemCount(order)]);
 }
 
 function AgendaRow({ entry, timeZone }: { entry: AgendaEntry; timeZone: string }): ReactNode {

@@ -99,7 +99,6 @@ export function CalendarScreen(): ReactNode {
           href="/kitchen/booking"
         />
       }
-      onRefresh={inboxQuery.refetch}
     >
       <QueryView query={kitchenQuery}>
         {(kitchen) => (

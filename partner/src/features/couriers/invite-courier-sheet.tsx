@@ -1,7 +1,6 @@
 import { courierInvitationSchema } from '@chef-hire/core/chefs/couriers';
 import { useConfig } from '@chef-hire/kit/data';
-import { FormTextField, SubmitButton, useAppForm, useDiscardGuard } from '@chef-hire/kit/forms';
-import { Sheet } from '@chef-hire/kit/ui';
+import { FormSheet, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import type { ReactNode } from 'react';
 import { inviteCourier } from './courier-queries';
 
@@ -12,14 +11,13 @@ export function InviteCourierSheet({ onClose }: { onClose: () => void }): ReactN
     defaultValues: { name: '', contact: '' },
     onSubmit: (invitation) => inviteCourier(invitation).then(onClose),
   });
-  const guardDiscard = useDiscardGuard(form.formState.isDirty);
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title="Invite a courier"
-      isOpen
-      onClose={() => guardDiscard(onClose)}
-      footer={<SubmitButton form={form} label="Send invitation" />}
+      submitButton={{ label: 'Send invitation' }}
+      onClose={onClose}
     >
       <FormTextField
         control={form.control}
@@ -40,6 +38,6 @@ export function InviteCourierSheet({ onClose }: { onClose: () => void }): ReactN
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

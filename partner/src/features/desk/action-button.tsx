@@ -1,8 +1,7 @@
 import { actionInputSchema, type ActionInput } from '@chef-hire/core/operations/actions';
-import { FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import { FormSheet, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import { Button, Text, type ButtonProps } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
-import { FormSheet } from './form-sheet';
 
 export interface ActionDescription extends Pick<ButtonProps, 'label' | 'variant'> {
   /** What the action does, shown before the operator confirms it. */
@@ -30,10 +29,7 @@ function ReasonSheet({
   const form = useAppForm({
     schema: actionInputSchema,
     defaultValues: { reason: defaultReason },
-    async onSubmit(input) {
-      await onSubmit(input);
-      onClose();
-    },
+    onSubmit: (input) => onSubmit(input).then(onClose),
   });
 
   return (

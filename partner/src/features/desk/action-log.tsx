@@ -4,7 +4,7 @@ import {
   type OperatorAction,
 } from '@chef-hire/core/operations/actions';
 import { PagedList, QueryView, useMoneyFormatter } from '@chef-hire/kit/data';
-import { formatDateWithYear, formatTime } from '@chef-hire/kit/format';
+import { formatDateWithYear, formatTime, joinFacts } from '@chef-hire/kit/format';
 import { Button, Card, EmptyState, Row, Section, Text } from '@chef-hire/kit/ui';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
@@ -15,16 +15,20 @@ function getSubjectHref({ chefId, engagementId }: OperatorAction): string {
 }
 
 function ActionCard({ action, href }: { action: OperatorAction; href?: string }): ReactNode {
-  const formatMoney = useMoneyFormatter();
+  const formatAmount = useMoneyFormatter();
   const { kind, amount, detail, reason, chefName, shortCode, operatorEmail, createdAt } = action;
-  const titleParts = [ACTION_KIND_LABELS[kind], amount && formatMoney(amount), detail];
+  const title = joinFacts([
+    ACTION_KIND_LABELS[kind],
+    amount !== null && formatAmount(amount),
+    detail,
+  ]);
 
   return (
     <Card href={href} gap={4}>
       <Row wrap gap={4} justify="space-between">
-        <Text bold>{titleParts.filter(Boolean).join(' · ')}</Text>
+        <Text bold>{title}</Text>
         <Text size="small" color="muted">
-          {[shortCode, chefName].filter(Boolean).join(' · ')}
+          {joinFacts([shortCode, chefName])}
         </Text>
       </Row>
       <Text>{reason || 'The reason was erased with a deleted account.'}</Text>

@@ -1,11 +1,10 @@
 import { payoutInputSchema, type ChefBalance } from '@chef-hire/core/earnings/earnings';
 import { createId, useMoneyFormatter } from '@chef-hire/kit/data';
-import { FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import { FormSheet, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import { Button, Card, PriceLines, showToast, Text } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
 import { MoneyField } from '../fields/money-field';
-import { recordPayout } from './desk-actions';
-import { FormSheet } from './form-sheet';
+import { recordPayout } from './desk-mutations';
 
 function PayoutSheet({
   balance,
@@ -51,7 +50,7 @@ interface BalanceCardProps {
 }
 
 export function BalanceCard({ balance, header }: BalanceCardProps): ReactNode {
-  const formatMoney = useMoneyFormatter();
+  const formatAmount = useMoneyFormatter();
   const [isRecording, setIsRecording] = useState(false);
   const { displayName, earned, paid, owed } = balance;
 
@@ -60,10 +59,10 @@ export function BalanceCard({ balance, header }: BalanceCardProps): ReactNode {
       {header}
       <PriceLines
         lines={[
-          { label: 'Earned', value: formatMoney(earned) },
-          { label: 'Paid', value: formatMoney(paid) },
+          { label: 'Earned', value: formatAmount(earned) },
+          { label: 'Paid', value: formatAmount(paid) },
         ]}
-        total={{ label: owed < 0 ? 'Overpaid' : 'Owed', value: formatMoney(Math.abs(owed)) }}
+        total={{ label: owed < 0 ? 'Overpaid' : 'Owed', value: formatAmount(Math.abs(owed)) }}
       />
       {owed < 0 && (
         <Text size="small" color="muted">

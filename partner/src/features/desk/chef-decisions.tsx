@@ -6,7 +6,7 @@ import {
 import { Row, useIsDesktop } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
 import { ActionButton, type ActionDescription } from './action-button';
-import { decideChef } from './desk-actions';
+import { decideChef } from './desk-mutations';
 
 const MATCH_REASON = 'The ID, selfie and portrait show the same person.';
 const CHEF_REASON_HINT = 'The chef sees it.';
@@ -31,7 +31,7 @@ const DECISIONS: Record<ChefDecision, ActionDescription> = {
   reject: {
     label: 'Reject',
     variant: 'danger',
-    consequence: 'The chef can mend what you name here, and send it again.',
+    consequence: 'The chef can fix what you name here, and send it again.',
     reasonHint: CHEF_REASON_HINT,
   },
   suspend: {

@@ -1,7 +1,8 @@
 import type { ChefListing } from '@chef-hire/core/operations/chef-cases';
-import { getPhotoUrl, PagedList } from '@chef-hire/kit/data';
+import { PagedList } from '@chef-hire/kit/data';
 import { formatDateTime } from '@chef-hire/kit/format';
-import { Avatar, Card, EmptyState, Row, Text, TitleBlock } from '@chef-hire/kit/ui';
+import { ChefAvatar } from '@chef-hire/kit/photos';
+import { Card, EmptyState, Row, Text, TitleBlock } from '@chef-hire/kit/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -13,7 +14,7 @@ function ChefCard({ chef }: { chef: ChefListing }): ReactNode {
   return (
     <Card href={`/desk/chefs/${chef.id}`}>
       <Row gap={12}>
-        <Avatar uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')} name={chef.displayName} />
+        <ChefAvatar chef={chef} />
         <TitleBlock title={chef.displayName} subtitle={chef.contact ?? undefined} />
       </Row>
       <Row wrap justify="space-between">

@@ -10,8 +10,9 @@ import { BookingSummary } from '@chef-hire/kit/bookings';
 import { formatDateTime } from '@chef-hire/kit/format';
 import { Badge, Card, Notice, Row, Section, Stack, Text } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
+import { formatLine } from '../ticket/ticket-texts';
 import { ActionButton } from './action-button';
-import { withdrawMeal } from './desk-actions';
+import { withdrawMeal } from './desk-mutations';
 
 function DietaryNotices({ dietary }: Pick<Engagement, 'dietary'>): ReactNode {
   if (!dietary) return null;
@@ -42,7 +43,7 @@ function LineRow({ engagementId, line, isListed }: LineRowProps): ReactNode {
   return (
     <Row>
       <Stack gap={0} grow>
-        <Text bold>{`${line.quantity} × ${line.name}`}</Text>
+        <Text bold>{formatLine(line)}</Text>
         {line.note !== '' && <Text size="small">{line.note}</Text>}
         <Text size="small" color={line.allergenMatches.length > 0 ? 'danger' : 'muted'}>
           {formatAllergenDeclaration(line)}

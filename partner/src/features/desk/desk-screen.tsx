@@ -39,6 +39,7 @@ export function DeskScreen(): ReactNode {
         <ChipGroup
           label="Section"
           isLabelHidden
+          isScrollable
           options={SECTIONS}
           value={section.value}
           onChange={(value) => router.setParams({ section: value })}

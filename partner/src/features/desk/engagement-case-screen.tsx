@@ -2,7 +2,7 @@ import { formatCount } from '@chef-hire/core/common/text';
 import type { EngagementCase } from '@chef-hire/core/operations/engagement-cases';
 import { formatAddress } from '@chef-hire/core/places/format-address';
 import { VisitList } from '@chef-hire/kit/bookings';
-import { getPhotoUrl, QueryScreen } from '@chef-hire/kit/data';
+import { QueryScreen } from '@chef-hire/kit/data';
 import {
   formatEngagementTitle,
   MoveButtons,
@@ -11,23 +11,15 @@ import {
 } from '@chef-hire/kit/engagements';
 import { formatDateTime } from '@chef-hire/kit/format';
 import { MessageHistory } from '@chef-hire/kit/messages';
+import { ChefAvatar } from '@chef-hire/kit/photos';
 import { ProblemCard } from '@chef-hire/kit/problems';
-import {
-  Avatar,
-  Card,
-  Columns,
-  ListGroup,
-  ListRow,
-  Notice,
-  Screen,
-  Section,
-} from '@chef-hire/kit/ui';
+import { Card, Columns, ListGroup, ListRow, Notice, Screen, Section } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionButton } from './action-button';
 import { ActionHistory } from './action-log';
 import { ContentsSection } from './contents-section';
-import { moveEngagement, resolveProblem, retrySettlement, skipVisits } from './desk-actions';
+import { moveEngagement, resolveProblem, retrySettlement, skipVisits } from './desk-mutations';
 import { useEngagementCase } from './desk-queries';
 import { FactList } from './fact-list';
 import { MoneySection } from './money-section';
@@ -85,9 +77,7 @@ function Parties({ engagement: { chef, address, order }, customer }: EngagementC
         <ListRow
           title={chef.displayName}
           subtitle="Chef"
-          leading={
-            <Avatar uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')} name={chef.displayName} />
-          }
+          leading={<ChefAvatar chef={chef} />}
           href={`/desk/chefs/${chef.id}`}
         />
       </ListGroup>

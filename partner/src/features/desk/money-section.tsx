@@ -1,5 +1,6 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { EngagementCase } from '@chef-hire/core/operations/engagement-cases';
+import { EngagementPriceLines } from '@chef-hire/kit/engagements';
 import { formatPrice } from '@chef-hire/kit/format';
 import { Button, Card, Divider, PriceLines, Section, Text } from '@chef-hire/kit/ui';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -23,20 +24,14 @@ export function MoneySection({
   engagement,
   refundBasis,
 }: Pick<EngagementCase, 'engagement' | 'refundBasis'>): ReactNode {
-  const { priceLines, total, currency, payment, refunds, isRefundPending } = engagement;
+  const { currency, payment, refunds, isRefundPending } = engagement;
   const [isRefunding, setIsRefunding] = useState(false);
   const isRefundable = payment?.state === 'captured' && refundBasis.keptAmount > 0;
 
   return (
     <Section title="Money">
       <Card>
-        <PriceLines
-          lines={priceLines.map(({ label, amount }) => ({
-            label,
-            value: formatPrice(amount, currency),
-          }))}
-          total={{ label: 'Total', value: formatPrice(total, currency) }}
-        />
+        <EngagementPriceLines engagement={engagement} />
         {refunds.length > 0 && (
           <>
             <Divider />

@@ -4,7 +4,7 @@ import {
 } from '@chef-hire/core/operations/engagement-cases';
 import { PagedList } from '@chef-hire/kit/data';
 import { formatEngagementTitle, StatusBadge } from '@chef-hire/kit/engagements';
-import { formatDateWithYear, formatPrice } from '@chef-hire/kit/format';
+import { formatDateWithYear, formatPrice, joinFacts } from '@chef-hire/kit/format';
 import { Card, EmptyState, FieldError, Row, SCREEN_PADDING, Stack, Text } from '@chef-hire/kit/ui';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -22,7 +22,7 @@ function EngagementCard({ listing }: { listing: EngagementListing }): ReactNode 
       </Row>
       <Text numberOfLines={1}>{description}</Text>
       <Text size="small" color="muted">
-        {[formatDateWithYear(paidAt), customerName, chefName].filter(Boolean).join(' · ')}
+        {joinFacts([formatDateWithYear(paidAt), customerName, chefName])}
       </Text>
     </Card>
   );

@@ -8,13 +8,12 @@ import {
 } from '@chef-hire/core/operations/refunds';
 import { createId } from '@chef-hire/kit/data';
 import { formatPrice } from '@chef-hire/kit/format';
-import { FormStepper, FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import { FormSheet, FormStepper, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import { PriceLines, RadioRow, Stack } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { MoneyField } from '../fields/money-field';
-import { refundEngagement } from './desk-actions';
-import { FormSheet } from './form-sheet';
+import { refundEngagement } from './desk-mutations';
 
 /** A number field shows NaN as empty. */
 const EMPTY_AMOUNT_TARGET: RefundTarget = { scope: 'amount', amount: NaN };
@@ -71,10 +70,7 @@ export function RefundSheet({ engagement, refundBasis, onClose }: RefundSheetPro
   const form = useAppForm({
     schema: refundInputSchema,
     defaultValues: { id: refundId, target: EMPTY_AMOUNT_TARGET, reason: '' },
-    async onSubmit(input) {
-      await refundEngagement(engagement.id, input);
-      onClose();
-    },
+    onSubmit: (input) => refundEngagement(engagement.id, input).then(onClose),
   });
   const { control } = form;
   const target = useWatch({ control, name: 'target' });

@@ -17,7 +17,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionButton } from './action-button';
 import { ActionHistory } from './action-log';
-import { decideReview } from './desk-actions';
+import { decideReview } from './desk-mutations';
 import { useReviewCase } from './desk-queries';
 
 const SCREEN_PROPS = { title: 'Reported review', backHref: '/desk' };

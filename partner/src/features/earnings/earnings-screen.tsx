@@ -1,6 +1,5 @@
 import type { Balance } from '@chef-hire/core/earnings/earnings';
 import { PagedList, useMoneyFormatter, useOfflineReason } from '@chef-hire/kit/data';
-import { getErrorMessage } from '@chef-hire/kit/format';
 import {
   Button,
   Card,
@@ -9,7 +8,7 @@ import {
   Heading,
   PriceLines,
   Screen,
-  showToast,
+  showErrorToast,
   Stack,
   Text,
 } from '@chef-hire/kit/ui';
@@ -45,7 +44,7 @@ function ExportButton(): ReactNode {
   const offlineReason = useOfflineReason();
   const csvExport = useMutation({
     mutationFn: saveEarningsCsv,
-    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+    onError: showErrorToast,
   });
   return (
     <Button

@@ -1,9 +1,8 @@
 import { openingHoursSchema } from '@chef-hire/core/chefs/kitchen-settings';
 import { getTimeZoneLabel, useNow } from '@chef-hire/kit/format';
-import { useAppForm } from '@chef-hire/kit/forms';
+import { FormScreen, useAppForm } from '@chef-hire/kit/forms';
 import { Notice } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
-import { FormScreen } from '../fields/form-screen';
 import { saveOpeningHours } from '../kitchen/kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from '../kitchen/kitchen-setting';
 import { WeeklyHoursField } from './weekly-hours-field';

@@ -2,14 +2,14 @@ import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { BookingSummary } from '@chef-hire/kit/bookings';
 import { formatEngagementTitle, MoveButtons, UnreadBadge } from '@chef-hire/kit/engagements';
 import { formatPrice, useNow } from '@chef-hire/kit/format';
-import { Badge, Card, Heading, Icon, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
-import Bike from 'lucide-react-native/icons/bike';
+import { Card, Heading, Icon, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { AddressBlock } from '../deliveries/address-block';
 import { DeliveryControls } from '../deliveries/delivery-controls';
 import { isViewerDelivering } from '../deliveries/position-sharing';
 import { DietaryPanel } from '../ticket/dietary-panel';
+import { OrderControls } from '../ticket/order-controls';
 import { OrderLines } from '../ticket/order-lines';
 import { ProgressBadge } from '../ticket/progress-badge';
 import { describeCustomer, describeSchedule } from '../ticket/ticket-texts';
@@ -33,7 +33,6 @@ export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode
             </Text>
             <Icon icon={ChevronRight} size={18} color="muted" />
           </Row>
-          {order?.courier && <Badge icon={Bike} label={`${order.courier.firstName} delivers`} />}
           <UnreadBadge engagementId={id} app="partner" />
         </Stack>
       </Touchable>
@@ -43,6 +42,7 @@ export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode
         onConfirmedChange={setAllergiesConfirmed}
       />
       {order ? <OrderLines lines={order.lines} /> : <BookingSummary engagement={engagement} />}
+      <OrderControls engagement={engagement} />
       {address && isViewerDelivering(engagement) && (
         <AddressBlock label="Drop-off" address={address} />
       )}

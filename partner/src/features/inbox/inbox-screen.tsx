@@ -2,7 +2,7 @@ import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { groupInbox, INBOX_SECTIONS, type InboxSection } from '@chef-hire/core/tracking/schedule';
 import { QueryScreen } from '@chef-hire/kit/data';
 import { useInbox, useUnreadCounts } from '@chef-hire/kit/engagements';
-import { useNow } from '@chef-hire/kit/format';
+import { joinFacts, useNow } from '@chef-hire/kit/format';
 import {
   Button,
   EmptyState,
@@ -12,15 +12,16 @@ import {
   Screen,
   SegmentedControl,
 } from '@chef-hire/kit/ui';
+import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Archive from 'lucide-react-native/icons/archive';
 import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactNode } from 'react';
+import { playChime, useIsSoundBlocked } from '../alerts/chime';
+import { ClosedNotice } from '../kitchen/closed-notice';
 import { PauseButton } from '../kitchen/pause-button';
-import { playChime, useIsSoundBlocked } from './chime';
 import { InboxCard } from './inbox-card';
 
 const SCREEN_PROPS = { title: 'Orders', header: 'large', width: 'wide' } as const;
@@ -48,6 +49,19 @@ const EMPTY_STATES = {
     message: 'Orders placed ahead and bookings wait here until they are due.',
   },
 };
+
+function SoundButton(): ReactNode {
+  if (!useIsSoundBlocked()) return null;
+  return (
+    <Button
+      variant="outline"
+      size="small"
+      icon={Volume2}
+      label="Turn on sound"
+      onPress={() => void playChime()}
+    />
+  );
+}
 
 /** An engagement that has ended has no card here to carry its unread mark. */
 function PastMessageLink({ activeEngagements }: { activeEngagements: Engagement[] }): ReactNode {
@@ -82,11 +96,13 @@ function useOpenSection(
 
 function InboxList({ engagements }: { engagements: Engagement[] }): ReactNode {
   const sections = groupInbox(engagements, useNow());
-  const isSoundBlocked = useIsSoundBlocked();
   const [section, chooseSection] = useOpenSection(sections);
   const options = INBOX_SECTIONS.map((value) => ({
     value,
-    label: [SECTION_LABELS[value], sections[value].length].filter(Boolean).join(' · '),
+    label: joinFacts([
+      SECTION_LABELS[value],
+      sections[value].length > 0 && String(sections[value].length),
+    ]),
   }));
 
   return (
@@ -103,15 +119,8 @@ function InboxList({ engagements }: { engagements: Engagement[] }): ReactNode {
             value={section}
             onChange={chooseSection}
           />
-          {isSoundBlocked && (
-            <Button
-              variant="outline"
-              size="small"
-              icon={Volume2}
-              label="Turn on sound"
-              onPress={() => void playChime()}
-            />
-          )}
+          <SoundButton />
+          <ClosedNotice />
           <PastMessageLink activeEngagements={engagements} />
         </>
       }

@@ -1,8 +1,7 @@
 import { kitchenAddressSchema } from '@chef-hire/core/chefs/kitchen-settings';
-import { useAppForm } from '@chef-hire/kit/forms';
+import { FormScreen, useAppForm } from '@chef-hire/kit/forms';
 import { EMPTY_ADDRESS } from '@chef-hire/kit/places';
 import type { ReactNode } from 'react';
-import { FormScreen } from '../fields/form-screen';
 import { KitchenAddressFields } from './kitchen-address-fields';
 import { saveAddress } from './kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from './kitchen-setting';

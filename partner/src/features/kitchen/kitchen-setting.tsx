@@ -2,6 +2,7 @@ import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
 import { QueryScreen } from '@chef-hire/kit/data';
 import { navigateBack } from '@chef-hire/kit/ui';
 import type { ComponentType, ReactNode } from 'react';
+import { useFreshQuery } from '../fields/use-fresh-query';
 import { useKitchen } from './kitchen-queries';
 
 const KITCHEN_HREF = '/kitchen';
@@ -17,10 +18,10 @@ interface KitchenSettingProps {
   form: ComponentType<SettingFormProps>;
 }
 
-/** Mounts `form` once the kitchen has loaded, because a form reads its default values only once. */
+/** Mounts `form` once the kitchen has loaded. */
 export function KitchenSetting({ title, form: Form }: KitchenSettingProps): ReactNode {
   return (
-    <QueryScreen query={useKitchen()} title={title} backHref={KITCHEN_HREF}>
+    <QueryScreen query={useFreshQuery(useKitchen())} title={title} backHref={KITCHEN_HREF}>
       {(kitchen) => <Form kitchen={kitchen} title={title} backHref={KITCHEN_HREF} />}
     </QueryScreen>
   );

@@ -1,10 +1,10 @@
 import { APPLICATION_STEPS } from '@chef-hire/core/chefs/application';
 import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
-import { getPhotoUrl, useConfig, useMoneyFormatter } from '@chef-hire/kit/data';
+import { useConfig, useMoneyFormatter } from '@chef-hire/kit/data';
 import { shareLink } from '@chef-hire/kit/device/files';
-import { formatDateTime, formatOpenState } from '@chef-hire/kit/format';
+import { formatOpenState } from '@chef-hire/kit/format';
+import { ChefAvatar } from '@chef-hire/kit/photos';
 import {
-  Avatar,
   Badge,
   Card,
   Columns,
@@ -24,13 +24,13 @@ import Bike from 'lucide-react-native/icons/bike';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Pause from 'lucide-react-native/icons/pause';
 import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { STEP_LINKS } from '../application/application-steps';
 import { VerificationNotice } from '../application/verification-notice';
+import { ClosedNotice } from './closed-notice';
 import { PauseButton } from './pause-button';
 
 interface KitchenProps {
@@ -41,7 +41,6 @@ function SharePageButton({ kitchen }: KitchenProps): ReactNode {
   const config = useConfig().data;
   if (!config || kitchen.status !== 'admitted') return null;
   const url = `${config.publicUrl}/chefs/${kitchen.id}`;
-
   return (
     <IconButton
       icon={Share}
@@ -55,19 +54,11 @@ function IdentityCard({ kitchen }: KitchenProps): ReactNode {
   return (
     <Card padding={12}>
       <Row gap={12}>
-        <Avatar
-          uri={getPhotoUrl(kitchen.portraitPhotoId, 'thumbnail')}
-          name={kitchen.displayName}
-          size={56}
-        />
+        <ChefAvatar chef={kitchen} size={56} />
         <Stack gap={4} grow>
           <Heading>{kitchen.displayName}</Heading>
           <Row wrap>
-            {kitchen.ratingCount === 0 ? (
-              <Badge label="New" />
-            ) : (
-              <Rating average={kitchen.ratingAvg} count={kitchen.ratingCount} />
-            )}
+            <Rating average={kitchen.ratingAvg} count={kitchen.ratingCount} emptyLabel="New" />
             {kitchen.verifiedAt !== null && (
               <Badge tone="good" icon={BadgeCheck} label="Verified" />
             )}
@@ -91,20 +82,7 @@ function StatusNotices({ kitchen }: KitchenProps): ReactNode {
   }
   return (
     <>
-      {kitchen.pausedUntil !== null && (
-        <Notice
-          tone="caution"
-          icon={Pause}
-          title={`Paused until ${formatDateTime(kitchen.pausedUntil, kitchen.timeZone)}`}
-        />
-      )}
-      {kitchen.offersDelivery && kitchen.openingHours.length === 0 && (
-        <Notice
-          tone="caution"
-          title="Customers can't order yet"
-          message="Set your opening hours below, and add meals in the Menu tab."
-        />
-      )}
+      <ClosedNotice />
       <VerificationNotice kitchen={kitchen} />
     </>
   );

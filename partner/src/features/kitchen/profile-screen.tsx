@@ -1,10 +1,9 @@
 import { kitchenProfileSchema } from '@chef-hire/core/chefs/kitchen-settings';
 import { DIETS, MEAL_TAG_LABELS } from '@chef-hire/core/diet/vocabulary';
-import { FormMultiChipGroup, FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import { FormMultiChipGroup, FormScreen, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import { createOptions } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { FormScreen } from '../fields/form-screen';
 import { saveProfile } from './kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from './kitchen-setting';
 

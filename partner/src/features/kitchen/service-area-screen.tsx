@@ -1,13 +1,12 @@
 import { serviceAreaSchema, type ServiceArea } from '@chef-hire/core/chefs/kitchen-settings';
 import type { Place, Region } from '@chef-hire/core/places/place';
-import { FormSwitch, useAppForm } from '@chef-hire/kit/forms';
+import { FormScreen, FormSwitch, useAppForm } from '@chef-hire/kit/forms';
 import { PlaceSearch } from '@chef-hire/kit/places/search';
 import { Chip, ChipRow, Section } from '@chef-hire/kit/ui';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { DistanceField } from '../fields/distance-field';
-import { FormScreen } from '../fields/form-screen';
 import { MoneyField } from '../fields/money-field';
 import { saveServiceArea } from './kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from './kitchen-setting';
@@ -51,7 +50,6 @@ function RegionsSection({ control, initialRegions }: RegionsSectionProps): React
       </ChipRow>
       <PlaceSearch
         label="Add a region"
-
         kinds={['region']}
         error={fieldState.error?.message}
         onSelect={addRegion}

@@ -1,6 +1,5 @@
 import { categoryInputSchema } from '@chef-hire/core/menus/menu-inputs';
-import { FormTextField, SubmitButton, useAppForm, useDiscardGuard } from '@chef-hire/kit/forms';
-import { Sheet } from '@chef-hire/kit/ui';
+import { FormSheet, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import type { ReactNode } from 'react';
 
 interface CategoryNameSheetProps {
@@ -21,14 +20,13 @@ export function CategoryNameSheet({
     defaultValues: { name: initialName },
     onSubmit: ({ name }) => onSave(name).then(onClose),
   });
-  const guardDiscard = useDiscardGuard(form.formState.isDirty);
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={title}
-      isOpen
-      onClose={() => guardDiscard(onClose)}
-      footer={<SubmitButton form={form} label="Save category" />}
+      submitButton={{ label: 'Save category' }}
+      onClose={onClose}
     >
       <FormTextField
         control={form.control}
@@ -38,6 +36,6 @@ export function CategoryNameSheet({
         autoFocus
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,15 +1,21 @@
 import type { KitchenCategory, KitchenMeal } from '@chef-hire/core/menus/menu';
 import { mealInputSchema, type MealInput } from '@chef-hire/core/menus/menu-inputs';
 import { QueryScreen } from '@chef-hire/kit/data';
-import { FormNumberField, FormSwitch, FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import {
+  FormNumberField,
+  FormScreen,
+  FormSwitch,
+  FormTextField,
+  useAppForm,
+} from '@chef-hire/kit/forms';
+import { FormPhotoField } from '@chef-hire/kit/photos';
 import { NotFoundScreen } from '@chef-hire/kit/shell';
 import { navigateBack, Row, Section, Stack } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { FormScreen } from '../fields/form-screen';
 import { MoneyField } from '../fields/money-field';
-import { PhotoField } from '../fields/photo-field';
+import { useFreshQuery } from '../fields/use-fresh-query';
 import { CategoryField } from './category-field';
 import { DeleteMealButton } from './delete-meal-button';
 import { AllergenSection, TagSection } from './diet-sections';
@@ -74,7 +80,6 @@ interface MealFormProps {
 }
 
 function MealForm({ categories, categoryId, meal }: MealFormProps): ReactNode {
-  const [isUploading, setIsUploading] = useState(false);
   const form = useAppForm({
     schema: mealInputSchema,
     defaultValues: { ...(meal ?? NEW_MEAL), price: meal?.price, categoryId },
@@ -86,16 +91,10 @@ function MealForm({ categories, categoryId, meal }: MealFormProps): ReactNode {
       backHref="/menu"
       form={form}
       submitLabel="Save meal"
-      isUploading={isUploading}
     >
       <DetailFields control={form.control} />
       <CategoryField control={form.control} categories={categories} />
-      <PhotoField
-        control={form.control}
-        name="photoId"
-        label="Photo"
-        onUploadingChange={setIsUploading}
-      />
+      <FormPhotoField form={form} name="photoId" label="Photo" />
       <AllergenSection control={form.control} />
       <TagSection control={form.control} />
       <AvailabilitySection control={form.control} />
@@ -119,7 +118,7 @@ export function EditMealScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const isEditedMeal = (meal: KitchenMeal): boolean => meal.id === id;
   return (
-    <QueryScreen query={useMenu()} title="Edit meal" backHref="/menu">
+    <QueryScreen query={useFreshQuery(useMenu())} title="Edit meal" backHref="/menu">
       {({ categories }) => {
         const category = categories.find(({ meals }) => meals.some(isEditedMeal));
         if (!category) return <NotFoundScreen />;

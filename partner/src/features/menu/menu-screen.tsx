@@ -8,6 +8,7 @@ import {
   List,
   Row,
   Screen,
+  SCREEN_PADDING,
   SearchField,
   Stack,
 } from '@chef-hire/kit/ui';
@@ -19,6 +20,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { MealRow } from './meal-row';
 import { useMenu } from './menu-queries';
 
+const SCREEN_PROPS = { title: 'Menu', header: 'large' } as const;
 const MIN_SEARCHABLE_MEAL_COUNT = 8;
 
 type MenuItem = KitchenCategory | KitchenMeal;
@@ -75,7 +77,7 @@ function MenuList({ menu }: { menu: KitchenMenu }): ReactNode {
   return (
     <>
       {(searchText !== '' || mealCount >= MIN_SEARCHABLE_MEAL_COUNT) && (
-        <Stack paddingHorizontal={16} paddingVertical={4}>
+        <Stack paddingHorizontal={SCREEN_PADDING} paddingVertical={4}>
           <SearchField label="Find a meal" value={searchText} onChangeText={setSearchText} />
         </Stack>
       )}
@@ -96,11 +98,10 @@ function MenuList({ menu }: { menu: KitchenMenu }): ReactNode {
 
 export function MenuScreen(): ReactNode {
   return (
-    <QueryScreen query={useMenu()} title="Menu" header="large">
+    <QueryScreen query={useMenu()} {...SCREEN_PROPS}>
       {(menu) => (
         <Screen
-          title="Menu"
-          header="large"
+          {...SCREEN_PROPS}
           isScrollable={false}
           headerAction={
             <Button

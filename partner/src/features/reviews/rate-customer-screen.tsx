@@ -7,10 +7,10 @@ import {
   type OwnReview,
 } from '@chef-hire/core/reviews/schemas';
 import { QueryScreen } from '@chef-hire/kit/data';
-import { useEngagement } from '@chef-hire/kit/engagements';
-import { FormStarInput, SubmitButton, useAppForm } from '@chef-hire/kit/forms';
+import { formatEngagementTitle, useEngagement } from '@chef-hire/kit/engagements';
+import { FormScreen, FormStarInput, useAppForm } from '@chef-hire/kit/forms';
 import { saveReview, useOwnReview } from '@chef-hire/kit/reviews';
-import { Avatar, navigateBack, Row, Screen, showToast, TitleBlock } from '@chef-hire/kit/ui';
+import { Avatar, navigateBack, Row, showToast, TitleBlock } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -40,20 +40,16 @@ function RatingForm({ engagement, review }: RatingFormProps): ReactNode {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={TITLE}
       backHref={ticketHref}
-      footer={
-        <SubmitButton
-          form={form}
-          label="Save rating"
-          disabledReason={getDisabledReason({ engagement, review })}
-        />
-      }
+      form={form}
+      submitLabel="Save rating"
+      disabledReason={getDisabledReason({ engagement, review })}
     >
       <Row gap={12}>
         <Avatar name={firstName} size={56} />
-        <TitleBlock title={firstName} subtitle={engagement.shortCode} />
+        <TitleBlock title={firstName} subtitle={formatEngagementTitle(engagement)} />
       </Row>
       <FormStarInput
         control={form.control}
@@ -61,7 +57,7 @@ function RatingForm({ engagement, review }: RatingFormProps): ReactNode {
         label={`How was cooking for ${firstName}?`}
         hint={`The customer and other chefs see only the average. You can change your rating for ${REVIEW_EDIT_DAYS} days.`}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { replyInputSchema, type PublicReview } from '@chef-hire/core/reviews/schemas';
-import { FormTextField, SubmitButton, useAppForm, useDiscardGuard } from '@chef-hire/kit/forms';
+import { FormSheet, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import { replyToReview, ReviewContent } from '@chef-hire/kit/reviews';
-import { Card, Sheet } from '@chef-hire/kit/ui';
+import { Card } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 
 interface ReplySheetProps {
@@ -13,19 +13,15 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactNode {
   const form = useAppForm({
     schema: replyInputSchema,
     defaultValues: { text: '' },
-    async onSubmit({ text }) {
-      await replyToReview(review.id, text);
-      onClose();
-    },
+    onSubmit: ({ text }) => replyToReview(review.id, text).then(onClose),
   });
-  const guardDiscard = useDiscardGuard(form.formState.isDirty);
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      form={form}
       title={`Reply to ${review.authorName}`}
-      onClose={() => guardDiscard(onClose)}
-      footer={<SubmitButton form={form} label="Post reply" />}
+      submitButton={{ label: 'Post reply' }}
+      onClose={onClose}
     >
       <Card>
         <ReviewContent review={review} />
@@ -37,6 +33,6 @@ export function ReplySheet({ review, onClose }: ReplySheetProps): ReactNode {
         hint="Everyone can read it, and you can reply only once."
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,20 +3,19 @@ import { isServedStatus } from '@chef-hire/core/engagements/statuses';
 import { getStatusLabel } from '@chef-hire/core/tracking/timeline-steps';
 import { BookingSummary, VisitList } from '@chef-hire/kit/bookings';
 import {
+  EngagementPriceLines,
   formatEngagementTitle,
   MoveButtons,
   RefundNotice,
   Timeline,
 } from '@chef-hire/kit/engagements';
-import { formatPrice, useNow } from '@chef-hire/kit/format';
+import { useNow } from '@chef-hire/kit/format';
 import { HelpLinks, MessageButton } from '@chef-hire/kit/messages';
 import { ProblemReports } from '@chef-hire/kit/problems';
 import {
-  Button,
   Card,
+  Columns,
   IconButton,
-  ListGroup,
-  PriceLines,
   Row,
   Screen,
   Section,
@@ -26,13 +25,12 @@ import {
   useAnnouncement,
 } from '@chef-hire/kit/ui';
 import Printer from 'lucide-react-native/icons/printer';
-import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { AddressBlock } from '../deliveries/address-block';
 import { DeliveryControls } from '../deliveries/delivery-controls';
-import { CourierRow } from './courier-row';
-import { DelayRow } from './delay-row';
+import { RateCustomerButton } from '../reviews/rate-customer-button';
 import { DietaryPanel } from './dietary-panel';
+import { OrderControls } from './order-controls';
 import { OrderLines } from './order-lines';
 import { printHtml } from './print-html';
 import { ProgressBadge } from './progress-badge';
@@ -65,13 +63,16 @@ function Overview({ engagement }: TicketProps): ReactNode {
   );
 }
 
-function OrderSettings({ engagement: { id, order } }: TicketProps): ReactNode {
-  if (!order?.canReportDelay && !order?.canAssignCourier) return null;
+function Contents({ engagement }: TicketProps): ReactNode {
+  const { order } = engagement;
   return (
-    <ListGroup>
-      {order.canReportDelay && <DelayRow orderId={id} delayMinutes={order.delayMinutes} />}
-      {order.canAssignCourier && <CourierRow orderId={id} courier={order.courier} />}
-    </ListGroup>
+    <Card>
+      {order ? (
+        <OrderLines lines={order.lines} showsAllergens />
+      ) : (
+        <BookingSummary engagement={engagement} />
+      )}
+    </Card>
   );
 }
 
@@ -85,67 +86,58 @@ function Destination({ engagement }: TicketProps): ReactNode {
   );
 }
 
-function Price({ engagement }: TicketProps): ReactNode {
-  const { priceLines, total, currency } = engagement;
-  return (
-    <Section title="Price">
-      <PriceLines
-        lines={priceLines.map(({ label, amount }) => ({
-          label,
-          value: formatPrice(amount, currency),
-        }))}
-        total={{ label: 'Total', value: formatPrice(total, currency) }}
-      />
-      <RefundNotice engagement={engagement} />
-    </Section>
-  );
-}
-
 export function ChefTicket({ engagement }: TicketProps): ReactNode {
-  const { id, status, viewerRole, order, booking, allowedMoves } = engagement;
+  const { id, status, viewerRole, allowedMoves } = engagement;
   const title = formatEngagementTitle(engagement);
   const [allergiesConfirmed, setAllergiesConfirmed] = useState(false);
   useAnnouncement(`${title}: ${getStatusLabel(status, viewerRole)}`);
+
+  function renderMainAction(): ReactNode {
+    if (isServedStatus(status)) return <RateCustomerButton engagementId={id} />;
+    if (allowedMoves.length === 0) return null;
+    return <MoveButtons engagement={engagement} allergiesConfirmed={allergiesConfirmed} />;
+  }
 
   return (
     <Screen
       title={title}
       backHref="/orders"
+      width="wide"
       headerAction={
         <IconButton icon={Printer} label="Print ticket" onPress={() => printTicket(engagement)} />
       }
-      footer={
-        allowedMoves.length > 0 && (
-          <MoveButtons engagement={engagement} allergiesConfirmed={allergiesConfirmed} />
-        )
-      }
+      footer={renderMainAction()}
     >
-      <Overview engagement={engagement} />
-      {isServedStatus(status) && (
-        <Button icon={Star} label="Rate the customer" href={`/orders/${id}/review`} />
-      )}
-      <ProblemReports engagementId={id} />
-      <DietaryPanel
-        engagement={engagement}
-        isConfirmed={allergiesConfirmed}
-        onConfirmedChange={setAllergiesConfirmed}
+      <Columns
+        left={
+          <>
+            <Overview engagement={engagement} />
+            <ProblemReports engagementId={id} />
+            <DietaryPanel
+              engagement={engagement}
+              isConfirmed={allergiesConfirmed}
+              onConfirmedChange={setAllergiesConfirmed}
+            />
+            <Contents engagement={engagement} />
+            <OrderControls engagement={engagement} />
+            <MessageButton engagement={engagement} />
+            <Destination engagement={engagement} />
+          </>
+        }
+        right={
+          <>
+            <VisitList engagement={engagement} />
+            <Section title="Timeline">
+              <Timeline engagement={engagement} />
+            </Section>
+            <Section title="Price">
+              <EngagementPriceLines engagement={engagement} />
+              <RefundNotice engagement={engagement} />
+            </Section>
+            <HelpLinks engagement={engagement} />
+          </>
+        }
       />
-      <Card>
-        {order ? (
-          <OrderLines lines={order.lines} showsAllergens />
-        ) : (
-          <BookingSummary engagement={engagement} />
-        )}
-      </Card>
-      <MessageButton engagement={engagement} />
-      <OrderSettings engagement={engagement} />
-      <Destination engagement={engagement} />
-      {booking && <VisitList engagement={engagement} />}
-      <Section title="Timeline">
-        <Timeline engagement={engagement} />
-      </Section>
-      <Price engagement={engagement} />
-      <HelpLinks engagement={engagement} />
     </Screen>
   );
 }

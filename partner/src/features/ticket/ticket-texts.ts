@@ -4,7 +4,7 @@ import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
 import { getDueAt, isUnanswered } from '@chef-hire/core/tracking/schedule';
 import { formatDeliveryWindow, formatTimestamp } from '@chef-hire/kit/engagements';
-import { formatNumber } from '@chef-hire/kit/format';
+import { formatNumber, joinFacts } from '@chef-hire/kit/format';
 
 /** "As soon as possible", "Due 7:05 PM" or "Tomorrow, 6:00 PM – 6:30 PM". */
 export function describeSchedule(engagement: Engagement, now: Date): string {
@@ -22,7 +22,7 @@ export function describeSchedule(engagement: Engagement, now: Date): string {
 /** "Pat · rated 4.9 · Chicago 60622". */
 export function describeCustomer({ customer: { firstName, ratingAvg, area } }: Engagement): string {
   const rating = ratingAvg === null ? 'not rated yet' : `rated ${formatNumber(ratingAvg, 1)}`;
-  return [firstName, rating, area].filter(Boolean).join(' · ');
+  return joinFacts([firstName, rating, area]);
 }
 
 export function formatLine({ quantity, name }: OrderLine): string {

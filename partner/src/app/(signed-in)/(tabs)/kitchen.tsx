@@ -1,1 +1,1 @@
-export { KitchenTab as default } from '../../../features/kitchen/kitchen-tab';
+export { KitchenScreen as default } from '../../../features/kitchen/kitchen-screen';

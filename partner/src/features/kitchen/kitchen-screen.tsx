@@ -19,7 +19,7 @@ function OwnKitchen(): ReactNode {
   );
 }
 
-export function KitchenTab(): ReactNode {
+export function KitchenScreen(): ReactNode {
   const chefId = useMe().data?.roles.chefId;
   return chefId ? <OwnKitchen /> : <IntroductionScreen />;
 }
