@@ -1,8 +1,8 @@
 import type { SavedAddress } from '@chef-hire/core/accounts/saved-address';
 import { QueryScreen, useIsOnline } from '@chef-hire/kit/data';
-import { SubmitButton, useUnsavedChangesGuard } from '@chef-hire/kit/forms';
+import { FormScreen } from '@chef-hire/kit/forms';
 import { NotFoundScreen } from '@chef-hire/kit/shell';
-import { Button, navigateBack, Screen, showErrorToast, useConfirm } from '@chef-hire/kit/ui';
+import { Button, navigateBack, showErrorToast, useConfirm } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
@@ -52,26 +52,20 @@ function DeleteAddressButton({ address, onConfirm }: DeleteAddressButtonProps): 
   );
 }
 
-function AddressEditor({
-  title,
-  savedAddress,
-}: {
+interface AddressEditorProps {
   title: string;
   savedAddress?: SavedAddress;
-}): ReactNode {
+}
+
+function AddressEditor({ title, savedAddress }: AddressEditorProps): ReactNode {
   const form = useAddressForm({ savedAddress, onSaved: closeScreen });
-  useUnsavedChangesGuard(form);
   return (
-    <Screen
-      title={title}
-      backHref="/profile"
-      footer={<SubmitButton form={form} label="Save address" />}
-    >
+    <FormScreen form={form} title={title} backHref="/profile" submitLabel="Save address">
       <AddressFormFields form={form} />
       {savedAddress && (
         <DeleteAddressButton address={savedAddress} onConfirm={() => form.reset()} />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -4,6 +4,7 @@ import type { ErrorBody } from '@chef-hire/core/common/errors';
 import { api, fetchClient, invalidatePaths, readData } from '@chef-hire/kit/data';
 import { cacheEngagement } from '@chef-hire/kit/engagements';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { isPaymentStartedError } from '../checkout/paid-drafts';
 
 /** Polls, because other customers' bookings send this user no live event. */
 export function useAvailability(chefId: string): UseQueryResult<Availability, ErrorBody> {
@@ -20,8 +21,10 @@ export async function saveBookingDraft(id: string, draft: BookingDraft): Promise
     const engagement = await readData(
       fetchClient.PUT('/api/bookings/{id}', { params: { path: { id } }, body: draft }),
     );
-    await cacheEngagement(engagement);
+    // No list shows a draft, so there is no reason to wait for the lists to refetch.
+    void cacheEngagement(engagement);
   } catch (error) {
+    if (isPaymentStartedError(error)) return;
     // The form applies the server's rules, so a refusal means that its data on the chef is stale.
     void invalidatePaths('/api/chefs/{id}');
     throw error;

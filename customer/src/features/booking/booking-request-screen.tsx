@@ -3,28 +3,26 @@ import { OCCASION_LABELS, occasionSchema, type Occasion } from '@chef-hire/core/
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { addMilliseconds } from '@chef-hire/core/common/durations';
 import { dateSchema } from '@chef-hire/core/common/scalars';
-import { QueryScreen, useMe, useMoneyFormatter } from '@chef-hire/kit/data';
+import { QueryScreen, useHasHydrated, useMe, useMoneyFormatter } from '@chef-hire/kit/data';
 import { useNow } from '@chef-hire/kit/format';
-import { FormTextField, SubmitButton, useUnsavedChangesGuard } from '@chef-hire/kit/forms';
-import { ChipGroup, createOptions, Screen } from '@chef-hire/kit/ui';
+import { FormTextField, SubmitButton } from '@chef-hire/kit/forms';
+import { ChipGroup, createOptions, EmptyState, Screen } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { AddressPicker } from '../addresses/address-picker';
 import { useAddresses } from '../addresses/address-queries';
 import { DietaryNoteCard } from '../cart/dietary-note-card';
 import { useChef } from '../chef-profile/chef-queries';
+import { openDiscover } from '../discover/open-discover';
+import type { BookingFormInputs } from './booking-defaults';
 import { useAvailability } from './booking-queries';
-import { BookingsNotOffered } from './booking-tab';
+import { useBookingStore } from './booking-store';
 import { EstimateSection } from './estimate-section';
 import { SizeSection } from './size-section';
 import { StartSection } from './start-section';
-import {
-  formatProblems,
-  useBookingForm,
-  type BookingForm,
-  type BookingFormInputs,
-} from './use-booking-form';
+import { formatProblems, useBookingForm, type BookingForm } from './use-booking-form';
 
 const TITLE = 'Book this chef';
 
@@ -48,6 +46,7 @@ function OccasionField({ booking: { form, values } }: FieldProps): ReactNode {
     <ChipGroup
       label="Occasion"
       isLabelHidden
+      isScrollable
       options={OCCASION_OPTIONS}
       value={values.occasion}
       onChange={selectOccasion}
@@ -82,7 +81,6 @@ function BookingRequestForm(inputs: BookingFormInputs): ReactNode {
   const formatAmount = useMoneyFormatter();
   const booking = useBookingForm(inputs);
   const { form, values, problems } = booking;
-  useUnsavedChangesGuard(form);
 
   return (
     <Screen
@@ -106,7 +104,7 @@ function BookingRequestForm(inputs: BookingFormInputs): ReactNode {
       <FormTextField
         control={form.control}
         name="menuWish"
-        label="Menu wish"
+        label="Menu wish (optional)"
         placeholder="Dishes you love, a theme, or leave it to the chef"
         multiline
       />
@@ -122,7 +120,8 @@ function BookingRequestLoader({ chef }: { chef: ChefProfile }): ReactNode {
   const profile = useMe().data;
   const { date } = useLocalSearchParams();
   const elapsedSinceFetchMs = useNow().getTime() - availabilityQuery.dataUpdatedAt;
-  if (!profile) return null;
+  const hasHydrated = useHasHydrated(useBookingStore);
+  if (!profile || !hasHydrated) return null;
 
   return (
     <QueryScreen query={addressesQuery} title={TITLE}>
@@ -153,7 +152,11 @@ export function BookingRequestScreen(): ReactNode {
           <BookingRequestLoader chef={chef} />
         ) : (
           <Screen title={TITLE} backHref={`/chefs/${chef.id}`}>
-            <BookingsNotOffered />
+            <EmptyState
+              icon={CalendarOff}
+              title="This chef doesn't take bookings"
+              action={{ label: 'Find another chef', onPress: openDiscover }}
+            />
           </Screen>
         )
       }

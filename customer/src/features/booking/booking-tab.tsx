@@ -6,19 +6,9 @@ import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { formatCount, formatList } from '@chef-hire/core/common/text';
 import { useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatDistance } from '@chef-hire/kit/format';
-import {
-  Button,
-  Card,
-  EmptyState,
-  Heading,
-  ListGroup,
-  ListRow,
-  Stack,
-  Text,
-} from '@chef-hire/kit/ui';
+import { ActionBar, Button, Heading, ListGroup, ListRow, Stack, Text } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -61,36 +51,32 @@ function BookingTerms({ chef }: { chef: ChefProfile }): ReactNode {
   );
 }
 
-export function BookingsNotOffered(): ReactNode {
+export function BookingTab({ chef }: { chef: ChefProfile }): ReactNode {
+  const formatAmount = useMoneyFormatter();
   return (
-    <EmptyState
-      icon={CalendarOff}
-      title="This chef doesn't take bookings"
-      message="Choose “Book a chef” in Discover to find one who does."
-    />
+    <Stack>
+      <Stack gap={2}>
+        <Heading size="medium">{formatAmount(chef.hourlyRate)} an hour</Heading>
+        <Text color="muted">
+          {formatCount(chef.minHours, 'hour')} minimum, for a dinner, party, event or meal prep
+        </Text>
+      </Stack>
+      <BookingTerms chef={chef} />
+    </Stack>
   );
 }
 
-export function BookingTab({ chef }: { chef: ChefProfile }): ReactNode {
+/** Passes on the date that the customer searched for in Discover. */
+export function BookingBar({ chef }: { chef: ChefProfile }): ReactNode {
   const formatAmount = useMoneyFormatter();
   const { date } = useLocalSearchParams<{ date?: string }>();
-  if (!chef.offersBooking) return <BookingsNotOffered />;
-
   return (
-    <Stack gap={16}>
-      <Card gap={16}>
-        <Stack gap={2}>
-          <Heading size="medium">{formatAmount(chef.hourlyRate)} an hour</Heading>
-          <Text color="muted">
-            {formatCount(chef.minHours, 'hour')} minimum, for a dinner, party, event or meal prep
-          </Text>
-        </Stack>
-        <Button
-          label="Request a booking"
-          href={{ pathname: `/book/${chef.id}`, params: { date } }}
-        />
-      </Card>
-      <BookingTerms chef={chef} />
-    </Stack>
+    <ActionBar>
+      <Button
+        label="Request a booking"
+        detail={`${formatAmount(chef.hourlyRate)}/h`}
+        href={{ pathname: `/book/${chef.id}`, params: { date } }}
+      />
+    </ActionBar>
   );
 }

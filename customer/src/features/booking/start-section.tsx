@@ -1,10 +1,12 @@
 import { hasFreeSlot, listDaySlots } from '@chef-hire/core/bookings/availability';
 import { describeClosedDay } from '@chef-hire/core/bookings/booking-problems';
 import type { BookingCalendar } from '@chef-hire/core/bookings/schemas';
+import { HOUR_MS } from '@chef-hire/core/common/durations';
 import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { resolveWallClockMs } from '@chef-hire/core/hours/wall-clock';
-import { getTimeZoneLabel } from '@chef-hire/kit/format';
+import { formatCalendarDate, formatTimeRange, getTimeZoneLabel } from '@chef-hire/kit/format';
 import { FieldError, LiveRegion, Notice, Stack, Text } from '@chef-hire/kit/ui';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { DatePicker } from './date-picker';
@@ -25,18 +27,42 @@ function ClosedDayNotice({ message }: { message: string }): ReactNode {
   );
 }
 
+/** The chosen time may have scrolled out of view, so it is repeated here with the visit's end. */
+function VisitTime({
+  booking: { values, timeZone, billedHours },
+}: {
+  booking: BookingForm;
+}): ReactNode {
+  const startMs = resolveWallClockMs(values.startDate, values.startMinute ?? 0, timeZone);
+  if (values.startMinute !== undefined) {
+    const timeRange = formatTimeRange(startMs, startMs + billedHours * HOUR_MS, timeZone);
+    return (
+      <Text size="small" bold>
+        {formatCalendarDate(values.startDate)}, {timeRange}
+      </Text>
+    );
+  }
+
+  const timeZoneLabel = getTimeZoneLabel(startMs, timeZone);
+  if (timeZoneLabel === undefined) return null;
+  return (
+    <Text size="small" color="muted">
+      Times are {timeZoneLabel}.
+    </Text>
+  );
+}
+
 export function StartSection({ booking, calendar, now }: StartSectionProps): ReactNode {
   const { form, values, timeZone, billedHours, problems } = booking;
   const { field, fieldState } = useController({ control: form.control, name: 'startMinute' });
 
   const day = { date: values.startDate, timeZone, billedHours };
   const slots = listDaySlots(calendar, day, now);
-  const startMs = resolveWallClockMs(day.date, values.startMinute ?? 0, timeZone);
-  const timeZoneLabel = getTimeZoneLabel(startMs, timeZone);
 
   function selectDate(date: string): void {
     form.setValue('startDate', date);
     form.clearErrors(['startMinute', 'repeatWeeks']);
+    router.setParams({ date });
   }
 
   return (
@@ -55,11 +81,7 @@ export function StartSection({ booking, calendar, now }: StartSectionProps): Rea
           <FieldError
             message={formatProblems(problems, 'startMinute') ?? fieldState.error?.message}
           />
-          {timeZoneLabel !== undefined && (
-            <Text size="small" color="muted">
-              Times are {timeZoneLabel}.
-            </Text>
-          )}
+          <VisitTime booking={booking} />
         </Stack>
       )}
     </Stack>

@@ -17,6 +17,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { AddressPicker } from '../addresses/address-picker';
 import { useMenu } from '../chef-profile/chef-queries';
+import { openDiscover } from '../discover/open-discover';
 import { CartChangesNotice } from './cart-changes-notice';
 import { CartItemList } from './cart-item-list';
 import { clearCart, updateCart, useCart, useCartStore, type Cart } from './cart-store';
@@ -39,10 +40,12 @@ function CartFrame({ cart, ...screenProps }: CartFrameProps): ReactNode {
   const confirm = useConfirm();
 
   async function emptyCart(): Promise<void> {
-    if (
-      await confirm({ title: 'Empty your cart?', confirmLabel: 'Empty cart', isDestructive: true })
-    )
-      clearCart();
+    const isConfirmed = await confirm({
+      title: 'Empty your cart?',
+      confirmLabel: 'Empty cart',
+      isDestructive: true,
+    });
+    if (isConfirmed) clearCart();
   }
 
   return (
@@ -56,13 +59,7 @@ function CartFrame({ cart, ...screenProps }: CartFrameProps): ReactNode {
   );
 }
 
-function AddMealsButton({
-  chefId,
-  error,
-}: {
-  chefId: string;
-  error: string | undefined;
-}): ReactNode {
+function AddMealsButton({ chefId, error }: { chefId: string; error?: string }): ReactNode {
   return (
     <Stack gap={4} align="flex-start">
       <Button
@@ -70,7 +67,7 @@ function AddMealsButton({
         variant="outline"
         size="small"
         icon={Plus}
-        onPress={() => router.navigate(`/chefs/${chefId}`)}
+        onPress={() => router.dismissTo(`/chefs/${chefId}`)}
       />
       <FieldError message={error} />
     </Stack>
@@ -130,7 +127,7 @@ export function CartScreen(): ReactNode {
           icon={ShoppingBasket}
           title="Your cart is empty"
           message="Add meals from a chef's menu, and they will wait for you here."
-          action={{ label: 'Find a chef', onPress: () => router.dismissTo('/') }}
+          action={{ label: 'Find a chef', onPress: openDiscover }}
         />
       )}
     </Screen>

@@ -1,21 +1,19 @@
 import type { OrderDraft } from '@chef-hire/core/orders/schemas';
-import { ApiError, useMoneyFormatter, useOfflineReason } from '@chef-hire/kit/data';
+import { useMoneyFormatter, useOfflineReason } from '@chef-hire/kit/data';
 import { getErrorMessage } from '@chef-hire/kit/format';
 import { Button, ErrorNotice, showErrorToast } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { isPaymentStartedError } from '../checkout/paid-drafts';
 import { refetchQuoteAndMenu, saveOrderDraft } from './order-queries';
 import type { CartOrder } from './use-cart-order';
-
-/** The draft can no longer be edited, and Checkout shows what became of its payment. */
-const PAYMENT_STARTED_CODES = ['payment_pending', 'already_paid'];
 
 async function prepareCheckout(orderId: string, draft: OrderDraft): Promise<void> {
   try {
     await saveOrderDraft(orderId, draft);
   } catch (error) {
-    if (error instanceof ApiError && PAYMENT_STARTED_CODES.includes(error.code)) return;
+    if (isPaymentStartedError(error)) return;
     void refetchQuoteAndMenu();
     throw error;
   }
@@ -37,13 +35,12 @@ function getDisabledReason({ address, quoteQuery }: CartOrder): string | undefin
   }
 }
 
-export function CheckoutButton({
-  orderId,
-  order,
-}: {
+interface CheckoutButtonProps {
   orderId: string;
   order: CartOrder;
-}): ReactNode {
+}
+
+export function CheckoutButton({ orderId, order }: CheckoutButtonProps): ReactNode {
   const { draft, quoteQuery, totals } = order;
   const formatAmount = useMoneyFormatter();
   const offlineReason = useOfflineReason();

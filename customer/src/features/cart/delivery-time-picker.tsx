@@ -1,9 +1,7 @@
 import type { OrderQuote } from '@chef-hire/core/orders/schemas';
-import { formatDeliveryWindow } from '@chef-hire/kit/engagements';
-import { formatDuration, useNow } from '@chef-hire/kit/format';
-import { ListGroup, ListRow, Stack } from '@chef-hire/kit/ui';
-import Clock from 'lucide-react-native/icons/clock';
+import { ListGroup, Stack } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
+import { DeliveryTimeRow } from '../orders/detail-rows';
 import { updateCart } from './cart-store';
 import { DeliveryTimeSheet } from './delivery-time-sheet';
 import { NextWindowOffer } from './next-window-offer';
@@ -15,16 +13,7 @@ interface DeliveryTimePickerProps {
   timeZone: string | undefined;
 }
 
-function describeWaitingTime(quote: OrderQuote | undefined): string {
-  if (!quote) return 'The time depends on your address';
-  return quote.asapMinutes === null
-    ? 'Not available now'
-    : `About ${formatDuration(quote.asapMinutes)}`;
-}
-
 export function DeliveryTimePicker({ quote, ...timeProps }: DeliveryTimePickerProps): ReactNode {
-  const { windowStartAt, timeZone } = timeProps;
-  const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectTime(selectedStart: string | null): void {
@@ -35,14 +24,9 @@ export function DeliveryTimePicker({ quote, ...timeProps }: DeliveryTimePickerPr
   return (
     <Stack gap={8}>
       <ListGroup>
-        <ListRow
-          icon={Clock}
-          title={
-            windowStartAt
-              ? formatDeliveryWindow(windowStartAt, now, timeZone)
-              : 'As soon as possible'
-          }
-          subtitle={windowStartAt ? 'Ordered ahead' : describeWaitingTime(quote)}
+        <DeliveryTimeRow
+          {...timeProps}
+          asapMinutes={quote?.asapMinutes}
           onPress={quote && (() => setIsOpen(true))}
         />
       </ListGroup>

@@ -1,7 +1,6 @@
 import type { CartLine } from '@chef-hire/core/orders/cart-lines';
 import { lineNoteSchema } from '@chef-hire/core/orders/schemas';
-import { FormTextField, SubmitButton, useAppForm, useDiscardGuard } from '@chef-hire/kit/forms';
-import { Sheet } from '@chef-hire/kit/ui';
+import { FormSheet, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import type { ReactNode } from 'react';
 import { setCartLineNote } from './cart-store';
 
@@ -19,14 +18,13 @@ export function LineNoteSheet({ line, onClose }: LineNoteSheetProps): ReactNode 
       onClose();
     },
   });
-  const guardDiscard = useDiscardGuard(form.formState.isDirty);
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
+      form={form}
       title={line.name}
-      onClose={() => guardDiscard(onClose)}
-      footer={<SubmitButton form={form} label="Save note" offlineReason={null} />}
+      submitButton={{ label: 'Save note', offlineReason: null }}
+      onClose={onClose}
     >
       <FormTextField
         control={form.control}
@@ -37,6 +35,6 @@ export function LineNoteSheet({ line, onClose }: LineNoteSheetProps): ReactNode 
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,7 +10,7 @@ export function useReplaceCart(): (newCart: NewCart) => Promise<boolean> {
       cart === null ||
       (await confirm({
         title: 'Replace cart?',
-        message: `Your cart holds meals from ${cart.chef.displayName}. A new cart from ${newCart.chef.displayName} will replace it.`,
+        message: `Your cart holds meals from ${cart.chef.displayName}. Starting a new one removes them.`,
         confirmLabel: 'Replace',
         cancelLabel: 'Keep my cart',
       }));

@@ -1,12 +1,10 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { OrderDetails, OrderDraft } from '@chef-hire/core/orders/schemas';
-import { formatDeliveryWindow } from '@chef-hire/kit/engagements';
-import { formatDuration, useNow } from '@chef-hire/kit/format';
-import { Card, Divider, ListRow } from '@chef-hire/kit/ui';
-import Clock from 'lucide-react-native/icons/clock';
+import { Card, Divider } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { useAddresses } from '../addresses/address-queries';
 import { useOrderQuote } from '../cart/order-queries';
+import { DeliveryTimeRow } from '../orders/detail-rows';
 import { EngagementDetails, EngagementPrices } from '../orders/engagement-sections';
 import { findSavedAddress } from '../orders/find-saved-address';
 import { OrderLines } from '../orders/order-lines';
@@ -16,24 +14,6 @@ import { PaymentScreen } from './payment-screen';
 interface OrderCheckoutProps {
   draft: Engagement;
   order: OrderDetails;
-}
-
-function DeliveryTimeRow({ draft, order }: OrderCheckoutProps): ReactNode {
-  const now = useNow();
-  const { windowStartAt, prepMinutes, travelMinutes } = order;
-  return (
-    <ListRow
-      icon={Clock}
-      title={
-        windowStartAt
-          ? formatDeliveryWindow(windowStartAt, now, draft.address?.timeZone)
-          : 'As soon as possible'
-      }
-      subtitle={
-        windowStartAt ? 'Ordered ahead' : `About ${formatDuration(prepMinutes + travelMinutes)}`
-      }
-    />
-  );
 }
 
 /** Undefined when the draft cannot be edited: its payment is pending, or its address is no longer saved. */
@@ -73,7 +53,11 @@ export function OrderCheckout(props: OrderCheckoutProps): ReactNode {
       }
       details={
         <EngagementDetails engagement={draft}>
-          <DeliveryTimeRow {...props} />
+          <DeliveryTimeRow
+            windowStartAt={order.windowStartAt}
+            timeZone={draft.address?.timeZone}
+            asapMinutes={order.prepMinutes + order.travelMinutes}
+          />
         </EngagementDetails>
       }
       problem={hasProblem ? <OrderProblem {...props} request={request} quote={quote} /> : undefined}

@@ -8,13 +8,12 @@ import type { PaymentFailure } from './use-payment';
 const NO_RESPONSE_MESSAGE =
   "We didn't hear back about your payment. You can safely try again: you won't be charged twice.";
 
-function DraftChangesSheet({
-  error,
-  onClose,
-}: {
+interface DraftChangesSheetProps {
   error: ApiError;
   onClose: () => void;
-}): ReactNode {
+}
+
+function DraftChangesSheet({ error, onClose }: DraftChangesSheetProps): ReactNode {
   // Two lines of one meal report the same change.
   const changes = [...new Set(Object.values(error.fields))];
   return (

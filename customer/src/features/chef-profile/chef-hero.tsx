@@ -1,6 +1,7 @@
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { getPhotoUrl } from '@chef-hire/kit/data';
-import { Avatar, Photo, SCREEN_PADDING, useIsDesktop } from '@chef-hire/kit/ui';
+import { ChefAvatar } from '@chef-hire/kit/photos';
+import { Photo, SCREEN_PADDING, useIsDesktop } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,12 +22,7 @@ export function ChefHero({ chef }: { chef: ChefProfile }): ReactNode {
         isRounded={false}
       />
       <View style={styles.avatar}>
-        <Avatar
-          uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')}
-          name={chef.displayName}
-          size={AVATAR_SIZE}
-          hasRing
-        />
+        <ChefAvatar chef={chef} size={AVATAR_SIZE} hasRing />
       </View>
     </View>
   );

@@ -2,6 +2,7 @@ import { QueryScreen } from '@chef-hire/kit/data';
 import { Screen, Skeleton, SkeletonCards } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BookingBar } from '../booking/booking-tab';
 import { CartBar } from '../cart/cart-bar';
 import { FavouriteButton } from '../favourites/favourite-button';
 import { useChef, useMenu } from './chef-queries';
@@ -41,7 +42,7 @@ export function ChefProfileScreen(): ReactNode {
             }
           >
             <ProfileList chef={chef} menuQuery={menuQuery} tab={isBooking ? 'book' : 'menu'} />
-            {!isBooking && <CartBar />}
+            {isBooking ? <BookingBar chef={chef} /> : <CartBar />}
           </Screen>
         );
       }}

@@ -14,7 +14,7 @@ import { useArea } from '../discover/area-store';
 import { ChefDetails } from './chef-details';
 
 function DeliveryTerms({ chef }: { chef: ChefProfile }): ReactNode {
-  const formatMoney = useMoneyFormatter();
+  const formatAmount = useMoneyFormatter();
   const rates = useConfig().data?.deliveryRates;
   const destination = useArea()?.point;
   if (!rates) return null;
@@ -25,10 +25,10 @@ function DeliveryTerms({ chef }: { chef: ChefProfile }): ReactNode {
       <Text size="small" color="muted">
         {joinFacts([
           chef.openState.isOpen && formatOpenState(chef.openState),
-          fee !== null && `${formatMoney(fee)} delivery`,
-          !destination && `Delivery from ${formatMoney(rates.baseFee)}`,
+          fee !== null && `${formatAmount(fee)} delivery`,
+          !destination && `Delivery from ${formatAmount(rates.baseFee)}`,
           `${SERVICE_FEE_PERCENT}% service fee`,
-          chef.minSubtotal > 0 && `${formatMoney(chef.minSubtotal)} minimum`,
+          chef.minSubtotal > 0 && `${formatAmount(chef.minSubtotal)} minimum`,
         ])}
       </Text>
       {!chef.openState.isOpen && (

@@ -6,14 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 export const TITLE_BAR_HEIGHT = 64;
 const BUTTON_SLOT_WIDTH = MIN_TOUCH_SIZE + 8;
 
-/** Lies under the screen's floating buttons once the cover photo has scrolled away. */
-export function PinnedHeader({
-  title,
-  children,
-}: {
+interface PinnedHeaderProps {
   title: string;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** Lies under the screen's floating buttons once the cover photo has scrolled away. */
+export function PinnedHeader({ title, children }: PinnedHeaderProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -51,10 +51,10 @@ export async function chooseCurrentLocation(): Promise<boolean> {
  * is none, and undefined while loading. Only `canRequestLocation` lets it ask for the permission.
  */
 export function useArea({ canRequestLocation = false } = {}): Area | null | undefined {
-  const isHydrated = useHasHydrated(useAreaStore);
+  const hasHydrated = useHasHydrated(useAreaStore);
   const choice = useAreaStore((state) => state.choice);
   const addressesQuery = useAddresses();
-  const isLoading = !isHydrated || addressesQuery.isLoading;
+  const isLoading = !hasHydrated || addressesQuery.isLoading;
   const fixedArea = resolveFixedArea(choice, addressesQuery.data?.items ?? []);
 
   const needsPosition = canRequestLocation && !isLoading && !fixedArea;

@@ -2,8 +2,8 @@ import { formatCount } from '@chef-hire/core/common/text';
 import type { ChefCard, SearchMode } from '@chef-hire/core/discovery/schemas';
 import { getPhotoUrl, useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatDistance, formatOpenState, joinFacts } from '@chef-hire/kit/format';
+import { ChefAvatar } from '@chef-hire/kit/photos';
 import {
-  Avatar,
   Badge,
   Card,
   Heading,
@@ -39,12 +39,12 @@ function getProfileHref({ chef, mode, bookingDate }: ChefCardViewProps): string 
 
 function formatOffer(
   { chef, mode }: ChefCardViewProps,
-  formatMoney: (amount: number) => string,
+  formatAmount: (amount: number) => string,
 ): string | null {
   if (mode === 'booking') {
-    return chef.hourlyRate === null ? null : `${formatMoney(chef.hourlyRate)} an hour`;
+    return chef.hourlyRate === null ? null : `${formatAmount(chef.hourlyRate)} an hour`;
   }
-  if (chef.deliveryFee !== null) return `${formatMoney(chef.deliveryFee)} delivery`;
+  if (chef.deliveryFee !== null) return `${formatAmount(chef.deliveryFee)} delivery`;
   return chef.distanceMeters === null ? null : "Doesn't deliver to you";
 }
 
@@ -70,9 +70,9 @@ function DeliveryBadges({ chef }: { chef: ChefCard }): ReactNode {
 
 export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps): ReactNode {
   const { chef, mode } = props;
-  const formatMoney = useMoneyFormatter();
+  const formatAmount = useMoneyFormatter();
   const distance = chef.distanceMeters === null ? null : formatDistance(chef.distanceMeters);
-  const facts = joinFacts([distance, formatOffer(props, formatMoney)]);
+  const facts = joinFacts([distance, formatOffer(props, formatAmount)]);
 
   return (
     <Card padding={0} gap={0} href={getProfileHref(props)}>
@@ -84,12 +84,7 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
       />
       <Stack gap={4} padding={12}>
         <View style={styles.avatar}>
-          <Avatar
-            uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')}
-            name={chef.displayName}
-            size={AVATAR_SIZE}
-            hasRing
-          />
+          <ChefAvatar chef={chef} size={AVATAR_SIZE} hasRing />
         </View>
         <Row wrap style={styles.title}>
           <Heading numberOfLines={2}>{chef.displayName}</Heading>

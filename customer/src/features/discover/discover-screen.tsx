@@ -19,7 +19,7 @@ const SEARCH_DEBOUNCE_MS = 250;
 function RegionPrompt(): ReactNode {
   return (
     <Screen title="Choose your region" header="large">
-      <Text color="muted">We don’t have your location. Tell us where to look for chefs.</Text>
+      <Text color="muted">We don&apos;t have your location. Tell us where to look for chefs.</Text>
       <AreaPicker />
     </Screen>
   );

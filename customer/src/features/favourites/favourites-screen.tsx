@@ -3,6 +3,7 @@ import { EmptyState, List, Screen } from '@chef-hire/kit/ui';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { ChefCardSkeletons, ChefCardView } from '../discover/chef-card-view';
+import { openDiscover } from '../discover/open-discover';
 import { useFavourites } from './favourite-queries';
 
 const SCREEN_PROPS = { title: 'Favourites', width: 'wide' } as const;
@@ -24,7 +25,7 @@ export function FavouritesScreen(): ReactNode {
                 icon={Heart}
                 title="No favourites yet"
                 message="Tap the heart on a chef's page to keep them here."
-                action={{ label: 'Find a chef', href: '/' }}
+                action={{ label: 'Find a chef', onPress: openDiscover }}
               />
             }
           />

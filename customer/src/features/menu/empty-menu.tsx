@@ -1,6 +1,7 @@
 import { EmptyState } from '@chef-hire/kit/ui';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
+import { openDiscover } from '../discover/open-discover';
 
 export function EmptyMenu({ isFiltered }: { isFiltered: boolean }): ReactNode {
   return (
@@ -9,7 +10,7 @@ export function EmptyMenu({ isFiltered }: { isFiltered: boolean }): ReactNode {
       title={
         isFiltered ? 'Nothing here fits your diet and allergies' : 'No meals on sale right now'
       }
-      action={{ label: 'Find another chef', href: '/' }}
+      action={{ label: 'Find another chef', onPress: openDiscover }}
     />
   );
 }

@@ -8,12 +8,12 @@ import { DietaryBadges, StockBadge } from './meal-badges';
 
 /** The price, prep time, tags and badges. */
 export function MealFacts({ meal }: { meal: MenuMeal }): ReactNode {
-  const formatMoney = useMoneyFormatter();
+  const formatAmount = useMoneyFormatter();
   const tagLabels = meal.dietaryTags.map((tag) => MEAL_TAG_LABELS[tag]);
   return (
     <Stack gap={4}>
       <Text size="small" color="muted">
-        <Text bold>{formatMoney(meal.price)}</Text> ·{' '}
+        <Text bold>{formatAmount(meal.price)}</Text> ·{' '}
         {joinFacts([formatDuration(meal.prepMinutes), ...tagLabels])}
       </Text>
       <Row wrap gap={4}>

@@ -31,7 +31,7 @@ function AllergenNotice({ meal }: { meal: MenuMeal }): ReactNode {
 }
 
 export function MealSheet({ chef, meal, onClose }: MealSheetProps): ReactNode {
-  const formatMoney = useMoneyFormatter();
+  const formatAmount = useMoneyFormatter();
   const addToCart = useAddToCart();
   const [quantity, setQuantity] = useState(1);
   const [note, setNote] = useState('');
@@ -60,7 +60,7 @@ export function MealSheet({ chef, meal, onClose }: MealSheetProps): ReactNode {
             <Button
               grow
               label="Add to cart"
-              detail={formatMoney(meal.price * quantity)}
+              detail={formatAmount(meal.price * quantity)}
               onPress={() => void addMeal()}
             />
           </Row>

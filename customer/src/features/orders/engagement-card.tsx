@@ -1,9 +1,9 @@
 import type { EngagementSummary } from '@chef-hire/core/engagements/schemas';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
-import { getPhotoUrl } from '@chef-hire/kit/data';
 import { formatTimestamp, StatusBadge, UnreadBadge } from '@chef-hire/kit/engagements';
 import { formatDateTime, formatDateWithYear, formatPrice } from '@chef-hire/kit/format';
-import { Avatar, Button, Card, Heading, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import { ChefAvatar } from '@chef-hire/kit/photos';
+import { Button, Card, Heading, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -48,20 +48,19 @@ function PastActions({ engagement }: { engagement: EngagementSummary }): ReactNo
   );
 }
 
-export function EngagementCard({
-  engagement,
-  now,
-}: {
+interface EngagementCardProps {
   engagement: EngagementSummary;
   now: Date;
-}): ReactNode {
+}
+
+export function EngagementCard({ engagement, now }: EngagementCardProps): ReactNode {
   const { id, chef, status, description, total, currency } = engagement;
   return (
     <Card role="article" aria-label={chef.displayName}>
       <Touchable href={`/orders/${id}`}>
         <Stack gap={8}>
           <Row gap={12}>
-            <Avatar uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')} name={chef.displayName} />
+            <ChefAvatar chef={chef} />
             <Stack gap={0} grow>
               <Heading numberOfLines={2}>{chef.displayName}</Heading>
               <Text size="small" color="muted">

@@ -2,15 +2,15 @@
 import { formatAllergies, hasAllergies } from '@chef-hire/core/diet/allergen-matches';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
-import { formatLocality, formatStreet } from '@chef-hire/core/places/format-address';
 import { BookingPriceLines } from '@chef-hire/kit/bookings';
-import { formatDateTime, formatPrice } from '@chef-hire/kit/format';
-import { ListGroup, ListRow, PriceLines } from '@chef-hire/kit/ui';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { EngagementPriceLines } from '@chef-hire/kit/engagements';
+import { formatDateTime } from '@chef-hire/kit/format';
+import { ListGroup, ListRow } from '@chef-hire/kit/ui';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { AddressRow } from './detail-rows';
 
 interface EngagementDetailsProps {
   engagement: Engagement;
@@ -28,9 +28,7 @@ export function EngagementDetails({
   return (
     <ListGroup>
       {children}
-      {address && (
-        <ListRow icon={MapPin} title={formatStreet(address)} subtitle={formatLocality(address)} />
-      )}
+      {address && <AddressRow address={address} />}
       {dietary && hasAllergies(dietary) && (
         <ListRow
           icon={dietary.confirmedAt ? ShieldCheck : ShieldAlert}
@@ -50,15 +48,10 @@ export function EngagementDetails({
 }
 
 export function EngagementPrices({ engagement }: { engagement: Engagement }): ReactNode {
-  const { booking, priceLines, total, currency } = engagement;
-  if (booking) return <BookingPriceLines booking={booking} />;
-  return (
-    <PriceLines
-      lines={priceLines.map(({ label, amount }) => ({
-        label,
-        value: formatPrice(amount, currency),
-      }))}
-      total={{ label: 'Total', value: formatPrice(total, currency) }}
-    />
+  const { booking } = engagement;
+  return booking ? (
+    <BookingPriceLines booking={booking} />
+  ) : (
+    <EngagementPriceLines engagement={engagement} />
   );
 }

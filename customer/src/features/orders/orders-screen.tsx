@@ -2,17 +2,14 @@ import type { EngagementListQuery } from '@chef-hire/core/engagements/schemas';
 import { PagedList } from '@chef-hire/kit/data';
 import { useEngagementList } from '@chef-hire/kit/engagements';
 import { useNow } from '@chef-hire/kit/format';
-import { EmptyState, Screen, SegmentedControl, type Option } from '@chef-hire/kit/ui';
+import { createOptions, EmptyState, Screen, SegmentedControl } from '@chef-hire/kit/ui';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useState, type ReactNode } from 'react';
 import { EngagementCard } from './engagement-card';
 
 type ListState = EngagementListQuery['state'];
 
-const STATE_OPTIONS: Option<ListState>[] = [
-  { value: 'active', label: 'Active' },
-  { value: 'past', label: 'Past' },
-];
+const STATE_OPTIONS = createOptions(['active', 'past'], { active: 'Active', past: 'Past' });
 
 const EMPTY_TEXTS: Record<ListState, { title: string; message: string }> = {
   active: {

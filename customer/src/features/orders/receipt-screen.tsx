@@ -1,30 +1,16 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import { BookingSummary } from '@chef-hire/kit/bookings';
-import { getPhotoUrl, QueryScreen } from '@chef-hire/kit/data';
-import {
-  formatEngagementTitle,
-  RefundNotice,
-  StatusBadge,
-  useEngagement,
-} from '@chef-hire/kit/engagements';
+import { formatEngagementTitle, RefundNotice, StatusBadge } from '@chef-hire/kit/engagements';
 import { formatDateWithYear, formatPrice, joinFacts } from '@chef-hire/kit/format';
-import {
-  Avatar,
-  Card,
-  Divider,
-  ListRow,
-  PriceLines,
-  Row,
-  Screen,
-  TitleBlock,
-} from '@chef-hire/kit/ui';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { ChefAvatar } from '@chef-hire/kit/photos';
+import { Card, Divider, ListRow, PriceLines, Row, Screen, TitleBlock } from '@chef-hire/kit/ui';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 import { EngagementDetails, EngagementPrices } from './engagement-sections';
 import { OrderAgainButton } from './order-again-button';
 import { OrderLines } from './order-lines';
+import { PaidEngagementScreen } from './paid-engagement-screen';
 
 const PAYMENT_STATE_LABELS: Record<NonNullable<Engagement['payment']>['state'], string> = {
   pending: 'Being processed',
@@ -38,7 +24,7 @@ function ReceiptHeader({ engagement }: { engagement: Engagement }): ReactNode {
   const paidAt = timeline[0]?.at;
   return (
     <Row gap={12}>
-      <Avatar uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')} name={chef.displayName} />
+      <ChefAvatar chef={chef} />
       <TitleBlock
         title={chef.displayName}
         subtitle={joinFacts([
@@ -102,14 +88,9 @@ function Receipt({ engagement }: { engagement: Engagement }): ReactNode {
 }
 
 export function ReceiptScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen query={useEngagement(id)} title="Receipt" backHref="/orders">
-      {(engagement) => {
-        if (engagement.viewerRole !== 'customer') return <Redirect href="/orders" />;
-        if (engagement.status === 'draft') return <Redirect href={`/checkout/${id}`} />;
-        return <Receipt engagement={engagement} />;
-      }}
-    </QueryScreen>
+    <PaidEngagementScreen title="Receipt">
+      {(engagement) => <Receipt engagement={engagement} />}
+    </PaidEngagementScreen>
   );
 }

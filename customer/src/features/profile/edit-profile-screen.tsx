@@ -1,8 +1,8 @@
 import type { ProfileInput } from '@chef-hire/core/accounts/profile';
 import { QueryScreen, useMe, type Me } from '@chef-hire/kit/data';
 import { useEngagementList } from '@chef-hire/kit/engagements';
-import { SubmitButton, useUnsavedChangesGuard } from '@chef-hire/kit/forms';
-import { navigateBack, Screen } from '@chef-hire/kit/ui';
+import { FormScreen } from '@chef-hire/kit/forms';
+import { navigateBack } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
 import { AllergyChangeNotice } from './allergy-change-notice';
 import { ProfileFields, useProfileForm } from './profile-form';
@@ -18,22 +18,21 @@ function hasAllergyChange(previous: ProfileInput, current: ProfileInput): boolea
 }
 
 function ProfileEditor({ me }: { me: Me }): ReactNode {
-  const [showsAllergyNotice, setShowsAllergyNotice] = useState(false);
+  const [hasAllergyNotice, setHasAllergyNotice] = useState(false);
   const activeEngagements = useEngagementList({ state: 'active' });
   // While the list is unknown, the notice is shown: omitting it could be dangerous.
   const mayHaveActiveEngagements = activeEngagements.data?.pages[0]?.items.length !== 0;
 
   const form = useProfileForm(me, (profile) => {
-    if (mayHaveActiveEngagements && hasAllergyChange(me, profile)) setShowsAllergyNotice(true);
+    if (mayHaveActiveEngagements && hasAllergyChange(me, profile)) setHasAllergyNotice(true);
     else navigateBack('/profile');
   });
-  useUnsavedChangesGuard(form);
 
-  if (showsAllergyNotice) return <AllergyChangeNotice />;
+  if (hasAllergyNotice) return <AllergyChangeNotice />;
   return (
-    <Screen {...SCREEN_PROPS} footer={<SubmitButton form={form} label="Save profile" />}>
+    <FormScreen {...SCREEN_PROPS} form={form} submitLabel="Save profile">
       <ProfileFields form={form} />
-    </Screen>
+    </FormScreen>
   );
 }
 

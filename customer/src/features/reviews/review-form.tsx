@@ -3,27 +3,19 @@ import {
   REVIEW_EDIT_DAYS,
   reviewInputSchema,
 } from '@chef-hire/core/reviews/schemas';
-import {
-  FormStarInput,
-  FormTextField,
-  SubmitButton,
-  useAppForm,
-  useUnsavedChangesGuard,
-} from '@chef-hire/kit/forms';
-import { PhotoPicker } from '@chef-hire/kit/photos';
+import { FormScreen, FormStarInput, FormTextField, useAppForm } from '@chef-hire/kit/forms';
+import { FormPhotoListField } from '@chef-hire/kit/photos';
 import { saveReview } from '@chef-hire/kit/reviews';
 import { Text } from '@chef-hire/kit/ui';
-import { useState, type ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
-import { ReviewFrame } from './review-frame';
+import { type ReactNode } from 'react';
+import { REVIEW_SCREEN_PROPS, ReviewedChef } from './reviewed-chef';
 import type { ReviewSubject } from './use-review-subject';
 
-export function ReviewForm({
-  engagement,
-  review,
-  onSaved,
-}: ReviewSubject & { onSaved: () => void }): ReactNode {
-  const [isUploading, setIsUploading] = useState(false);
+interface ReviewFormProps extends ReviewSubject {
+  onSaved: () => void;
+}
+
+export function ReviewForm({ engagement, review, onSaved }: ReviewFormProps): ReactNode {
   const form = useAppForm({
     schema: reviewInputSchema,
     defaultValues: {
@@ -36,20 +28,15 @@ export function ReviewForm({
       onSaved();
     },
   });
-  useUnsavedChangesGuard(form);
 
   return (
-    <ReviewFrame
-      engagement={engagement}
-      footer={
-        <SubmitButton
-          form={form}
-          label={review ? 'Save changes' : 'Submit review'}
-          offlineReason="You're offline. Reconnect to submit your review."
-          disabledReason={isUploading ? 'Your photos are still uploading.' : undefined}
-        />
-      }
+    <FormScreen
+      {...REVIEW_SCREEN_PROPS}
+      form={form}
+      submitLabel={review ? 'Save changes' : 'Submit review'}
+      offlineReason="You're offline. Reconnect to submit your review."
     >
+      <ReviewedChef engagement={engagement} />
       <FormStarInput
         control={form.control}
         name="stars"
@@ -62,24 +49,16 @@ export function ReviewForm({
         placeholder="What should other people know?"
         multiline
       />
-      <Controller
-        control={form.control}
+      <FormPhotoListField
+        form={form}
         name="photoIds"
-        render={({ field, fieldState }) => (
-          <PhotoPicker
-            label="Photos (optional)"
-            value={field.value ?? []}
-            maxCount={MAX_REVIEW_PHOTO_COUNT}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-            onUploadingChange={setIsUploading}
-          />
-        )}
+        label="Photos (optional)"
+        maxCount={MAX_REVIEW_PHOTO_COUNT}
       />
       <Text size="small" color="muted">
         Your review is public, under your first name and initial. You can edit it for{' '}
         {REVIEW_EDIT_DAYS} days.
       </Text>
-    </ReviewFrame>
+    </FormScreen>
   );
 }

@@ -3,11 +3,11 @@ import { NOT_REVIEWABLE_MESSAGE, type OwnReview } from '@chef-hire/core/reviews/
 import { QueryScreen } from '@chef-hire/kit/data';
 import { formatDateTime } from '@chef-hire/kit/format';
 import { ReviewContent } from '@chef-hire/kit/reviews';
-import { Button, Card, LiveRegion, Notice } from '@chef-hire/kit/ui';
+import { Button, Card, LiveRegion, Notice, Screen } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ReviewForm } from './review-form';
-import { REVIEW_SCREEN_PROPS, ReviewFrame } from './review-frame';
+import { REVIEW_SCREEN_PROPS, ReviewedChef } from './reviewed-chef';
 import { useReviewSubject, type ReviewSubject } from './use-review-subject';
 
 function ReviewStatus({ review }: { review: OwnReview }): ReactNode {
@@ -32,9 +32,10 @@ function OwnReviewView({ engagement, review }: ReviewSubject): ReactNode {
 
   if (!isServedStatus(engagement.status)) {
     return (
-      <ReviewFrame engagement={engagement}>
+      <Screen {...REVIEW_SCREEN_PROPS}>
+        <ReviewedChef engagement={engagement} />
         <Notice message={NOT_REVIEWABLE_MESSAGE} />
-      </ReviewFrame>
+      </Screen>
     );
   }
   if (!review || isEditing) {
@@ -43,10 +44,11 @@ function OwnReviewView({ engagement, review }: ReviewSubject): ReactNode {
     );
   }
   return (
-    <ReviewFrame
-      engagement={engagement}
+    <Screen
+      {...REVIEW_SCREEN_PROPS}
       footer={<Button label="See the chef's page" href={`/chefs/${engagement.chef.id}`} />}
     >
+      <ReviewedChef engagement={engagement} />
       <ReviewStatus review={review} />
       <Card>
         <ReviewContent review={review} />
@@ -54,7 +56,7 @@ function OwnReviewView({ engagement, review }: ReviewSubject): ReactNode {
       {review.isEditable && (
         <Button variant="secondary" label="Edit review" onPress={() => setIsEditing(true)} />
       )}
-    </ReviewFrame>
+    </Screen>
   );
 }
 

@@ -1,22 +1,15 @@
 import { formatCount } from '@chef-hire/core/common/text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { formatLocality, formatStreet } from '@chef-hire/core/places/format-address';
-import { getPhotoUrl } from '@chef-hire/kit/data';
-import {
-  formatDeliveryWindow,
-  formatEngagementTitle,
-  formatItemCount,
-} from '@chef-hire/kit/engagements';
-import { formatPrice, useNow } from '@chef-hire/kit/format';
-import { Avatar, ListGroup, ListRow } from '@chef-hire/kit/ui';
-import Clock from 'lucide-react-native/icons/clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { formatEngagementTitle, formatItemCount } from '@chef-hire/kit/engagements';
+import { formatPrice } from '@chef-hire/kit/format';
+import { ChefAvatar } from '@chef-hire/kit/photos';
+import { ListGroup, ListRow } from '@chef-hire/kit/ui';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
+import { AddressRow, DeliveryTimeRow } from '../orders/detail-rows';
 
 export function TrackingDetails({ engagement }: { engagement: Engagement }): ReactNode {
   const { id, chef, order, booking, address, total, currency } = engagement;
-  const now = useNow();
   const contents = order ? formatItemCount(order) : formatCount(booking?.repeatWeeks ?? 1, 'visit');
 
   return (
@@ -29,23 +22,11 @@ export function TrackingDetails({ engagement }: { engagement: Engagement }): Rea
         href={`/orders/${id}/receipt`}
       />
       {order?.windowStartAt ? (
-        <ListRow
-          icon={Clock}
-          title={formatDeliveryWindow(order.windowStartAt, now, address?.timeZone)}
-          subtitle="Delivery window"
-        />
+        <DeliveryTimeRow windowStartAt={order.windowStartAt} timeZone={address?.timeZone} />
       ) : null}
-      {address && (
-        <ListRow icon={MapPin} title={formatStreet(address)} subtitle={formatLocality(address)} />
-      )}
+      {address && <AddressRow address={address} />}
       <ListRow
-        leading={
-          <Avatar
-            uri={getPhotoUrl(chef.portraitPhotoId, 'thumbnail')}
-            name={chef.displayName}
-            size={20}
-          />
-        }
+        leading={<ChefAvatar chef={chef} size={20} />}
         title={chef.displayName}
         href={`/chefs/${chef.id}`}
       />

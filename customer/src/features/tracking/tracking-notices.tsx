@@ -9,11 +9,8 @@ import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-export function AllergyNotice({
-  engagement: { dietary, status },
-}: {
-  engagement: Engagement;
-}): ReactNode {
+export function AllergyNotice({ engagement }: { engagement: Engagement }): ReactNode {
+  const { dietary, status } = engagement;
   const now = useNow();
   if (!dietary || !hasAllergies(dietary)) return null;
 
@@ -32,11 +29,8 @@ export function AllergyNotice({
   return <Notice icon={Shield} message={`The chef must confirm ${allergies} before accepting.`} />;
 }
 
-export function DelayNotice({
-  engagement: { order, status },
-}: {
-  engagement: Engagement;
-}): ReactNode {
+export function DelayNotice({ engagement }: { engagement: Engagement }): ReactNode {
+  const { order, status } = engagement;
   if (!order?.delayMinutes || isFinalStatus(status)) return null;
   return (
     <Notice

@@ -1,23 +1,22 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isServedStatus, STATUS_LABELS } from '@chef-hire/core/engagements/statuses';
 import { BookingSummary, VisitList } from '@chef-hire/kit/bookings';
-import { QueryScreen } from '@chef-hire/kit/data';
 import { CourierMap } from '@chef-hire/kit/device/map';
 import {
   formatEngagementTitle,
   MoveButtons,
   RefundNotice,
   Timeline,
-  useEngagement,
 } from '@chef-hire/kit/engagements';
 import { useNow } from '@chef-hire/kit/format';
 import { HelpLinks, MessageButton } from '@chef-hire/kit/messages';
 import { ProblemReports } from '@chef-hire/kit/problems';
 import { useOwnReview } from '@chef-hire/kit/reviews';
 import { Button, Heading, Screen, Skeleton, Stack, Text, useAnnouncement } from '@chef-hire/kit/ui';
-import { Redirect, useLocalSearchParams } from 'expo-router';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
+import { openDiscover } from '../discover/open-discover';
+import { PaidEngagementScreen } from '../orders/paid-engagement-screen';
 import { describeProgress } from './describe-progress';
 import { TrackingDetails } from './tracking-details';
 import { AllergyNotice, DelayNotice } from './tracking-notices';
@@ -75,6 +74,7 @@ function Tracking({ engagement }: { engagement: Engagement }): ReactNode {
     >
       <Headline engagement={engagement} hasMap={Boolean(map)} />
       {isServedStatus(status) && <ReviewButton engagementId={id} />}
+      {status === 'declined' && <Button label="Find another chef" onPress={openDiscover} />}
       <DelayNotice engagement={engagement} />
       <RefundNotice engagement={engagement} />
       <AllergyNotice engagement={engagement} />
@@ -101,19 +101,9 @@ function TrackingSkeleton(): ReactNode {
 }
 
 export function TrackingScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen
-      query={useEngagement(id)}
-      title="Tracking"
-      backHref="/orders"
-      skeleton={<TrackingSkeleton />}
-    >
-      {(engagement) => {
-        if (engagement.viewerRole !== 'customer') return <Redirect href="/orders" />;
-        if (engagement.status === 'draft') return <Redirect href={`/checkout/${id}`} />;
-        return <Tracking engagement={engagement} />;
-      }}
-    </QueryScreen>
+    <PaidEngagementScreen title="Tracking" skeleton={<TrackingSkeleton />}>
+      {(engagement) => <Tracking engagement={engagement} />}
+    </PaidEngagementScreen>
   );
 }

@@ -1,0 +1,34 @@
+import { requestPushPermission } from '@chef-hire/kit/device/push';
+import { Screen, Spinner } from '@chef-hire/kit/ui';
+import { useFocusEffect, useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { useCallback, type ReactNode } from 'react';
+import { clearPaidDraft } from './paid-drafts';
+
+/** Replaces the history with Orders and Tracking, so that Back never returns to a paid cart or form. */
+export function TrackingRedirect({ id }: { id: string }): ReactNode {
+  const signedInStack = useNavigation();
+  const rootStack = useNavigation('/');
+
+  useFocusEffect(
+    useCallback(() => {
+      const routes = [
+        { name: '(tabs)', state: { routes: [{ name: 'orders' }] } },
+        { name: 'orders/[id]/index', params: { id } },
+      ];
+      // Each stack keeps its key. The router shortens a browser's history only for a known stack.
+      signedInStack.dispatch((state) => CommonActions.reset({ ...state, routes, index: 1 }));
+      rootStack.dispatch((state) =>
+        CommonActions.reset({ ...state, routes: state.routes.slice(-1), index: 0 }),
+      );
+      clearPaidDraft(id);
+      void requestPushPermission();
+    }, [id, signedInStack, rootStack]),
+  );
+
+  return (
+    <Screen title="Checkout">
+      <Spinner label="Opening tracking" />
+    </Screen>
+  );
+}
