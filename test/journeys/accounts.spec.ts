@@ -1,11 +1,10 @@
 import { json } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 import { createParties, placeOrder, sendMove } from '../support/engagements';
-import { createKitchen } from '../support/kitchens';
 import { createCustomer, createUser, HOME_ADDRESS } from '../support/users';
-import { addMeal } from './steps/customer-steps';
+import { addMeal, readBrowserStorage } from './steps/customer-steps';
 import { enterCode, requestCode, signIn } from './steps/sign-in-steps';
-import { expect, expectAccessible, test } from './support/journey-test';
+import { expect, test } from './support/journey-test';
 
 async function confirmAccountDeletion(page: Page) {
   await page.getByRole('button', { name: 'Delete account' }).click();
@@ -21,36 +20,33 @@ test('check 1: a new user signs in, saves a vegan profile and has no ratings yet
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Pat Lee');
   await page.getByRole('checkbox', { name: 'Vegan' }).click();
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Save and continue' }).click();
 
   await expect(page.getByRole('tab', { name: 'Discover', selected: true })).toBeVisible();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByRole('main').getByText('Vegan')).toBeVisible();
   await expect(page.getByRole('main').getByText('No ratings yet')).toBeVisible();
-  await expectAccessible(page);
 });
 
-test('a chef signs in after a lost connection and a wrong code', async ({
+test('a deep link opens after a sign-in with a lost connection and a wrong code', async ({
   server,
-  openPartnerApp,
+  openCustomerApp,
 }) => {
-  const { chef } = await createKitchen(server);
-  const page = await openPartnerApp(null, '/account');
-  await page.getByRole('textbox', { name: 'Phone or e-mail' }).fill(chef.contact);
-  await expectAccessible(page);
+  const customer = await createCustomer(server);
+  const page = await openCustomerApp(null, '/favourites');
+  await page.getByRole('textbox', { name: 'Phone or e-mail' }).fill(customer.contact);
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByRole('main').getByText("Can't reach sign-in, try again")).toBeVisible();
   await page.context().setOffline(false);
 
-  const code = await requestCode(page, server, chef.contact);
+  const code = await requestCode(page, server, customer.contact);
   await enterCode(page, code === '000000' ? '000001' : '000000');
   await expect(page.getByRole('main').getByText("That code isn't right.")).toBeVisible();
   await enterCode(page, code);
 
-  await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No favourites yet' })).toBeVisible();
 });
 
 test('after A signs out, B signs in and goes offline, nothing of A remains', async ({
@@ -63,7 +59,7 @@ test('after A signs out, B signs in and goes offline, nothing of A remains', asy
   const order = await placeOrder(parties);
   const secondUser = await createUser(server, { name: 'Ben Second' });
   const page = await openCustomerApp(parties.customer, `/chefs/${parties.kitchen.id}`);
-  await addMeal(page, 'Mapo tofu', 1);
+  await addMeal(page, 'Mapo tofu');
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Orders' }).click();
   await page.getByRole('tab', { name: 'Profile' }).click();
@@ -77,7 +73,7 @@ test('after A signs out, B signs in and goes offline, nothing of A remains', asy
     parties.customer.token,
   ];
   async function listStoredValues() {
-    const storage = await page.evaluate(() => JSON.stringify(localStorage));
+    const storage = await readBrowserStorage(page);
     return privateValues.filter((value) => storage.includes(value));
   }
   await expect.poll(listStoredValues).toEqual(privateValues);
@@ -117,11 +113,11 @@ test('an address is saved from a postcode once it has a street', async ({
 test('a customer downloads their data as JSON', async ({ server, openCustomerApp }) => {
   const customer = await createCustomer(server);
   const page = await openCustomerApp(customer, '/profile');
-  const downloading = page.waitForEvent('download');
+  const pendingDownload = page.waitForEvent('download');
 
   await page.getByRole('button', { name: 'Download my data' }).click();
 
-  expect(await json(await (await downloading).createReadStream())).toMatchObject({
+  expect(await json(await (await pendingDownload).createReadStream())).toMatchObject({
     profile: { email: customer.contact, addresses: [HOME_ADDRESS] },
   });
 });

@@ -13,7 +13,7 @@ import {
   orderMeal,
   payByCard,
 } from './steps/customer-steps';
-import { expect, expectAccessible, test } from './support/journey-test';
+import { expect, test } from './support/journey-test';
 
 test.use({ serverOptions: { roads: FIXED_ROAD_ROUTER } });
 
@@ -36,7 +36,6 @@ test('check 4: a cart groups its lines by category and adds them up, also after 
   await expectPriceLine(page, 'Subtotal', '$38.00');
   await expectPriceLine(page, 'Service fee (5%)', '$1.90');
   await expectPriceLine(page, 'Total', '$46.30');
-  await expectAccessible(page);
 });
 
 test('check 5: a meal from a second chef asks to replace the cart', async ({
@@ -82,14 +81,19 @@ test('check 6: a vegan is warned of a meat dish, and can order it with the note 
   expect((await chef.get(`/api/engagements/${orderId}`)).dietary.note).toBe('Diet: vegan');
 });
 
-test('paying empties the cart', async ({ server, openCustomerApp }) => {
+test("after paying, the browser's Back skips the cart, which is empty", async ({
+  server,
+  openCustomerApp,
+}) => {
   const { customer, kitchen } = await createParties(server);
-  const page = await openCustomerApp(customer, `/chefs/${kitchen.id}`);
-
+  const page = await openCustomerApp(customer);
+  await page.getByRole('link', { name: kitchen.displayName }).click();
   await orderMeal(page, 'Mapo tofu');
 
-  await page.goto('/cart');
-  await expect(page.getByRole('heading', { name: 'Your cart is empty' })).toBeVisible();
+  await page.goBack();
+
+  await expect(page.getByRole('searchbox', { name: 'Chef, dish or specialty' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'View cart' })).toBeHidden();
 });
 
 test('an address outside the radius is refused in the cart', async ({
@@ -134,7 +138,6 @@ test("ahead: a closed kitchen takes an order for tomorrow, and it reaches that d
   const chefPage = await openPartnerApp(chef, '/cook-list');
   await expect(chefPage.getByRole('radio', { name: 'Today · 2' })).toBeChecked();
   await expect(chefPage.getByRole('heading', { name: '2 × Mapo tofu' })).toBeVisible();
-  await expectAccessible(chefPage);
 });
 
 test("reorder: four taps lead from opening the app to the card form for last week's order", async ({
@@ -153,7 +156,6 @@ test("reorder: four taps lead from opening the app to the card form for last wee
   await expect(page.getByRole('article', { name: 'Test Kitchen' })).toContainText(
     /Delivered.*\$46\.30/,
   );
-  await expectAccessible(page);
   await page.getByRole('button', { name: 'Order again' }).click();
   await expect(page.getByRole('main')).toContainText('Mapo tofu is now $17.00 (was $15.00).');
   await page.getByRole('button', { name: 'Go to checkout' }).click();

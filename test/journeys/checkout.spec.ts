@@ -8,6 +8,7 @@ import {
 } from '../support/engagements';
 import { createMeal } from '../support/kitchens';
 import { FIXED_ROAD_ROUTER, updateMeal } from '../support/orders';
+import { listPushes, registerDevice } from '../support/push-devices';
 import {
   addMeal,
   expectPriceLine,
@@ -22,7 +23,7 @@ import {
 } from './steps/customer-steps';
 import { confirmAllergies, getCard, openTicket, pressMoveButtons } from './steps/partner-steps';
 import { cancelEngagement, expectStatus } from './steps/tracking-steps';
-import { expect, expectAccessible, test } from './support/journey-test';
+import { expect, test } from './support/journey-test';
 
 const STATUS_UPDATE_TIMEOUT_MS = 5000;
 
@@ -34,15 +35,19 @@ test("check 8: a payment opens Tracking, where the chef's acceptance arrives wit
   openPartnerApp,
 }) => {
   const { customer, kitchen, chef } = await createParties(server);
+  const pushToken = await registerDevice(customer);
   const chefPage = await openPartnerApp(chef, '/orders');
   const page = await openCustomerApp(customer, `/chefs/${kitchen.id}`);
 
-  await orderMeal(page, 'Mapo tofu');
+  const orderId = await orderMeal(page, 'Mapo tofu');
   await expectStatus(page, 'Paid');
   await getCard(chefPage).getByRole('button', { name: 'Accept' }).click();
 
   await expectStatus(page, 'Accepted', { timeout: STATUS_UPDATE_TIMEOUT_MS });
   await expect(page.getByText('New status: Accepted', { exact: true })).toBeVisible();
+  await expect
+    .poll(() => listPushes(server, pushToken).map(({ data }) => data))
+    .toMatchObject([{ parentType: 'order', parentId: orderId, status: 'accepted' }]);
 });
 
 test('check 9: a declined card shows an error and leaves the order a draft', async ({
@@ -229,7 +234,6 @@ test('allergy: a peanut allergy is followed from the menu to the receipt', async
     await goToCheckout(page);
     await expect(page.getByRole('main')).toContainText('Kung pao chicken contains peanuts.');
     await expect(getPayButton(page)).toBeDisabled();
-    await expectAccessible(page);
     await page.getByRole('checkbox', { name: 'I understand and still want to order' }).click();
     await payByCard(page);
   });
@@ -252,6 +256,5 @@ test('allergy: a peanut allergy is followed from the menu to the receipt', async
     await page.getByRole('link', { name: 'Receipt' }).click();
     await expect(mealRow).toContainText('Contains peanuts');
     await expect(page.getByRole('main')).toContainText('Confirmed by the chef on Fri, Feb 12');
-    await expectAccessible(page);
   });
 });

@@ -68,3 +68,9 @@ export async function expectPriceLine(page: Page, label: string, price: string) 
     .filter({ has: page.getByText(label, { exact: true }) });
   await expect(priceLine).toHaveText(label + price);
 }
+
+/** The cookies, local storage, session storage and IndexedDB of the page's origin, as JSON. */
+export async function readBrowserStorage(page: Page) {
+  const storageState = await page.context().storageState({ indexedDB: true });
+  return JSON.stringify([storageState, await page.evaluate(() => JSON.stringify(sessionStorage))]);
+}
