@@ -19,7 +19,7 @@ export function deferScreen(
   return function DeferredScreen() {
     const query = useQuery(screensQuery);
     return (
-      <QueryScreen query={query} title="Loading">
+      <QueryScreen query={query} title="Chef Hire">
         {(screens) => createElement(selectScreen(screens))}
       </QueryScreen>
     );

@@ -1,6 +1,7 @@
 import { ALLERGEN_LABELS, MEAL_TAG_LABELS } from '@chef-hire/core/diet/vocabulary';
 import { AccountActions } from '@chef-hire/kit/account';
 import { QueryScreen, useMe, type Me } from '@chef-hire/kit/data';
+import { joinFacts } from '@chef-hire/kit/format';
 import {
   Avatar,
   Badge,
@@ -35,7 +36,7 @@ function Identity({ me }: { me: Me }): ReactNode {
       <Stack gap={2} grow>
         <Heading size="medium">{me.name}</Heading>
         <Text size="small" color="muted">
-          {me.authId}
+          {joinFacts([me.authId, me.phone !== me.authId && me.phone])}
         </Text>
         <Row gap={4} wrap>
           <Rating average={me.ratingAvg} count={me.ratingCount} />
@@ -127,7 +128,7 @@ export function ProfileScreen(): ReactNode {
           <Section title="Chefs">
             <ListGroup>
               <ListRow icon={Heart} title="Favourites" href="/favourites" />
-              <ListRow icon={Ban} title="Blocked people" href="/blocked" />
+              <ListRow icon={Ban} title="Blocked" href="/blocked" />
             </ListGroup>
           </Section>
           <Section title="Account">
