@@ -18,6 +18,7 @@ interface ScreenCase {
   idName?: keyof SeededIds;
 }
 
+const SMALLEST_VIEWPORT = { width: 320, height: 844 };
 const SIGN_IN_ROUTE = '/sign-in';
 
 const SCREENS_BY_ROUTE: Record<string, ScreenCase> = {
@@ -86,13 +87,15 @@ test("axe finds no violation on the customer's sign-in", async ({ openCustomerAp
   await expectAccessible(page);
 });
 
-test("axe finds no violation on a signed-in customer's screens", async ({
+test("each of a signed-in customer's screens passes axe and fits 320 points", async ({
   server,
   openCustomerApp,
 }) => {
   test.slow();
   const { customer, ids } = await seedScreens(server);
-  const page = await openCustomerApp(customer, `/chefs/${ids.chef}`);
+  const page = await openCustomerApp(customer, `/chefs/${ids.chef}`, {
+    viewport: SMALLEST_VIEWPORT,
+  });
   await addMeal(page, 'Mapo tofu');
 
   await test.step("a meal's sheet", async () => {
@@ -106,6 +109,7 @@ test("axe finds no violation on a signed-in customer's screens", async ({
       await page.goto(idName ? route.replace(/\[\w+\]/, ids[idName]) : route);
       await expect(page.getByRole('main')).toContainText(loadedText);
       await expectAccessible(page);
+      await expect(page.getByRole('main')).toHaveJSProperty('scrollWidth', SMALLEST_VIEWPORT.width);
     });
   }
 });

@@ -1,5 +1,5 @@
 import type { SavedAddress } from '@chef-hire/core/accounts/saved-address';
-import { formatAddress } from '@chef-hire/core/places/format-address';
+import { formatAddress, formatStreet } from '@chef-hire/core/places/format-address';
 import { QueryView } from '@chef-hire/kit/data';
 import { SubmitButton, useDiscardGuard } from '@chef-hire/kit/forms';
 import {
@@ -96,7 +96,7 @@ export function AddressPicker(props: AddressPickerProps): ReactNode {
             <ListRow
               icon={MapPin}
               title={address?.label ?? (items.length > 0 ? 'Choose an address' : 'Add an address')}
-              subtitle={address ? formatAddress(address) : 'We need the street and number'}
+              subtitle={address ? formatStreet(address) : 'We need the street and number'}
               onPress={() => setIsOpen(true)}
             />
           </ListGroup>

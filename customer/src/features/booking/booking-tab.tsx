@@ -3,12 +3,13 @@ import { INCLUDED_GUEST_COUNT } from '@chef-hire/core/bookings/estimate';
 import { MAX_WEEKS } from '@chef-hire/core/bookings/schemas';
 import { FREE_CANCELLATION_HOURS, MIN_NOTICE_HOURS } from '@chef-hire/core/bookings/time-limits';
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
-import { formatCount, formatList } from '@chef-hire/core/common/text';
+import { formatList } from '@chef-hire/core/common/text';
 import { useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatDistance } from '@chef-hire/kit/format';
-import { ActionBar, Button, Heading, ListGroup, ListRow, Stack, Text } from '@chef-hire/kit/ui';
+import { ActionBar, Button, ListGroup, ListRow } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -21,11 +22,16 @@ function describeServiceArea({ serviceRegions, travelLimitMeters }: ChefProfile)
   return `In ${regions}, up to ${formatDistance(travelLimitMeters)} from the kitchen`;
 }
 
-function BookingTerms({ chef }: { chef: ChefProfile }): ReactNode {
+export function BookingTab({ chef }: { chef: ChefProfile }): ReactNode {
   const formatAmount = useMoneyFormatter();
   const hasGuestFee = chef.guestFee > 0;
   return (
     <ListGroup>
+      <ListRow
+        icon={ChefHat}
+        title="Dinner, party, event or meal prep"
+        subtitle={`Meal prep repeats for up to ${MAX_WEEKS} weeks`}
+      />
       <ListRow
         icon={Users}
         title={hasGuestFee ? `${INCLUDED_GUEST_COUNT} guests included` : 'All guests included'}
@@ -37,32 +43,13 @@ function BookingTerms({ chef }: { chef: ChefProfile }): ReactNode {
         subtitle={describeIngredients(chef.includesIngredients)}
       />
       <ListRow icon={MapPin} title="Cooks at your place" subtitle={describeServiceArea(chef)} />
-      <ListRow
-        icon={CalendarCheck}
-        title={`Once, or weekly for up to ${MAX_WEEKS} weeks`}
-        subtitle={`Book from ${MIN_NOTICE_HOURS} hours to a year ahead`}
-      />
+      <ListRow icon={CalendarCheck} title={`Book at least ${MIN_NOTICE_HOURS} hours ahead`} />
       <ListRow
         icon={Undo2}
         title="Free cancellation"
         subtitle={`Until ${FREE_CANCELLATION_HOURS} hours before a visit`}
       />
     </ListGroup>
-  );
-}
-
-export function BookingTab({ chef }: { chef: ChefProfile }): ReactNode {
-  const formatAmount = useMoneyFormatter();
-  return (
-    <Stack>
-      <Stack gap={2}>
-        <Heading size="medium">{formatAmount(chef.hourlyRate)} an hour</Heading>
-        <Text color="muted">
-          {formatCount(chef.minHours, 'hour')} minimum, for a dinner, party, event or meal prep
-        </Text>
-      </Stack>
-      <BookingTerms chef={chef} />
-    </Stack>
   );
 }
 

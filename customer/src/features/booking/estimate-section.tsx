@@ -54,7 +54,7 @@ export function EstimateSection({ booking, chef, now }: EstimateSectionProps): R
       <Stack gap={8}>
         <TermRow icon={ShoppingBasket} text={`${describeIngredients(chef.includesIngredients)}.`} />
         <TermRow icon={Undo2} text={describeCancellation(booking, now)} />
-        <TermRow icon={CreditCard} text="Your card is charged only when the chef confirms." />
+        <TermRow icon={CreditCard} text="You're charged only if the chef accepts." />
       </Stack>
     </Section>
   );

@@ -1,7 +1,6 @@
 import { groupItems } from '@chef-hire/core/common/group-items';
-import { WINDOW_DURATION_MS } from '@chef-hire/core/orders/delivery-windows';
 import type { OrderQuote } from '@chef-hire/core/orders/schemas';
-import { formatDuration, formatRelativeDate, formatTimeRange, useNow } from '@chef-hire/kit/format';
+import { formatDuration, formatRelativeDate, formatTime, useNow } from '@chef-hire/kit/format';
 import { ChipGroup, RadioRow, Sheet, Text } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
 
@@ -39,10 +38,10 @@ function WindowChoices({
         onChange={setChosenDayLabel}
       />
       <ChipGroup
-        label="Arrives between"
+        label="Half-hour window, starting at"
         options={windowStarts.map((start) => ({
           value: start,
-          label: formatTimeRange(start, Date.parse(start) + WINDOW_DURATION_MS, timeZone),
+          label: formatTime(start, timeZone),
         }))}
         value={windowStartAt}
         onChange={onSelect}

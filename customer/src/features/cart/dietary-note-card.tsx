@@ -38,9 +38,7 @@ export function DietaryNoteCard({ note, error, onChange }: DietaryNoteCardProps)
         multiline
         placeholder="Anything the chef should know"
         hint={
-          hasAllergies(me)
-            ? 'The chef must confirm your allergies before cooking, even if you change this note.'
-            : 'This note goes to the chef.'
+          hasAllergies(me) ? 'The chef must confirm your allergies.' : 'This note goes to the chef.'
         }
         error={error}
         value={note}

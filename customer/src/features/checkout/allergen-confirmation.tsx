@@ -27,7 +27,7 @@ export function AllergenConfirmation({
   onChange,
 }: AllergenConfirmationProps): ReactNode {
   return (
-    <Notice tone="danger" title="This order matches your allergies" message={warning}>
+    <Notice tone="danger" title="Allergy warning" message={warning}>
       <Checkbox
         label="I understand and still want to order"
         color="danger"

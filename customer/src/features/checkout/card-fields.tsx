@@ -14,10 +14,7 @@ interface CardFieldsProps {
 export function CardFields({ form, onSubmit }: CardFieldsProps): ReactNode {
   const fieldProps = { control: form.control, inputMode: 'numeric', autoCorrect: false } as const;
   return (
-    <Section
-      title="Pay by card"
-      description="Your card is charged only when the chef accepts. We keep just its last four digits."
-    >
+    <Section title="Pay by card" description="You're charged only if the chef accepts.">
       <FormTextField
         {...fieldProps}
         name="card.number"

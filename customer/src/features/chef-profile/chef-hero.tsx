@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const AVATAR_SIZE = 72;
 const PHONE_COVER_HEIGHT = 170;
-const DESKTOP_COVER_HEIGHT = 280;
+const DESKTOP_COVER_HEIGHT = 220;
 
 export function ChefHero({ chef }: { chef: ChefProfile }): ReactNode {
   const insets = useSafeAreaInsets();

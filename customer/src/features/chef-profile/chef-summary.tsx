@@ -41,7 +41,21 @@ function DeliveryTerms({ chef }: { chef: ChefProfile }): ReactNode {
   );
 }
 
-export function ChefSummary({ chef }: { chef: ChefProfile }): ReactNode {
+function BookingTerms({ chef }: { chef: ChefProfile }): ReactNode {
+  const formatAmount = useMoneyFormatter();
+  return (
+    <Text size="small" color="muted">
+      {formatAmount(chef.hourlyRate)} an hour · {formatCount(chef.minHours, 'hour')} minimum
+    </Text>
+  );
+}
+
+interface ChefSummaryProps {
+  chef: ChefProfile;
+  isBooking: boolean;
+}
+
+export function ChefSummary({ chef, isBooking }: ChefSummaryProps): ReactNode {
   const [isAboutOpen, setIsAboutOpen] = useState(false);
   return (
     <Stack gap={8}>
@@ -64,7 +78,8 @@ export function ChefSummary({ chef }: { chef: ChefProfile }): ReactNode {
           />
         )}
       </Row>
-      {chef.offersDelivery && <DeliveryTerms chef={chef} />}
+      {isBooking && <BookingTerms chef={chef} />}
+      {!isBooking && chef.offersDelivery && <DeliveryTerms chef={chef} />}
       <Row>
         <Text size="small" color="muted" grow numberOfLines={1}>
           {joinFacts(chef.specialties)}

@@ -77,7 +77,7 @@ export function ProfileList({ chef, menuQuery, tab }: ProfileListProps): ReactNo
         hero={<ChefHero chef={chef} />}
         header={
           <>
-            <ChefSummary chef={chef} />
+            <ChefSummary chef={chef} isBooking={tab === 'book'} />
             {chef.offersDelivery && chef.offersBooking && (
               <Tabs
                 label="Service"

@@ -59,7 +59,8 @@ export function MealSheet({ chef, meal, onClose }: MealSheetProps): ReactNode {
             />
             <Button
               grow
-              label="Add to cart"
+              label="Add"
+              accessibilityLabel="Add to cart"
               detail={formatAmount(meal.price * quantity)}
               onPress={() => void addMeal()}
             />

@@ -31,7 +31,7 @@ function PastActions({ engagement }: { engagement: EngagementSummary }): ReactNo
           {...buttonProps}
           variant="outline"
           icon={Star}
-          label={reviewStars === null ? 'Review' : `You rated ${reviewStars}`}
+          label={reviewStars === null ? 'Review' : `Rated ${reviewStars}`}
           href={`/orders/${id}/review`}
         />
       )}

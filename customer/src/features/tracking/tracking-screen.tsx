@@ -12,7 +12,16 @@ import { useNow } from '@chef-hire/kit/format';
 import { HelpLinks, MessageButton } from '@chef-hire/kit/messages';
 import { ProblemReports } from '@chef-hire/kit/problems';
 import { useOwnReview } from '@chef-hire/kit/reviews';
-import { Button, Heading, Screen, Skeleton, Stack, Text, useAnnouncement } from '@chef-hire/kit/ui';
+import {
+  Button,
+  Card,
+  Heading,
+  Screen,
+  Skeleton,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '@chef-hire/kit/ui';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { openDiscover } from '../discover/open-discover';
@@ -79,9 +88,15 @@ function Tracking({ engagement }: { engagement: Engagement }): ReactNode {
       <RefundNotice engagement={engagement} />
       <AllergyNotice engagement={engagement} />
       <ProblemReports engagementId={id} />
-      {booking && <VisitList engagement={engagement} />}
       <Timeline engagement={engagement} />
-      {booking && <BookingSummary engagement={engagement} />}
+      {booking && (
+        <>
+          <VisitList engagement={engagement} />
+          <Card>
+            <BookingSummary engagement={engagement} />
+          </Card>
+        </>
+      )}
       <TrackingDetails engagement={engagement} />
       <MoveButtons engagement={engagement} />
       <HelpLinks engagement={engagement} />
