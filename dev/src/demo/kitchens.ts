@@ -54,7 +54,7 @@ export const DEMO_KITCHENS: DemoKitchen[] = [
   {
     email: CHEF_EMAIL, displayName: 'Sichuan Home Table', specialties: ['Sichuan', 'Noodles', 'Family style'],
     bio: 'Chengdu weeknight cooking, with home-made chili oil. Every dish can be made mild.',
-    address: { ...CHICAGO, line1: '1 Demo Street', postcode: '60647', lat: 41.9212, lng: -87.6921 },
+    address: { ...CHICAGO, line1: '1 Demo Street', postcode: '60647', lat: 41.9312, lng: -87.6921 },
     portrait: 'avatars/cook-06', photos: ['dishes/kung-pao-chicken', 'kitchen/family-table'],
     openingHours: ALWAYS_OPEN, hourlyRate: 4000, reviewStars: [5, 5, 5, 4, 5, 5],
     menu: { Mains: ['mapo-tofu', 'kung-pao-chicken', 'twice-cooked-pork'], Vegetables: ['garlic-water-spinach', 'blistered-peppers'], Noodles: ['buckwheat-noodle-bowl'] },
@@ -78,7 +78,7 @@ export const DEMO_KITCHENS: DemoKitchen[] = [
   {
     email: 'lahore-grill@demo.example', displayName: 'Lahore Porch Grill', specialties: ['Pakistani', 'Curry', 'Grill'], dietaryTags: ['halal'],
     bio: 'Halal meat over charcoal, with spices that are roasted and ground each week.',
-    address: { ...CHICAGO, line1: '4 Demo Street', postcode: '60618', lat: 41.9394, lng: -87.6982 },
+    address: { ...CHICAGO, line1: '4 Demo Street', postcode: '60618', lat: 41.9494, lng: -87.6982 },
     portrait: 'avatars/cook-09', photos: ['dishes/spiced-chicken-wings', 'kitchen/whole-spices'],
     openingHours: ALWAYS_OPEN, hourlyRate: 5000, reviewStars: [5, 5, 5],
     menu: { Curry: ['pakistani-beef-curry'], Grill: ['lamb-rib-and-wings', 'spiced-chicken-wings'], Sides: ['sesame-flatbread', 'fries'] },
