@@ -12,9 +12,6 @@ export const WORKER_POOL_SIZE = 4;
 /** Only batched results are retried. Without batching, a connection lost at that moment ends the process. */
 const RESULT_BATCH_DELAY_MS = 10;
 
-/** Kept small: graphile-worker unlocks the jobs of a killed server only after four hours. */
-const PREFETCHED_JOB_COUNT = 16;
-
 function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level: string, message: string) => {
     logger[level === 'error' ? 'warn' : 'debug'](message);
@@ -51,7 +48,6 @@ export function startWorker(
       logger: createWorkerLogger(context.logger),
       preset: {
         worker: {
-          localQueue: { size: PREFETCHED_JOB_COUNT },
           completeJobBatchDelay: RESULT_BATCH_DELAY_MS,
           failJobBatchDelay: RESULT_BATCH_DELAY_MS,
         },
