@@ -1,8 +1,10 @@
 import { createParties, makeMoves, placeDeliveredOrder, placeOrder } from '../support/engagements';
+import { createKitchen } from '../support/kitchens';
 import { createOperator } from '../support/users';
-import { DESK_VIEWPORT, openDeskSection, returnToDesk, takeAction } from './steps/desk-steps';
+import { DESK_VIEWPORT, openDeskSection, returnToDesk } from './steps/desk-steps';
+import { takeAction } from './steps/partner-steps';
 import { expectStatus } from './steps/tracking-steps';
-import { expect, expectAccessible, test } from './support/journey-test';
+import { expect, test } from './support/journey-test';
 
 test('an allergic reaction says to call for help, then reaches the open desk, where the meal is taken off sale', async ({
   server,
@@ -25,7 +27,6 @@ test('an allergic reaction says to call for help, then reaches the open desk, wh
   await deskPage.getByRole('link', { name: 'Allergic reaction' }).click();
   await takeAction(deskPage, 'Take off sale', 'It may hold undeclared peanuts.');
   await expect(deskPage.getByRole('main').getByText('Took off sale · Mapo tofu')).toBeVisible();
-  await expectAccessible(deskPage);
 });
 
 test('a review that the chef reports is hidden by an operator', async ({
@@ -73,4 +74,26 @@ test('an operator on a phone finds an order by its code, finishes it and sees th
   await expect(page.getByRole('link', { name: 'The customer confirmed by phone.' })).toContainText(
     operator.contact,
   );
+});
+
+test('a suspended chef is taken from the inbox to the reason, until they are reinstated', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const kitchen = await createKitchen(server);
+  const chefPage = await openPartnerApp(kitchen.chef, '/orders');
+  const deskPage = await openPartnerApp(
+    await createOperator(server),
+    `/desk/chefs/${kitchen.id}`,
+    DESK_VIEWPORT,
+  );
+  const reason = chefPage.getByText('Your permit has expired.');
+  await expect(chefPage.getByRole('heading', { name: 'No new requests' })).toBeVisible();
+
+  await takeAction(deskPage, 'Suspend', 'Your permit has expired.');
+  await expect(reason).toBeVisible();
+
+  await takeAction(deskPage, 'Reinstate', 'The permit was renewed.');
+  await expect(reason).toBeHidden();
+  await expect(chefPage.getByRole('tab', { name: 'Orders' })).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { formatMoney } from '@chef-hire/core/money/format-money';
 import { OPERATOR_EMAIL } from '@chef-hire/dev/local-settings';
 import { signInWithCode } from '../api/accounts/sign-in-steps';
@@ -10,22 +11,24 @@ import {
   openCart,
   payByCard,
 } from './steps/customer-steps';
-import {
-  DESK_VIEWPORT,
-  openDeskSection,
-  returnToDesk,
-  submitSheet,
-  takeAction,
-} from './steps/desk-steps';
+import { DESK_VIEWPORT, openDeskSection, returnToDesk } from './steps/desk-steps';
 import {
   addMeal as addMealToMenu,
   applyAsChef,
   inviteCourier,
   openTab,
   setOpeningHours,
+  submitForm,
   uploadPhoto,
 } from './steps/kitchen-steps';
-import { assignCourier, openTicket, pressMoveButtons } from './steps/partner-steps';
+import {
+  assignCourier,
+  openTicket,
+  pressMoveButtons,
+  submitSheet,
+  takeAction,
+} from './steps/partner-steps';
+import { signIn } from './steps/sign-in-steps';
 import { expectStatus } from './steps/tracking-steps';
 import { expect, test } from './support/journey-test';
 
@@ -37,10 +40,11 @@ const OUTCOME = 'We refunded the spinach. Sorry!';
 const KEPT_SERVICE_FEE = 150;
 
 /** Uses the public API alone, unlike the factories in test/support, which insert rows. */
-async function signUp(server: TestServer, { name, contact }: { name: string; contact: string }) {
-  const user = await signInWithCode(server, contact);
-  await user.patch('/api/me', { name });
-  return user;
+async function signUpCustomer(server: TestServer) {
+  const customer = await signInWithCode(server);
+  await customer.patch('/api/me', { name: 'Pat Lee' });
+  await customer.post('/api/me/addresses', { ...HOME_ADDRESS, label: 'Home' });
+  return customer;
 }
 
 test.use({
@@ -55,18 +59,27 @@ test('marketplace: from an empty database to a settled complaint, with earnings 
   openPartnerApp,
 }) => {
   test.slow();
-  const operator = await signUp(server, { name: 'Olive Ortiz', contact: OPERATOR_EMAIL });
-  const chef = await signUp(server, { name: 'Mei Chen', contact: 'mei@example.com' });
-  const courier = await signUp(server, COURIER);
-  const customer = await signUp(server, { name: 'Pat Lee', contact: 'pat@example.com' });
-  await customer.post('/api/me/addresses', { ...HOME_ADDRESS, label: 'Home' });
-  const deskPage = await openPartnerApp(operator, '/', DESK_VIEWPORT);
-  const chefPage = await openPartnerApp(chef);
+  const customer = await signUpCustomer(server);
+  const deskPage = await openPartnerApp(null, '/', DESK_VIEWPORT);
+  await signIn(deskPage, server, OPERATOR_EMAIL);
+  const chefPage = await openPartnerApp(null);
+  await signIn(chefPage, server, 'mei@example.com');
 
-  await test.step('a cook applies, and the operator admits and verifies them', async () => {
+  await test.step('a cook applies, is rejected with a reason, and tries again', async () => {
     await applyAsChef(chefPage, KITCHEN_NAME);
     await openDeskSection(deskPage, 'Chefs');
     await deskPage.getByRole('link', { name: KITCHEN_NAME }).click();
+    await takeAction(deskPage, 'Reject', 'The selfie is blurred.');
+
+    await expect(chefPage.getByRole('main')).toContainText('The selfie is blurred.');
+    await chefPage.getByRole('link', { name: 'Permit and ID' }).click();
+    await uploadPhoto(chefPage, 'Selfie');
+    await submitForm(chefPage, 'Save');
+    await submitForm(chefPage, 'Send application again');
+  });
+
+  await test.step('the operator compares the photos, admits and verifies', async () => {
+    await deskPage.reload();
     for (const name of ['Photo ID', 'Selfie', 'Portrait'])
       await expect(deskPage.getByRole('img', { name })).toBeVisible();
     await takeAction(deskPage, 'Admit and verify', 'The photos match.');
@@ -96,8 +109,19 @@ test('marketplace: from an empty database to a settled complaint, with earnings 
     await openTicket(chefPage);
     await pressMoveButtons(chefPage, ['Accept', 'Start cooking']);
     await assignCourier(chefPage, COURIER.name);
-    await pressMoveButtons(await openPartnerApp(courier), ['Picked up', 'Delivered']);
+
+    const courierPage = await openPartnerApp(null);
+    await signIn(courierPage, server, COURIER.contact);
+    await pressMoveButtons(courierPage, ['Picked up', 'Delivered']);
     await expectStatus(customerPage, 'Delivered');
+  });
+
+  await test.step('the chef rates the customer', async () => {
+    await chefPage.getByRole('link', { name: 'Rate the customer' }).click();
+    await chefPage.getByRole('radio', { name: '5 stars' }).click();
+    await submitForm(chefPage, 'Save rating');
+
+    expect(await customer.get('/api/me')).toMatchObject({ ratingAvg: 5, ratingCount: 1 });
   });
 
   await test.step('the customer reports a missing dish, with a photo', async () => {
@@ -146,5 +170,13 @@ test('marketplace: from an empty database to a settled complaint, with earnings 
     await submitSheet(deskPage, 'Record payout');
 
     await expectPriceLine(chefPage, 'Paid to you', '$36.40');
+  });
+
+  await test.step('the chef exports the earnings', async () => {
+    const pendingDownload = chefPage.waitForEvent('download');
+    await chefPage.getByRole('button', { name: 'Export CSV' }).click();
+    const download = await pendingDownload;
+
+    expect(await readFile(await download.path(), 'utf8')).toContain('Transfer 17');
   });
 });

@@ -11,7 +11,7 @@ function fillField(page: Page, name: string, text: string) {
 }
 
 /** Waits for the form to close, which it does once the server has saved it. */
-async function submitForm(page: Page, buttonName: string) {
+export async function submitForm(page: Page, buttonName: string) {
   const button = page.getByRole('button', { name: buttonName, exact: true });
   await button.click();
   await expect(button).toBeHidden();

@@ -24,15 +24,24 @@ export async function pressMoveButtons(scope: Page | Locator, labels: string[]) 
   }
 }
 
-export async function declineRequest(page: Page, reason: string) {
-  await page.getByRole('button', { name: 'Decline' }).click();
+export async function submitSheet(page: Page, buttonName: string) {
   const sheet = page.getByRole('dialog');
-  await sheet.getByRole('textbox', { name: 'Reason' }).fill(reason);
-  await sheet.getByRole('button', { name: 'Decline' }).click();
+  await sheet.getByRole('button', { name: buttonName }).click();
   await expect(sheet).toBeHidden();
 }
 
-/** `page` shows the ticket of an accepted order. */
+/** Presses an action's button, gives the reason and confirms. */
+export async function takeAction(page: Page, name: string, reason: string) {
+  await page.getByRole('button', { name }).first().click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill(reason);
+  await submitSheet(page, name);
+}
+
+export function dismissAlert(page: Page, title: string) {
+  return page.getByRole('dialog', { name: title }).getByRole('button', { name: 'OK' }).click();
+}
+
+/** `page` shows one accepted order. */
 export async function assignCourier(page: Page, courierName: string) {
   await page.getByRole('button', { name: 'Who delivers?' }).click();
   await page.getByRole('radio', { name: courierName }).click();

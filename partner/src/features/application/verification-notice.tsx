@@ -21,7 +21,7 @@ export function VerificationNotice({ kitchen }: { kitchen: Kitchen }): ReactNode
         title={UNVERIFIED_TITLE}
         message={`${reason}\n${STEP_INSTRUCTIONS[nextStep]}`}
       >
-        <Button variant="outline" label={`Open ${title}`} href={href} />
+        <Button variant="outline" size="small" label={`Open ${title}`} href={href} />
       </Notice>
     );
   }
@@ -36,7 +36,12 @@ export function VerificationNotice({ kitchen }: { kitchen: Kitchen }): ReactNode
   }
   return (
     <Notice tone="caution" title={UNVERIFIED_TITLE} message={reason}>
-      <SubmitApplicationButton kitchen={kitchen} label="Ask for a check" />
+      <SubmitApplicationButton
+        kitchen={kitchen}
+        variant="outline"
+        size="small"
+        label="Ask for a check"
+      />
     </Notice>
   );
 }

@@ -108,15 +108,13 @@ function BookingSettingsForm({ kitchen, ...screenProps }: SettingFormProps): Rea
         />
       </Card>
       <PriceSection control={control} />
-      <Section
-        title="Booking hours"
-        description="A visit and your travel time after it must both fit in these hours."
-      >
+      <Section title="Booking hours">
         <WeeklyHoursField
           control={control}
           name="bookingHours"
           label="Booking hours"
           isLabelHidden
+          hint="A visit and your travel time after it must both fit."
         />
       </Section>
       <TravelSection control={control} />
@@ -126,5 +124,5 @@ function BookingSettingsForm({ kitchen, ...screenProps }: SettingFormProps): Rea
 }
 
 export function BookingSettingsScreen(): ReactNode {
-  return <KitchenSetting title="Booking settings" form={BookingSettingsForm} />;
+  return <KitchenSetting title="Bookings and days off" form={BookingSettingsForm} />;
 }

@@ -95,7 +95,7 @@ export function CalendarScreen(): ReactNode {
           size="small"
           icon={Settings2}
           label="Settings"
-          accessibilityLabel="Booking settings"
+          accessibilityLabel="Settings for bookings and days off"
           href="/kitchen/booking"
         />
       }

@@ -42,6 +42,7 @@ export function AddressBlock({
         <Button
           variant="outline"
           size="small"
+          grow
           icon={Navigation}
           label="Directions"
           onPress={() => openDirections(formatAddress({ ...address, line2: '' }))}
@@ -50,7 +51,8 @@ export function AddressBlock({
           variant="outline"
           size="small"
           icon={MapPin}
-          label="To the pin"
+          label="Pin"
+          accessibilityLabel="Directions to the pin"
           onPress={() => openDirections(`${address.lat},${address.lng}`)}
         />
       </Row>

@@ -25,9 +25,7 @@ export function DeliveryCard({ engagement }: { engagement: Engagement }): ReactN
           <Heading>{`${shortCode} · ${formatItemCount(order)}`}</Heading>
           <StatusBadge status={status} viewerRole="courier" />
         </Row>
-        <Text size="small" color="muted">
-          {describeSchedule(engagement, now)}
-        </Text>
+        <Text bold>{describeSchedule(engagement, now)}</Text>
       </Stack>
       {order.pickupAddress && !isViewerDelivering(engagement) && (
         <>

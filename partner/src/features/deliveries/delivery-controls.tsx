@@ -45,7 +45,7 @@ function PositionSwitch(): ReactNode {
   return (
     <SwitchRow
       label="Share my position"
-      hint="The customer sees it while this app is open."
+      hint="Only while this app is open."
       error={
         isEnabled && isUnavailable
           ? "We can't get your position. Allow location in your settings, then turn this off and on."

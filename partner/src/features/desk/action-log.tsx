@@ -27,13 +27,14 @@ function ActionCard({ action, href }: { action: OperatorAction; href?: string })
     <Card href={href} gap={4}>
       <Row wrap gap={4} justify="space-between">
         <Text bold>{title}</Text>
-        <Text size="small" color="muted">
-          {joinFacts([shortCode, chefName])}
-        </Text>
+        <Text
+          size="small"
+          color="muted"
+        >{`${formatDateWithYear(createdAt)}, ${formatTime(createdAt)}`}</Text>
       </Row>
       <Text>{reason || 'The reason was erased with a deleted account.'}</Text>
       <Text size="small" color="muted">
-        {`${operatorEmail} · ${formatDateWithYear(createdAt)}, ${formatTime(createdAt)}`}
+        {joinFacts([`By ${operatorEmail}`, shortCode, chefName])}
       </Text>
     </Card>
   );

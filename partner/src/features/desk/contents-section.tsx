@@ -41,8 +41,8 @@ interface LineRowProps {
 
 function LineRow({ engagementId, line, isListed }: LineRowProps): ReactNode {
   return (
-    <Row>
-      <Stack gap={0} grow>
+    <Stack gap={8}>
+      <Stack gap={0}>
         <Text bold>{formatLine(line)}</Text>
         {line.note !== '' && <Text size="small">{line.note}</Text>}
         <Text size="small" color={line.allergenMatches.length > 0 ? 'danger' : 'muted'}>
@@ -50,19 +50,21 @@ function LineRow({ engagementId, line, isListed }: LineRowProps): ReactNode {
           {line.allergenMatches.length > 0 && ' The customer was warned.'}
         </Text>
       </Stack>
-      {isListed ? (
-        <ActionButton
-          label="Take off sale"
-          accessibilityLabel={`Take off sale: ${line.name}`}
-          variant="outline"
-          size="small"
-          consequence={`${line.name} leaves the menu until the chef declares its allergens again.`}
-          onSubmit={({ reason }) => withdrawMeal(engagementId, { mealId: line.mealId, reason })}
-        />
-      ) : (
-        <Badge label="Off sale" />
-      )}
-    </Row>
+      <Row>
+        {isListed ? (
+          <ActionButton
+            label="Take off sale"
+            accessibilityLabel={`Take off sale: ${line.name}`}
+            variant="outline"
+            size="small"
+            consequence={`${line.name} leaves the menu until the chef declares its allergens again.`}
+            onSubmit={({ reason }) => withdrawMeal(engagementId, { mealId: line.mealId, reason })}
+          />
+        ) : (
+          <Badge label="Off sale" />
+        )}
+      </Row>
+    </Stack>
   );
 }
 

@@ -92,7 +92,7 @@ export function RefundSheet({ engagement, refundBasis, onClose }: RefundSheetPro
       onClose={onClose}
     >
       <TargetChoice basis={refundBasis} target={target} onChange={selectTarget} />
-      {maxQuantity > 0 && (
+      {maxQuantity > 1 && (
         <FormStepper
           control={control}
           name="target.quantity"

@@ -1,7 +1,6 @@
 import { openingHoursSchema } from '@chef-hire/core/chefs/kitchen-settings';
 import { getTimeZoneLabel, useNow } from '@chef-hire/kit/format';
 import { FormScreen, useAppForm } from '@chef-hire/kit/forms';
-import { Notice } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { saveOpeningHours } from '../kitchen/kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from '../kitchen/kitchen-setting';
@@ -20,8 +19,8 @@ function OpeningHoursForm({ kitchen, ...screenProps }: SettingFormProps): ReactN
         control={form.control}
         name="openingHours"
         label="Hours when you take orders"
+        hint="A meal can be ordered only if its prep time ends before you close."
       />
-      <Notice message="A meal can be ordered only if its prep time ends before you close." />
     </FormScreen>
   );
 }

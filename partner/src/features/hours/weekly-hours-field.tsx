@@ -74,7 +74,7 @@ export function WeeklyHoursField<Values extends FieldValues, Output>({
     >
       <Stack gap={8} role="group" aria-label={fieldProps.label}>
         <Text size="small" color="muted">
-          Type them your way: 5-9pm, 17:00-21:00, or noon-2pm, 6pm-1am.
+          Such as “5-9pm” or “noon-2pm, 6pm-1am”.
         </Text>
         {days.map((day) => (
           <DayRow

@@ -2,7 +2,7 @@ import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { BookingSummary } from '@chef-hire/kit/bookings';
 import { formatEngagementTitle, MoveButtons, UnreadBadge } from '@chef-hire/kit/engagements';
 import { formatPrice, useNow } from '@chef-hire/kit/format';
-import { Card, Heading, Icon, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import { Card, Heading, Icon, Row, Stack, TitleBlock, Touchable } from '@chef-hire/kit/ui';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { AddressBlock } from '../deliveries/address-block';
@@ -15,9 +15,10 @@ import { ProgressBadge } from '../ticket/progress-badge';
 import { describeCustomer, describeSchedule } from '../ticket/ticket-texts';
 
 export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode {
-  const { id, shortCode, total, currency, order, address } = engagement;
+  const { id, shortCode, status, total, currency, order, address } = engagement;
   const [allergiesConfirmed, setAllergiesConfirmed] = useState(false);
   const now = useNow();
+  const isTravelling = status === 'chef_en_route' || isViewerDelivering(engagement);
 
   return (
     <Card role="article" aria-label={formatEngagementTitle(engagement)}>
@@ -28,9 +29,10 @@ export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode
             <ProgressBadge engagement={engagement} />
           </Row>
           <Row>
-            <Text size="small" color="muted" grow>
-              {`${describeSchedule(engagement, now)}\n${describeCustomer(engagement)}`}
-            </Text>
+            <TitleBlock
+              title={describeSchedule(engagement, now)}
+              subtitle={describeCustomer(engagement)}
+            />
             <Icon icon={ChevronRight} size={18} color="muted" />
           </Row>
           <UnreadBadge engagementId={id} app="partner" />
@@ -43,8 +45,8 @@ export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode
       />
       {order ? <OrderLines lines={order.lines} /> : <BookingSummary engagement={engagement} />}
       <OrderControls engagement={engagement} />
-      {address && isViewerDelivering(engagement) && (
-        <AddressBlock label="Drop-off" address={address} />
+      {address && isTravelling && (
+        <AddressBlock label={order ? 'Drop-off' : 'Venue'} address={address} />
       )}
       <DeliveryControls engagement={engagement} />
       <MoveButtons engagement={engagement} allergiesConfirmed={allergiesConfirmed} />

@@ -58,7 +58,7 @@ function IdentityCard({ kitchen }: KitchenProps): ReactNode {
         <Stack gap={4} grow>
           <Heading>{kitchen.displayName}</Heading>
           <Row wrap>
-            <Rating average={kitchen.ratingAvg} count={kitchen.ratingCount} emptyLabel="New" />
+            <Rating average={kitchen.ratingAvg} count={kitchen.ratingCount} />
             {kitchen.verifiedAt !== null && (
               <Badge tone="good" icon={BadgeCheck} label="Verified" />
             )}

@@ -31,9 +31,7 @@ function CategoryList({ categories }: { categories: KitchenCategory[] }): ReactN
   }
   return (
     <>
-      <Text color="muted">
-        Customers see this order. Open a category to rename it or arrange its meals.
-      </Text>
+      <Text color="muted">Open a category to rename it or arrange its meals.</Text>
       <ListGroup>
         {categories.map((category) => (
           <Row key={category.id}>

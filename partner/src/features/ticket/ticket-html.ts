@@ -23,7 +23,7 @@ const STYLE_SHEET = `
 function renderElement(tagName: 'h1' | 'h2' | 'p' | 'aside', text: string | undefined): string {
   if (!text) return '';
   const escapedText = text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;');
-  return `<${tagName}>${escapedText}</${tagName}>`;
+  return `<${tagName} dir="auto">${escapedText}</${tagName}>`;
 }
 
 function renderDietaryNeeds(engagement: Engagement): string[] {
@@ -49,11 +49,12 @@ function renderFood({ order, booking }: Engagement): string[] {
 }
 
 export function renderTicketHtml(engagement: Engagement): string {
-  const { customer, address } = engagement;
+  const { chef, customer, address } = engagement;
   const dueAt = getDueAt(engagement);
   return [
     `<!doctype html><meta charset="utf-8"><style>${STYLE_SHEET}</style>`,
     renderElement('h1', formatEngagementTitle(engagement)),
+    renderElement('p', chef.displayName),
     renderElement('p', dueAt && `Due ${formatDateTime(dueAt, address?.timeZone)}`),
     ...renderDietaryNeeds(engagement),
     ...renderFood(engagement),

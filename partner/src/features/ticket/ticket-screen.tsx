@@ -5,6 +5,7 @@ import { Screen } from '@chef-hire/kit/ui';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DeliveryCard } from '../deliveries/delivery-card';
+import { useActiveEngagements } from '../inbox/inbox-queries';
 import { ChefTicket } from './chef-ticket';
 
 function renderForRole(engagement: Engagement): ReactNode {
@@ -24,10 +25,22 @@ function renderForRole(engagement: Engagement): ReactNode {
   }
 }
 
+/** The inbox's copy lets a ticket open at once, and offline, where its own cached copy may be older. */
+function selectNewerCopy(ownCopy?: Engagement, inboxCopy?: Engagement): Engagement | undefined {
+  if (!ownCopy || !inboxCopy) return ownCopy ?? inboxCopy;
+  return inboxCopy.sequence > ownCopy.sequence ? inboxCopy : ownCopy;
+}
+
 export function TicketScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useEngagement(id);
+  const inboxCopy = useActiveEngagements().find((engagement) => engagement.id === id);
   return (
-    <QueryScreen query={useEngagement(id)} title="Ticket">
+    <QueryScreen
+      query={{ ...query, data: selectNewerCopy(query.data, inboxCopy) }}
+      title="Ticket"
+      width="wide"
+    >
       {renderForRole}
     </QueryScreen>
   );
