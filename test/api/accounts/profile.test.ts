@@ -63,7 +63,7 @@ describe('profile', () => {
   });
 
   test.for([
-    ['name', '  '],
+    ['name', ' \u200b '],
     ['phone', '555'],
     ['allergies', 'x'.repeat(301)],
   ])('an invalid %s is refused by name', async ([field, value], { server }) => {

@@ -199,11 +199,23 @@ describe('code requests', () => {
     expect((await sendCodeRequest(server, 'sam@test.example')).status).toBe(201);
   });
 
-  test('the 101st request from one IP address is refused', async () => {
-    const server = await startIsolatedServer({ rateLimitMultiplier: 1 });
-    await Promise.all(Array.from({ length: 100 }, () => requestCode(server)));
+  test('the 101st request from one IPv6 /64 network is refused', async ({ server }) => {
+    const peer = await startPeerServer(server, {
+      rateLimitMultiplier: 1,
+      variables: { TRUSTED_PROXIES: '127.0.0.1' },
+    });
+    const sendRequestFrom = (ipAddress: string) =>
+      fetch(`${peer.url}/api/auth/codes`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', 'x-forwarded-for': ipAddress },
+        body: JSON.stringify({ contact: createEmailAddress() }),
+      });
+    await Promise.all(
+      Array.from({ length: 100 }, (_, index) => sendRequestFrom(`2001:db8::${index}`)),
+    );
 
-    expect((await sendCodeRequest(server, createEmailAddress())).status).toBe(429);
+    expect((await sendRequestFrom('2001:db8::ffff:0:0:1')).status).toBe(429);
+    expect((await sendRequestFrom('2001:db8:0:1::1')).status).toBe(201);
   });
 
   test('sign-in says so when mail is down', async ({ server }) => {

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '../../support/api-test';
 import { createMeal } from '../../support/kitchens';
+import { waitForBlockedSessions } from '../../support/row-locks';
 import { createSearchArea } from './search-area';
 
 test.for([
@@ -14,6 +14,7 @@ test.for([
   ['gnoccchi', 'Gnocchi'],
   ['shepherds pie', 'Shepherd’s pie'],
   ['  stir   fry 🍜', 'Stir-fry'],
+  ['\u202aram\u00aden\u200b', 'Ramen'],
   ['БОРЩ', 'Борщ'],
   ['豆腐', '麻婆豆腐'],
   ['찌개', '김치찌개'],
@@ -115,16 +116,33 @@ test('overlapping edits of one menu are both indexed', async ({ server }) => {
   const { id, main, side } = await area.addKitchen();
   const renameMeal = (db: typeof server.db, mealId: string, name: string) =>
     db.updateTable('meals').set({ name }).where('id', '=', mealId).execute();
-  const blockedSessions = sql`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
-  `;
 
   const firstTransaction = await server.db.startTransaction().execute();
   await renameMeal(firstTransaction, main.id, 'Goulash');
   const secondEdit = renameMeal(server.db, side.id, 'Strudel');
-  await expect.poll(async () => (await blockedSessions.execute(server.db)).rows).toHaveLength(1);
+  await waitForBlockedSessions(server, 1);
   await firstTransaction.commit().execute();
   await secondEdit;
 
   expect(await area.searchIds({ q: 'goulash strudel' })).toEqual([id]);
+});
+
+test("a dish that is added while its word's last kitchen is deleted stays searchable", async ({
+  server,
+}) => {
+  const area = createSearchArea(server);
+  const closingKitchen = await area.addKitchen({ specialties: ['Khachapuri'] });
+  const { id, main } = await area.addKitchen();
+
+  const transaction = await server.db.startTransaction().execute();
+  await transaction
+    .updateTable('meals')
+    .set({ name: 'Khachapuri' })
+    .where('id', '=', main.id)
+    .execute();
+  await closingKitchen.chef.delete('/api/me');
+  await waitForBlockedSessions(server, 1).finally(() => transaction.commit().execute());
+  await server.waitForJobs();
+
+  expect(await area.searchIds({ q: 'khacha' })).toEqual([id]);
 });

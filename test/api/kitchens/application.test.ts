@@ -190,6 +190,15 @@ test('the ID and selfie are kept while a new portrait waits for its check', asyn
   expect(await countIdentityPhotosAfter(server, chef.id, 31 * DAY_MS)).toBe(2);
 });
 
+test('the ID and selfie are erased when a suspension ends the wait for a check', async ({
+  server,
+}) => {
+  const { chef, chefId } = await createVerifiedChef(server);
+  await replacePortrait(server, chef);
+  await runTransaction(server.context, (tx) => suspendChef(tx, chefId, 'Permit expired.'));
+  expect(await countIdentityPhotosAfter(server, chef.id, 30 * DAY_MS)).toBe(0);
+});
+
 test('a suspended chef is hidden until reinstated', async ({ server }) => {
   const { id } = await createKitchen(server);
   await runTransaction(server.context, (tx) => suspendChef(tx, id, 'Permit expired.'));

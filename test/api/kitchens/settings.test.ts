@@ -134,6 +134,12 @@ test('a courier invited twice, with the number typed two ways, is invited once',
   expect(server.messages.filter(({ to }) => to === '+13125550142')).toHaveLength(1);
 });
 
+test("a courier's pasted e-mail address loses its invisible characters", async ({ server }) => {
+  const { chef } = await createKitchen(server);
+  const invitation = { name: 'Sam', contact: '\u200eSam＠test.example' };
+  expect((await chef.post('/api/kitchen/couriers', invitation)).contact).toBe('sam@test.example');
+});
+
 test('an applicant cannot invite couriers', async ({ server }) => {
   const { chef } = await createKitchen(server, { active: false });
   const { body } = await chef.send('POST', '/api/kitchen/couriers', {

@@ -34,6 +34,12 @@ test('before accepting, a chef sees only a first name, a rating and an area', as
   });
 });
 
+test("a chef never sees the customer's card", async ({ server }) => {
+  const { payment } = await placeDeliveredOrder(server, await createParties(server));
+
+  expect(payment).toEqual({ state: 'captured', cardBrand: '', cardLastDigits: '' });
+});
+
 test('a chef who declines never sees the address', async ({ server }) => {
   const parties = await createParties(server);
   const order = await placeOrder(parties);
@@ -69,7 +75,7 @@ test("a customer never sees the kitchen's address", async ({ server }) => {
   expect(JSON.stringify(customerView)).not.toContain(KITCHEN_ADDRESS.line1);
 });
 
-test('a courier sees both addresses and no dietary data', async ({ server }) => {
+test('a courier sees both addresses and no dietary or card data', async ({ server }) => {
   const parties = await createParties(server, {
     customer: { allergens: ['soy'], allergies: 'kiwi' },
   });
@@ -87,7 +93,7 @@ test('a courier sees both addresses and no dietary data', async ({ server }) => 
     address: HOME_ADDRESS,
     order: { pickupAddress: KITCHEN_ADDRESS },
   });
-  expect(JSON.stringify(courierView)).not.toMatch(/soy|kiwi|halal|peanuts/);
+  expect(JSON.stringify(courierView)).not.toMatch(/soy|kiwi|halal|peanuts|Visa/);
 });
 
 test('paging through orders paid in the same millisecond lists each once', async ({ server }) => {

@@ -13,6 +13,7 @@ import {
 } from '../../support/engagements';
 import type { TestServer } from '../../support/test-server';
 import { createOperator } from '../../support/users';
+import { listMessageTexts, sendMessage } from '../messages/conversations';
 import { listActions, listAllItems, listQueueKinds, type Client } from './desk-steps';
 
 async function searchEngagementIds(server: TestServer, searchText: string) {
@@ -182,4 +183,22 @@ test('a meal that is not in the order cannot be taken off sale through it', asyn
   );
 
   expect(response.body.fields).toHaveProperty('mealId');
+});
+
+test('a chef cannot keep an operator out of a case by making them its courier', async ({
+  server,
+}) => {
+  const { order, customer, chef, operator } = await setUpOrderOutForDelivery(server);
+  await sendMessage(customer, order.id, 'Where is my food?');
+  const courier = await chef.post('/api/kitchen/couriers', {
+    name: 'Sam',
+    contact: operator.contact,
+  });
+
+  await chef.put(`/api/orders/${order.id}/courier`, { courierId: courier.id });
+
+  const { engagement } = await operator.get(`/api/operator/engagements/${order.id}`);
+  expect(engagement.viewerRole).toBe('operator');
+  expect(await listMessageTexts(operator, order.id)).toEqual(['Where is my food?']);
+  expect((await sendOperatorMove(operator, order.id, 'cancel')).status).toBe(204);
 });

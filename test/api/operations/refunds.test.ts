@@ -9,6 +9,8 @@ import {
   placeBooking,
   placeDeliveredOrder,
   placeOrder,
+  saveOrderDraft,
+  sendPayment,
 } from '../../support/engagements';
 import type { TestServer } from '../../support/test-server';
 import { createOperator } from '../../support/users';
@@ -221,6 +223,29 @@ test('a retry that succeeds takes a failed refund out of the queue', async ({ se
     { refundedAmount: order.total },
   ]);
   expect(await listQueueKinds(operator, order.id)).toEqual([]);
+});
+
+test('an operator can open and retry a draft whose hold could not be released', async ({
+  server,
+}) => {
+  const parties = await createParties(server);
+  const draft = await saveOrderDraft(parties);
+  const confirmPayment = server.payments.confirm.bind(server.payments);
+  vi.spyOn(server.payments, 'confirm').mockImplementationOnce(async (...args) => {
+    await confirmPayment(...args);
+    throw new Error('connection reset');
+  });
+  vi.spyOn(server.payments, 'refund').mockRejectedValueOnce(new Error('timeout'));
+  await sendPayment(parties.customer, draft);
+  await server.waitForJobs();
+  const operator = await createOperator(server);
+  const casePath = `/api/operator/engagements/${draft.id}`;
+
+  const { settlementFailure } = await operator.get(casePath);
+  await operator.post(`${casePath}/settlement-retries`, { reason: 'The gateway is back.' });
+
+  expect(settlementFailure).toMatchObject({ attemptCount: 1 });
+  expect(await listProviderPayments(server, draft.id)).toMatchObject([{ status: 'released' }]);
 });
 
 test('a payout that is sent twice is deducted and logged once', async ({ server }) => {

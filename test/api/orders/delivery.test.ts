@@ -160,6 +160,18 @@ describe("the courier's position", () => {
     expect(await getMinutesToEta()).toBe(3);
   });
 
+  test('it replaces a stated delay, so withdrawing that delay leaves the ETA', async ({
+    server,
+  }) => {
+    const { id, chef, getMinutesToEta } = await createOrder(server, PICK_UP_ACTIONS);
+    await chef.put(`/api/orders/${id}/delay`, { delayMinutes: 20 });
+    await chef.put(`/api/orders/${id}/position`, VISIBLE_POSITION);
+
+    await chef.put(`/api/orders/${id}/delay`, { delayMinutes: 0 });
+
+    expect(await getMinutesToEta()).toBe(3);
+  });
+
   test('it adds no timeline row', async ({ server }) => {
     const { id, chef } = await createOrder(server, PICK_UP_ACTIONS);
     const { timeline } = await chef.get(`/api/engagements/${id}`);

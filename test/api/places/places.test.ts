@@ -116,8 +116,8 @@ describe('the nearest place', () => {
     ).toBe(404);
   });
 
-  test('an impossible latitude is refused by name', async ({ server }) => {
-    const response = await server.anonymous.send('GET', '/api/places/nearest?lat=91&lng=0');
+  test.for(['91', ''])('the latitude "%s" is refused by name', async (lat, { server }) => {
+    const response = await server.anonymous.send('GET', `/api/places/nearest?lat=${lat}&lng=0`);
 
     expect(Object.keys(response.body.fields)).toEqual(['lat']);
   });

@@ -38,25 +38,31 @@ test('a large reply is compressed', async ({ server }) => {
 });
 
 test.for([
-  { trustedProxies: '', expectedStatuses: [200, 429] },
-  { trustedProxies: '127.0.0.1', expectedStatuses: [200, 200] },
+  { trustedProxies: '', addresses: ['192.0.2.1', '192.0.2.2'], isLimitShared: true },
+  { trustedProxies: '127.0.0.1', addresses: ['192.0.2.1', '192.0.2.2'], isLimitShared: false },
+  { trustedProxies: '127.0.0.1', addresses: ['2001:db8::1', '2001:db8::2'], isLimitShared: true },
+  {
+    trustedProxies: '127.0.0.1',
+    addresses: ['::ffff:192.0.2.1', '::ffff:192.0.2.2'],
+    isLimitShared: false,
+  },
 ])(
-  'a forwarded address counts only from a trusted proxy ($trustedProxies)',
-  async ({ trustedProxies, expectedStatuses }, { server }) => {
+  'with the trusted proxies $trustedProxies, the forwarded $addresses share a limit: $isLimitShared',
+  async ({ trustedProxies, addresses, isLimitShared }, { server }) => {
     const peer = await startPeerServer(server, {
       rateLimitMultiplier: 1,
       variables: { REQUESTS_PER_MINUTE: '1', TRUSTED_PROXIES: trustedProxies },
     });
     const statuses = [];
 
-    for (const clientAddress of ['192.0.2.1', '192.0.2.2']) {
+    for (const clientAddress of addresses) {
       statuses.push(
         (await fetch(`${peer.url}/api/config`, { headers: { 'x-forwarded-for': clientAddress } }))
           .status,
       );
     }
 
-    expect(statuses).toEqual(expectedStatuses);
+    expect(statuses).toEqual([200, isLimitShared ? 429 : 200]);
   },
 );
 

@@ -9,14 +9,19 @@ import { runTransaction } from '@chef-hire/server/platform/database/transaction'
 import { describe, expect } from 'vitest';
 import { test } from '../../support/api-test';
 import { createParties, placeDeliveredOrder, placeOrder } from '../../support/engagements';
+import { queueBehindLock } from '../../support/row-locks';
+import { openSocket } from '../../support/socket-client';
 import type { TestServer } from '../../support/test-server';
-import { createCustomer } from '../../support/users';
+import { createCustomer, createOperator } from '../../support/users';
+import { sendMessage } from '../messages/conversations';
 import { uploadPhoto } from '../photos/photo-fixtures';
 
 const REVIEW = { stars: 4, text: 'Silky tofu, still hot.' };
 
-async function createReviewableOrder(server: TestServer) {
-  const parties = await createParties(server, { customer: { name: 'Pat Lee' } });
+async function createReviewableOrder(server: TestServer, customerColumns = {}) {
+  const parties = await createParties(server, {
+    customer: { name: 'Pat Lee', ...customerColumns },
+  });
   const order = await placeDeliveredOrder(server, parties);
   const chefPath = `/api/chefs/${parties.kitchen.id}`;
   return {
@@ -142,6 +147,21 @@ describe('editing', () => {
     );
   });
 
+  test("an edit does not deadlock with an operator's decision to hide the review", async ({
+    server,
+  }) => {
+    const { customer, kitchen, review, reviewPath } = await createReviewedOrder(server);
+    const operator = await createOperator(server);
+    const decision = { decision: 'hide', reason: 'It is spam.' };
+
+    const statuses = await queueBehindLock(server, { table: 'chefs', id: kitchen.id }, [
+      () => customer.send('PUT', reviewPath, { stars: 2 }),
+      () => operator.send('POST', `/api/operator/reviews/${review.id}/decisions`, decision),
+    ]);
+
+    expect(statuses).toEqual([200, 204]);
+  });
+
   test('a photo is public until an edit removes it', async ({ server }) => {
     const { customer, reviewPath } = await createReviewableOrder(server);
     const { id } = await uploadPhoto(customer);
@@ -163,6 +183,42 @@ describe("the chef's rating of a customer", () => {
     expect(await customer.get('/api/me')).toMatchObject({ ratingAvg: 3, ratingCount: 1 });
     expect(await customer.get(reviewPath)).toEqual({ review: null });
     expect((await listReviews()).items).toEqual([]);
+  });
+
+  test('the customer is not told which order was rated', async ({ server }) => {
+    const { chef, customer, order, reviewPath } = await createReviewableOrder(server);
+    const { events } = await openSocket(server.url, customer.token);
+
+    await chef.post(reviewPath, { stars: 1 });
+    await sendMessage(chef, order.id, 'Enjoy!');
+
+    await expect.poll(() => events.at(-1)?.type).toBe('message');
+    expect(events.slice(0, -1)).toEqual([{ type: 'account' }]);
+  });
+
+  test('it does not deadlock with a message', async ({ server }) => {
+    // Users are locked in id order, so the message locks this customer before the chef.
+    const { chef, customer, order, reviewPath } = await createReviewableOrder(server, {
+      id: '00000000-0000-4000-8000-000000000000',
+    });
+
+    const statuses = await queueBehindLock(server, { table: 'engagements', id: order.id }, [
+      () => chef.send('POST', reviewPath, { stars: 5 }),
+      () => sendMessage(customer, order.id, 'Thank you!'),
+    ]);
+
+    expect(statuses).toEqual([200, 200]);
+  });
+
+  test("it does not deadlock with the customer's account deletion", async ({ server }) => {
+    const { chef, customer, order, reviewPath } = await createReviewableOrder(server);
+
+    const statuses = await queueBehindLock(server, { table: 'engagements', id: order.id }, [
+      () => chef.send('POST', reviewPath, { stars: 5 }),
+      () => customer.send('DELETE', '/api/me'),
+    ]);
+
+    expect(statuses).toEqual([200, 204]);
   });
 
   test('it takes no text', async ({ server }) => {
