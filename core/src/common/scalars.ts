@@ -20,6 +20,12 @@ export const dateSchema = z.iso
 /** A boolean in a query string. */
 export const queryBooleanSchema = z.stringbool({ error: 'Use true or false.' });
 
+/** A number in a query string. An empty one is refused, whereas coercion would read it as 0. */
+export const queryNumberSchema = z.preprocess(
+  (text) => (text === '' ? NaN : Number(text)),
+  z.number('Enter a number.'),
+);
+
 /** The body of a 204 response. */
 export const noContentSchema = z.null();
 

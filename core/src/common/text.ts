@@ -3,12 +3,28 @@ import * as z from 'zod';
 /** Control characters other than tab and line feed, and unpaired surrogates. PostgreSQL rejects some of them. */
 const UNSTORABLE_CHARACTERS = /[^\P{Cc}\t\n]|\p{Cs}/gu;
 
+/** Soft hyphens, zero-width spaces and direction overrides, which come with pasted text. Joiners are kept: emoji and Persian need them. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u202A-\u202E\u2060\uFEFF]/g;
+
 function normalizeMultilineText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim();
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replace(UNSTORABLE_CHARACTERS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .normalize('NFC')
+    .trim();
 }
 
 function normalizeSingleLineText(text: string): string {
   return normalizeMultilineText(text).replace(/\s+/g, ' ');
+}
+
+/** For a contact or a code: converts full-width characters, and drops every formatting character. */
+export function normalizeIdentifier(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
 }
 
 function createTextSchema(normalizeText: (text: string) => string, maxLength: number): z.ZodString {

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { pageQuerySchema } from '../common/pagination';
-import { dateSchema, queryBooleanSchema } from '../common/scalars';
+import { dateSchema, queryBooleanSchema, queryNumberSchema } from '../common/scalars';
 import { createSingleLineSchema } from '../common/text';
 import { dietSchema } from '../diet/vocabulary';
 import { openStateSchema } from '../hours/open-state';
 import { regionCodeSchema } from '../places/address';
-import { pointSchema } from '../places/geometry';
+import { pointQuerySchema } from '../places/geometry';
 
 export const NEARBY_RADIUS_METERS = 25_000;
 export const MAX_SEARCH_TEXT_LENGTH = 100;
@@ -13,18 +13,9 @@ export const MAX_SEARCH_TEXT_LENGTH = 100;
 const searchModeSchema = z.enum(['delivery', 'booking'], 'Choose delivery or booking.');
 export type SearchMode = z.infer<typeof searchModeSchema>;
 
-/** An empty parameter is refused. Coercion alone would read it as 0. */
-const queryNumberSchema = z.preprocess(
-  (text) => (text === '' ? NaN : Number(text)),
-  z.number('Enter a number.'),
-);
-
 /** Where the customer is. Distances and delivery fees are measured to this point. */
-export const destinationQuerySchema = z
-  .object({
-    lat: queryNumberSchema.pipe(pointSchema.shape.lat).optional(),
-    lng: queryNumberSchema.pipe(pointSchema.shape.lng).optional(),
-  })
+export const destinationQuerySchema = pointQuerySchema
+  .partial()
   .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
     path: ['lng'],
     error: 'Send the latitude and the longitude together.',

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { queryNumberSchema } from '../common/scalars';
 
 const LATITUDE_MESSAGE = 'Latitude runs from -90 to 90.';
 const LONGITUDE_MESSAGE = 'Longitude runs from -180 to 180.';
@@ -8,6 +9,11 @@ export const pointSchema = z.object({
   lng: z.number(LONGITUDE_MESSAGE).min(-180).max(180),
 });
 export type Point = z.infer<typeof pointSchema>;
+
+export const pointQuerySchema = z.object({
+  lat: queryNumberSchema.pipe(pointSchema.shape.lat),
+  lng: queryNumberSchema.pipe(pointSchema.shape.lng),
+});
 
 /** The SQL function `compute_earth_point` uses the same radius, so that both agree on a distance. */
 const EARTH_RADIUS_METERS = 6_378_168;

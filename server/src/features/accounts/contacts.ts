@@ -1,3 +1,4 @@
+import { normalizeIdentifier } from '@chef-hire/core/common/text';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import * as z from 'zod';
 import { InvalidFieldError } from '../../platform/errors';
@@ -22,7 +23,7 @@ export function isPhoneNumberInCountries(phoneNumber: string, countries: string[
 
 /** Returns the `authId` of a contact as typed: a lower-case e-mail address or an E.164 number. */
 export function parseContact(text: string, countries: string[]): string {
-  const contact = text.trim().toLowerCase();
+  const contact = normalizeIdentifier(text).toLowerCase();
   if (!/[@\p{L}]/u.test(contact)) return parsePhoneNumber(contact, countries, 'contact');
   if (emailSchema.safeParse(contact).success) return contact;
   throw new InvalidFieldError('contact', 'Enter a full e-mail address, such as pat@example.com.');

@@ -1,7 +1,6 @@
 import { createListSchema } from '@chef-hire/core/common/pagination';
-import { pointSchema } from '@chef-hire/core/places/geometry';
+import { pointQuerySchema } from '@chef-hire/core/places/geometry';
 import { placeQuerySchema, placeSchema, regionSchema } from '@chef-hire/core/places/place';
-import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { listServedRegions } from './list-served-regions';
@@ -10,11 +9,6 @@ import { searchPlaces } from './search-places';
 import { searchSavedAddresses } from './search-saved-addresses';
 
 const tags = ['Places'];
-
-const pointQuerySchema = z.object({
-  lat: z.coerce.number('Give the latitude as a number.').pipe(pointSchema.shape.lat),
-  lng: z.coerce.number('Give the longitude as a number.').pipe(pointSchema.shape.lng),
-});
 
 export function registerPlaceRoutes(api: Api, context: Context): void {
   api.get(
