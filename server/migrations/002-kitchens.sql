@@ -40,7 +40,7 @@ create table chefs (
 
   id_photo_id uuid references photos on delete set null,
   selfie_photo_id uuid references photos on delete set null,
-  -- When those two images are erased. Null while they wait for an operator.
+  -- When those two images are erased, unless the chef is then waiting for a decision.
   identity_photos_expire_at timestamptz,
   -- Set while the chef is in the operators' verification queue.
   submitted_at timestamptz,

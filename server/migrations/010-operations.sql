@@ -32,6 +32,7 @@ create table review_reports (
   created_at timestamptz not null,
   resolved_at timestamptz
 );
+create index on review_reports (review_id);
 create index on review_reports (reporter_id);
 create unique index review_reports_open on review_reports (review_id, reporter_id) where resolved_at is null;
 

@@ -3,6 +3,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { deletePhotos } from '../photos';
 import { updateChef, type Chef } from './chef-rows';
+import { IS_WAITING_CHEF } from './submit-application';
 
 const RETENTION_MS = 30 * DAY_MS;
 const SWEEP_BATCH_SIZE = 100;
@@ -21,6 +22,7 @@ export async function eraseExpiredIdentityPhotos(context: Context): Promise<void
       .selectFrom('chefs')
       .select(['id', 'idPhotoId', 'selfiePhotoId'])
       .where('identityPhotosExpireAt', '<=', tx.now)
+      .where((builder) => builder.not(IS_WAITING_CHEF))
       .limit(SWEEP_BATCH_SIZE)
       .forNoKeyUpdate()
       .skipLocked()

@@ -25,6 +25,7 @@ export {
 } from './decide-application';
 export { eraseChefData, exportChefData } from './personal-data';
 export { releasePhotos } from './release-photos';
+export { IS_WAITING_CHEF } from './submit-application';
 
 export const chefsFeature: Feature = {
   routes: [

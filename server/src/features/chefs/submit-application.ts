@@ -1,15 +1,15 @@
 import { listIncompleteSteps, STEP_INSTRUCTIONS } from '@chef-hire/core/chefs/application';
+import { sql } from 'kysely';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError } from '../../platform/errors';
 import { updateChef, type Chef, type ChefChanges } from './chef-rows';
 
+/** A condition on `chefs` for the verification queue. A suspended chef's new portrait waits until they are reinstated. */
+export const IS_WAITING_CHEF = sql<boolean>`(chefs.submitted_at is not null and chefs.suspension_reason is null)`;
+
 /** A chef who is already in the verification queue keeps their position. */
 export function getEnqueueChanges(chef: Chef, now: Date): ChefChanges {
-  return {
-    submittedAt: chef.submittedAt ?? now,
-    rejectionReason: null,
-    identityPhotosExpireAt: null,
-  };
+  return { submittedAt: chef.submittedAt ?? now, rejectionReason: null };
 }
 
 /** Queues an applicant for admission, or an admitted chef for the badge. */

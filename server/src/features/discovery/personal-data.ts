@@ -1,8 +1,12 @@
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
+import { findOwnChef } from '../chefs';
+import { PRUNE_VOCABULARY_JOB } from './prune-vocabulary';
 
 export async function eraseDiscoveryData(tx: Transaction, userId: string): Promise<void> {
   await tx.db.deleteFrom('favourites').where('userId', '=', userId).execute();
+  // A kitchen's present or earlier name can hold its owner's.
+  if (await findOwnChef(tx.db, userId)) tx.enqueueJob(PRUNE_VOCABULARY_JOB, {});
 }
 
 export function exportDiscoveryData(db: Database, userId: string): Promise<object[]> {

@@ -9,7 +9,13 @@ export async function eraseEngagementData({ db }: Transaction, userId: string): 
   const engagementIds = db.selectFrom('engagements').select('id').where('customerId', '=', userId);
   await db
     .updateTable('engagements')
-    .set({ address: null, dietaryNote: '', allergens: [], allergies: '' })
+    .set({
+      address: null,
+      dietaryNote: '',
+      allergens: [],
+      allergies: '',
+      allergiesConfirmedAt: null,
+    })
     .where('customerId', '=', userId)
     .execute();
   await db

@@ -42,11 +42,21 @@ async function eraseActionReasons({ db }: Transaction, userId: string): Promise<
     .execute();
 }
 
+/** Another person's report can quote the user's review. */
+async function eraseReviewReports({ db }: Transaction, userId: string): Promise<void> {
+  await db.deleteFrom('reviewReports').where('reporterId', '=', userId).execute();
+  await db
+    .updateTable('reviewReports')
+    .set({ reason: '' })
+    .where('reviewId', 'in', db.selectFrom('reviews').select('id').where('customerId', '=', userId))
+    .execute();
+}
+
 /** An open problem report stays in the queue with its category, because the kitchen may still need checking. */
 export async function eraseOperationsData(tx: Transaction, userId: string): Promise<void> {
   await eraseProblemReports(tx, userId);
   await eraseActionReasons(tx, userId);
-  await tx.db.deleteFrom('reviewReports').where('reporterId', '=', userId).execute();
+  await eraseReviewReports(tx, userId);
 }
 
 export async function exportOperationsData(db: Database, userId: string): Promise<object> {

@@ -7,7 +7,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
-import { IS_WAITING_CHEF } from './search-chefs';
+import { IS_WAITING_CHEF } from '../chefs';
 
 /** Counted from an order's ETA, or from a visit's planned end. */
 const OVERDUE_AFTER_MS = 2 * HOUR_MS;

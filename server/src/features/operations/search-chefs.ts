@@ -5,13 +5,11 @@ import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
+import { IS_WAITING_CHEF } from '../chefs';
 import { createContactFilter } from './contact-filter';
 import { presentChefListing } from './view-chef-case';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
-
-/** A suspended chef's new portrait waits until they are reinstated. */
-export const IS_WAITING_CHEF = sql<boolean>`chefs.submitted_at is not null and chefs.suspension_reason is null`;
 
 function createSearchFilter(text: string, countries: string[]): RawBuilder<boolean> {
   if (text === '') return IS_WAITING_CHEF;

@@ -7,10 +7,4 @@ export async function eraseOrderData({ db }: Transaction, userId: string): Promi
     .set({ note: '' })
     .where('engagementId', 'in', engagementIds)
     .execute();
-  // Exact distances from three kitchens would locate the erased address.
-  await db
-    .updateTable('orders')
-    .set({ roadDistanceMeters: 0 })
-    .where('engagementId', 'in', engagementIds)
-    .execute();
 }
