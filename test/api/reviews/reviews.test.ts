@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@chef-hire/core/common/durations';
-import {
-  eraseReviewData,
-  exportReviewData,
-  hideReview,
-} from '@chef-hire/server/features/reviews/index';
-import { runTransaction } from '@chef-hire/server/platform/database/transaction';
 import { describe, expect } from 'vitest';
 import { test } from '../../support/api-test';
 import { createParties, placeDeliveredOrder, placeOrder } from '../../support/engagements';
@@ -14,6 +8,7 @@ import { openSocket } from '../../support/socket-client';
 import type { TestServer } from '../../support/test-server';
 import { createCustomer, createOperator } from '../../support/users';
 import { sendMessage } from '../messages/conversations';
+import type { Client } from '../operations/desk-steps';
 import { uploadPhoto } from '../photos/photo-fixtures';
 
 const REVIEW = { stars: 4, text: 'Silky tofu, still hot.' };
@@ -37,6 +32,11 @@ async function createReviewedOrder(server: TestServer) {
   const scenario = await createReviewableOrder(server);
   const review = await scenario.customer.post(scenario.reviewPath, REVIEW);
   return { ...scenario, review, replyPath: `/api/kitchen/reviews/${review.id}/reply` };
+}
+
+function sendReviewDecision(operator: Client, reviewId: string, decision: string) {
+  const body = { decision, reason: 'I read it.' };
+  return operator.send('POST', `/api/operator/reviews/${reviewId}/decisions`, body);
 }
 
 describe('submitting', () => {
@@ -152,11 +152,10 @@ describe('editing', () => {
   }) => {
     const { customer, kitchen, review, reviewPath } = await createReviewedOrder(server);
     const operator = await createOperator(server);
-    const decision = { decision: 'hide', reason: 'It is spam.' };
 
     const statuses = await queueBehindLock(server, { table: 'chefs', id: kitchen.id }, [
       () => customer.send('PUT', reviewPath, { stars: 2 }),
-      () => operator.send('POST', `/api/operator/reviews/${review.id}/decisions`, decision),
+      () => sendReviewDecision(operator, review.id, 'hide'),
     ]);
 
     expect(statuses).toEqual([200, 204]);
@@ -257,7 +256,7 @@ describe('replies', () => {
 describe('hiding and personal data', () => {
   test('a hidden review leaves the list and the average', async ({ server }) => {
     const { review, listReviews, getChefProfile } = await createReviewedOrder(server);
-    await runTransaction(server.context, (tx) => hideReview(tx, review.id));
+    await sendReviewDecision(await createOperator(server), review.id, 'hide');
 
     expect((await listReviews()).items).toEqual([]);
     expect(await getChefProfile()).toMatchObject({ ratingAvg: null, ratingCount: 0 });
@@ -265,17 +264,17 @@ describe('hiding and personal data', () => {
 
   test('a hidden review cannot be edited', async ({ server }) => {
     const { review, customer, reviewPath } = await createReviewedOrder(server);
-    await runTransaction(server.context, (tx) => hideReview(tx, review.id));
+    await sendReviewDecision(await createOperator(server), review.id, 'hide');
 
     expect((await customer.send('PUT', reviewPath, { stars: 5 })).body.code).toBe('review_hidden');
   });
 
-  test("erasing a customer's data removes the text and the reply, and keeps the stars", async ({
+  test("a customer's deletion removes the text and the reply, and keeps the stars", async ({
     server,
   }) => {
     const { customer, chef, replyPath, listReviews } = await createReviewedOrder(server);
     await chef.post(replyPath, { text: 'Thank you, Pat!' });
-    await runTransaction(server.context, (tx) => eraseReviewData(tx, customer.id));
+    await customer.delete('/api/me');
 
     expect((await listReviews()).items).toMatchObject([{ stars: 4, text: '', reply: null }]);
   });
@@ -286,7 +285,7 @@ describe('hiding and personal data', () => {
     const { customer, chef, reviewPath } = await createReviewedOrder(server);
     await chef.post(reviewPath, { stars: 2 });
 
-    expect(await exportReviewData(server.db, customer.id)).toMatchObject({
+    expect((await customer.get('/api/me/data')).reviews).toMatchObject({
       reviewsOfChefs: [REVIEW],
       ratingsOfCustomers: [],
     });

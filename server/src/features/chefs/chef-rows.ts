@@ -66,5 +66,6 @@ export async function setChefRating(
   chefId: string,
   { ratingAvg, ratingCount }: Pick<Chef, 'ratingAvg' | 'ratingCount'>,
 ): Promise<void> {
-  await updateChef(tx, chefId, { ratingAvg, ratingCount });
+  const { userId } = await updateChef(tx, chefId, { ratingAvg, ratingCount });
+  tx.publishEvent([userId], { type: 'account' });
 }

@@ -21,6 +21,7 @@ export {
   type EngagementAccess,
   type EngagementRecord,
 } from './engagement-record';
+export { lockParties } from './lock-parties';
 export { collectMoveFacts } from './move-facts';
 export { eraseEngagementData, exportEngagementData } from './personal-data';
 export { publishChange, publishStatus } from './publish-events';

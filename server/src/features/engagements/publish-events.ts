@@ -28,9 +28,13 @@ export function publishStatus(
   });
 }
 
-/** Tells the parties to refetch after a change that is not a change of status. */
-export function publishChange(tx: Transaction, engagement: EngagementRecord): void {
-  tx.publishEvent(listPartyUserIds(engagement), {
+/** Tells `userIds` to refetch after a change that is not a change of status. */
+export function publishChange(
+  tx: Transaction,
+  engagement: EngagementRecord,
+  userIds = listPartyUserIds(engagement),
+): void {
+  tx.publishEvent(userIds, {
     type: 'changed',
     parentType: engagement.kind,
     parentId: engagement.id,

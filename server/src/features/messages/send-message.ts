@@ -12,6 +12,7 @@ import type { Viewer } from '../../platform/viewer';
 import {
   getEngagementForViewer,
   lockEngagementForViewer,
+  lockParties,
   type EngagementAccess,
   type EngagementRecord,
 } from '../engagements';
@@ -28,13 +29,7 @@ async function lockConversation(
   engagementId: string,
 ): Promise<EngagementAccess> {
   const { engagement } = await getEngagementForViewer(tx.db, engagementId, viewer);
-  await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('id', 'in', [engagement.customerId, engagement.chefUserId])
-    .orderBy('id')
-    .forShare()
-    .execute();
+  await lockParties(tx, engagement);
   return lockEngagementForViewer(tx, engagementId, viewer);
 }
 

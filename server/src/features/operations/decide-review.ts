@@ -1,9 +1,9 @@
 import type { ReviewDecisionInput } from '@chef-hire/core/operations/review-cases';
 import type { Transaction } from '../../platform/database/transaction';
-import { ConflictError, NotFoundError } from '../../platform/errors';
+import { ConflictError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
 import { notifyUser } from '../notifications';
-import { hideReview } from '../reviews';
+import { hideReview, lockCustomerReview } from '../reviews';
 import { logEngagementAction } from './action-log';
 import { getEngagementForOperator } from './engagement-access';
 
@@ -14,13 +14,7 @@ export async function decideReview(
   reviewId: string,
   { decision, reason }: ReviewDecisionInput,
 ): Promise<void> {
-  const review = await tx.db
-    .selectFrom('reviews')
-    .select(['engagementId', 'hiddenAt'])
-    .where('id', '=', reviewId)
-    .where('authorRole', '=', 'customer')
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new NotFoundError('review'));
+  const review = await lockCustomerReview(tx, reviewId);
   if (review.hiddenAt) throw new ConflictError('review_hidden', 'This review is already hidden.');
   const engagement = await getEngagementForOperator(tx.db, review.engagementId, operator);
 
@@ -33,7 +27,7 @@ export async function decideReview(
   await logEngagementAction(tx, operator, engagement, { kind: `${decision}_review`, reason });
   if (decision === 'keep') return;
 
-  await hideReview(tx, reviewId);
+  await hideReview(tx, review);
   notifyUser(tx, engagement.customerId, {
     app: 'customer',
     channels: ['contact'],

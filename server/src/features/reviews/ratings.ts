@@ -4,7 +4,7 @@ import type { Database } from '../../platform/database/connection';
 import type { DB, Reviews } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import { setUserRating } from '../accounts';
-import { lockChef, setChefRating } from '../chefs';
+import { setChefRating } from '../chefs';
 
 /** The subject of a review is the party who is not its author. */
 type ReviewParties = Pick<Selectable<Reviews>, 'authorRole' | 'chefId' | 'customerId'>;
@@ -38,33 +38,15 @@ export async function summarizeRatings(reviews: ReviewQuery): Promise<RatingSumm
   };
 }
 
-async function refreshChefRating(tx: Transaction, chefId: string): Promise<void> {
-  const chef = await lockChef(tx, chefId);
-  const { ratingAvg, ratingCount } = await summarizeRatings(selectPublicReviews(tx.db, chefId));
-  await setChefRating(tx, chefId, { ratingAvg, ratingCount });
-  tx.publishEvent([chef.userId], { type: 'account' });
-}
-
-async function refreshCustomerRating(tx: Transaction, customerId: string): Promise<void> {
-  // lockUser would answer the chef with a 401 if the customer had deleted their account.
-  const customer = await tx.db
-    .selectFrom('users')
-    .select('deletedAt')
-    .where('id', '=', customerId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  if (customer.deletedAt) return;
-
-  const { ratingAvg, ratingCount } = await summarizeRatings(
-    selectVisibleReviews(tx.db, 'chef').where('customerId', '=', customerId),
-  );
-  await setUserRating(tx, customerId, { ratingAvg, ratingCount });
-  tx.publishEvent([customerId], { type: 'account' });
-}
-
-/** Recounts under the subject's row lock, so that simultaneous reviews are all counted. */
-export function refreshSubjectRating(tx: Transaction, review: ReviewParties): Promise<void> {
-  return review.authorRole === 'customer'
-    ? refreshChefRating(tx, review.chefId)
-    : refreshCustomerRating(tx, review.customerId);
+/** The caller holds the subject's lock, so that simultaneous reviews are all counted. */
+export async function refreshSubjectRating(
+  tx: Transaction,
+  { authorRole, chefId, customerId }: ReviewParties,
+): Promise<void> {
+  if (authorRole === 'customer') {
+    await setChefRating(tx, chefId, await summarizeRatings(selectPublicReviews(tx.db, chefId)));
+  } else {
+    const ratings = selectVisibleReviews(tx.db, 'chef').where('customerId', '=', customerId);
+    await setUserRating(tx, customerId, await summarizeRatings(ratings));
+  }
 }

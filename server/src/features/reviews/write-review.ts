@@ -11,10 +11,24 @@ import { ConflictError, InvalidFieldError, NotFoundError } from '../../platform/
 import type { Viewer } from '../../platform/viewer';
 import { lockUser } from '../accounts';
 import { lockChef } from '../chefs';
-import { publishChange } from '../engagements';
+import { getEngagementForViewer, lockParties, publishChange } from '../engagements';
 import { attachPhotos, deletePhotos } from '../photos';
 import { getAuthorship, presentOwnReview, type Authorship, type Review } from './own-review';
 import { refreshSubjectRating } from './ratings';
+
+/** Keeps out the other reviews of both parties, their account deletions, and an operator's decision. */
+async function lockAuthorship(
+  tx: Transaction,
+  viewer: Viewer,
+  engagementId: string,
+): Promise<Authorship> {
+  const { engagement } = await getEngagementForViewer(tx.db, engagementId, viewer);
+  await lockParties(tx, engagement);
+  // Throws if the author's account was deleted during the wait.
+  await lockUser(tx, viewer.userId);
+  await lockChef(tx, engagement.chefId);
+  return getAuthorship(tx.db, viewer, engagementId);
+}
 
 function hasSameContent({ stars, text, photoIds }: Review, input: ReviewInput): boolean {
   return isDeepStrictEqual({ stars, text, photoIds }, input);
@@ -35,8 +49,7 @@ export async function submitReview(
   engagementId: string,
   input: ReviewInput,
 ): Promise<OwnReview> {
-  await lockUser(tx, viewer.userId);
-  const authorship = await getAuthorship(tx.db, viewer, engagementId);
+  const authorship = await lockAuthorship(tx, viewer, engagementId);
   const { engagement, authorRole, review: savedReview } = authorship;
   const { chefId, customerId, kind } = engagement;
   assertAllowedContent(authorship, input);
@@ -55,7 +68,8 @@ export async function submitReview(
     .returningAll()
     .executeTakeFirstOrThrow();
   await refreshSubjectRating(tx, review);
-  publishChange(tx, engagement);
+  // Only the author is told, so that a customer cannot tie a rating to its chef.
+  publishChange(tx, engagement, [viewer.userId]);
   return presentOwnReview(review, tx.now);
 }
 
@@ -65,31 +79,28 @@ export async function editReview(
   engagementId: string,
   input: ReviewInput,
 ): Promise<OwnReview> {
-  await lockUser(tx, viewer.userId);
-  const authorship = await getAuthorship(tx.db, viewer, engagementId);
+  const authorship = await lockAuthorship(tx, viewer, engagementId);
   if (!authorship.review) throw new NotFoundError('review');
   assertAllowedContent(authorship, input);
 
   const savedReview = presentOwnReview(authorship.review, tx.now);
   if (hasSameContent(authorship.review, input)) return savedReview;
-  if (tx.now >= new Date(savedReview.editableUntil)) {
+  if (savedReview.isHidden) {
+    throw new ConflictError('review_hidden', 'This review was hidden and cannot be edited.');
+  }
+  if (!savedReview.isEditable) {
     throw new ConflictError(
       'edit_period_over',
       `A review can be edited for ${REVIEW_EDIT_DAYS} days.`,
     );
   }
 
-  // The chef is locked before the review's row, which is the order that account deletion takes.
-  if (authorship.authorRole === 'customer') await lockChef(tx, authorship.engagement.chefId);
   const review = await tx.db
     .updateTable('reviews')
     .set({ ...input, editedAt: tx.now })
     .where('id', '=', savedReview.id)
-    .where('hiddenAt', 'is', null)
     .returningAll()
-    .executeTakeFirst();
-  if (!review)
-    throw new ConflictError('review_hidden', 'This review was hidden and cannot be edited.');
+    .executeTakeFirstOrThrow();
 
   const removedPhotoIds = savedReview.photoIds.filter((id) => !input.photoIds.includes(id));
   await attachPhotos(tx, viewer.userId, input.photoIds, 'public', 'photoIds');
