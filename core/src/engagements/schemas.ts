@@ -22,8 +22,8 @@ const paymentSchema = z.object({
   state: z
     .enum(['pending', 'held', 'captured', 'released'])
     .describe('released: the hold was let go and no money was taken'),
-  cardBrand: z.string(),
-  cardLastDigits: z.string(),
+  cardBrand: z.string().describe('Empty for a chef or courier'),
+  cardLastDigits: z.string().describe('Empty for a chef or courier'),
 });
 
 const refundSchema = z.object({

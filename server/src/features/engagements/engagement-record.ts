@@ -69,16 +69,14 @@ export async function lockEngagement(
 }
 
 /** Throws `NotFoundError` for a stranger. An operator who is also a party acts as that party. */
-export function getViewerRole(
-  engagement: EngagementRecord,
-  viewer: Pick<Viewer, 'userId' | 'isOperator'>,
-): Role {
+export function getViewerRole(engagement: EngagementRecord, viewer: Viewer): Role {
   if (engagement.customerId === viewer.userId) return 'customer';
   if (engagement.status !== 'draft') {
     if (engagement.chefUserId === viewer.userId) return 'chef';
     if (engagement.courierUserId === viewer.userId) return 'courier';
-    if (viewer.isOperator) return 'operator';
   }
+  // A draft reaches the operator's queue when its hold cannot be released.
+  if (viewer.isOperator) return 'operator';
   throw createEngagementNotFoundError();
 }
 

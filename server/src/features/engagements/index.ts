@@ -27,7 +27,7 @@ export { eraseEngagementData, exportEngagementData } from './personal-data';
 export { publishChange, publishStatus } from './publish-events';
 export { getAmountDue, recordRefund, recordSettledMoney, type Refund } from './record-money';
 export { recordStatus } from './record-status';
-export { viewEngagement } from './view-engagement';
+export { viewEngagement, viewEngagementAs } from './view-engagement';
 
 export const engagementsFeature: Feature = {
   routes: [registerEngagementRoutes],

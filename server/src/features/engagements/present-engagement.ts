@@ -9,12 +9,18 @@ import type { EngagementDetailRow } from './detail-query';
 import { collectMoveFacts } from './move-facts';
 import { presentBooking } from './present-booking';
 import { presentOrder } from './present-order';
-import { canSeeCustomerAddress, canSeeDietaryData } from './visibility';
+import { canSeeCard, canSeeCustomerAddress, canSeeDietaryData } from './visibility';
 
 function getPaymentState(row: EngagementDetailRow): NonNullable<Engagement['payment']>['state'] {
   if (row.status === 'draft') return 'pending';
   if (row.capturedAt) return 'captured';
   return row.returnedTotal === row.total ? 'released' : 'held';
+}
+
+function presentPayment(row: EngagementDetailRow, role: Role): Engagement['payment'] {
+  if (!row.attempt) return null;
+  const card = canSeeCard(role) ? row.attempt : { cardBrand: '', cardLastDigits: '' };
+  return { ...card, state: getPaymentState(row) };
 }
 
 function listPriceLines({ order, booking, total }: EngagementDetailRow): Engagement['priceLines'] {
@@ -65,7 +71,7 @@ export function presentEngagement(row: EngagementDetailRow, role: Role, now: Dat
     total: row.total,
     currency: row.currency,
     priceLines: listPriceLines(row),
-    payment: row.attempt && { ...row.attempt, state: getPaymentState(row) },
+    payment: presentPayment(row, role),
     refunds: row.refunds.map((refund) => ({
       ...refund,
       reason: presentReason(refund.reason),

@@ -1,8 +1,10 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import type { Role } from '@chef-hire/core/engagements/statuses';
 import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/database/connection';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Viewer } from '../../platform/viewer';
-import { selectEngagementDetails } from './detail-query';
+import { selectEngagementDetails, type EngagementDetailRow } from './detail-query';
 import { createEngagementNotFoundError, getViewerRole } from './engagement-record';
 import { matchParty } from './party-filter';
 import { presentEngagement } from './present-engagement';
@@ -12,14 +14,31 @@ const selectDetailsById = precompileQuery(
     selectEngagementDetails(db).where('engagements.id', '=', engagementId),
 );
 
-export async function viewEngagement(
-  { db, clock }: Context,
-  viewer: Pick<Viewer, 'userId' | 'isOperator'>,
+async function getEngagementDetails(
+  db: Database,
   engagementId: string,
-): Promise<Engagement> {
+): Promise<EngagementDetailRow> {
   const [row] = await selectDetailsById(db, { engagementId });
   if (!row) throw createEngagementNotFoundError();
+  return row;
+}
+
+export async function viewEngagement(
+  { db, clock }: Context,
+  viewer: Viewer,
+  engagementId: string,
+): Promise<Engagement> {
+  const row = await getEngagementDetails(db, engagementId);
   return presentEngagement(row, getViewerRole(row, viewer), clock.now());
+}
+
+/** The caller has checked that the reader has `role`. */
+export async function viewEngagementAs(
+  { db, clock }: Context,
+  role: Role,
+  engagementId: string,
+): Promise<Engagement> {
+  return presentEngagement(await getEngagementDetails(db, engagementId), role, clock.now());
 }
 
 /** All of a chef's or courier's active engagements, unanswered ones first. Not paged, so that none can be overlooked. */

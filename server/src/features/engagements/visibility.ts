@@ -27,3 +27,7 @@ export function canSeeKitchenAddress(engagement: EngagementRecord, role: Role, n
 export function canSeeDietaryData(role: Role): boolean {
   return role !== 'courier';
 }
+
+export function canSeeCard(role: Role): boolean {
+  return role === 'customer' || role === 'operator';
+}

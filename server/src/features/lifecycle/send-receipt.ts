@@ -6,7 +6,7 @@ import {
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { formatMoney } from '@chef-hire/core/money/format-money';
 import type { Context } from '../../platform/context';
-import { viewEngagement } from '../engagements';
+import { viewEngagementAs } from '../engagements';
 import type { EngagementJobPayload } from './jobs';
 
 function listItemLines({ order, currency }: Engagement, description: string): string[] {
@@ -47,15 +47,15 @@ export async function sendReceipt(
   context: Context,
   { engagementId }: EngagementJobPayload,
 ): Promise<void> {
-  const { userId, email, description } = await context.db
+  const { email, description } = await context.db
     .selectFrom('engagements')
     .innerJoin('users', 'users.id', 'engagements.customerId')
-    .select(['users.id as userId', 'users.email', 'engagements.description'])
+    .select(['users.email', 'engagements.description'])
     .where('engagements.id', '=', engagementId)
     .executeTakeFirstOrThrow();
   if (!email) return;
 
-  const engagement = await viewEngagement(context, { userId, isOperator: false }, engagementId);
+  const engagement = await viewEngagementAs(context, 'customer', engagementId);
   const subject = `${engagement.refundTotal > 0 ? 'Refund' : 'Receipt'} for ${engagement.kind} ${engagement.shortCode} from ${engagement.chef.displayName}`;
   const paragraphs = [
     [subject],

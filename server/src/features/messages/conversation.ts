@@ -4,6 +4,7 @@ import type { Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
 import type { Messages } from '../../platform/database/tables.gen';
+import type { Viewer } from '../../platform/viewer';
 import { isBlocked } from '../blocks';
 import type { EngagementAccess } from '../engagements';
 
@@ -35,6 +36,7 @@ export async function findSendRefusal(
 /** Newest first. A courier gets only their own notices, because any other message can mention an allergy. */
 export async function listMessages(
   db: Database,
+  viewer: Viewer,
   { engagement, role }: EngagementAccess,
   cursor: string | undefined,
 ): Promise<Page<Message>> {
@@ -44,7 +46,7 @@ export async function listMessages(
     .where('engagementId', '=', engagement.id)
     .orderBy('sequence', 'desc')
     .limit(PAGE_QUERY_LIMIT);
-  if (role === 'courier') query = query.where('authorId', '=', engagement.courierUserId);
+  if (role === 'courier' && !viewer.isOperator) query = query.where('authorId', '=', viewer.userId);
   if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, messageSequenceSchema));
 
   const rows = await query.execute();

@@ -87,12 +87,9 @@ export function registerReadingRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      const access = await getEngagementForViewer(
-        context.db,
-        request.params.id,
-        getViewer(request),
-      );
-      const page = await listMessages(context.db, access, request.query.cursor);
+      const viewer = getViewer(request);
+      const access = await getEngagementForViewer(context.db, request.params.id, viewer);
+      const page = await listMessages(context.db, viewer, access, request.query.cursor);
       return { ...page, sendRefusal: await findSendRefusal(context.db, access) };
     },
   );

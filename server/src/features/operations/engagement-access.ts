@@ -1,17 +1,15 @@
-import type { Role } from '@chef-hire/core/engagements/statuses';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 import { ForbiddenError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
-import {
-  getEngagementForViewer,
-  lockEngagementForViewer,
-  type EngagementRecord,
-} from '../engagements';
+import { getEngagement, lockEngagement, type EngagementRecord } from '../engagements';
 
-/** Stops an operator from refunding themselves, or from closing a complaint about their own kitchen. */
-export function assertNotParty(role: Role): void {
-  if (role === 'operator') return;
+/**
+ * Stops an operator from refunding themselves, or from closing a complaint about their own kitchen.
+ * A courier does not count, because a chef can make anybody their courier.
+ */
+function assertNotParty({ customerId, chefUserId }: EngagementRecord, { userId }: Viewer): void {
+  if (userId !== customerId && userId !== chefUserId) return;
   throw new ForbiddenError(
     "You're part of this order or booking, so another operator must handle it.",
     'own_engagement',
@@ -23,8 +21,8 @@ export async function getEngagementForOperator(
   engagementId: string,
   operator: Viewer,
 ): Promise<EngagementRecord> {
-  const { engagement, role } = await getEngagementForViewer(db, engagementId, operator);
-  assertNotParty(role);
+  const engagement = await getEngagement(db, engagementId);
+  assertNotParty(engagement, operator);
   return engagement;
 }
 
@@ -33,7 +31,7 @@ export async function lockEngagementForOperator(
   engagementId: string,
   operator: Viewer,
 ): Promise<EngagementRecord> {
-  const { engagement, role } = await lockEngagementForViewer(tx, engagementId, operator);
-  assertNotParty(role);
+  const engagement = await lockEngagement(tx, engagementId);
+  assertNotParty(engagement, operator);
   return engagement;
 }

@@ -2,23 +2,19 @@ import type { EngagementCase } from '@chef-hire/core/operations/engagement-cases
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import type { Viewer } from '../../platform/viewer';
-import { viewEngagement } from '../engagements';
+import { viewEngagementAs } from '../engagements';
 import { findSettlement } from '../payments';
-import { assertNotParty } from './engagement-access';
+import { getEngagementForOperator } from './engagement-access';
 import { listProblemReports } from './problem-reports';
 import { loadRefundBasis } from './refund-basis';
 
-async function getCustomer(
-  db: Database,
-  engagementId: string,
-): Promise<EngagementCase['customer']> {
-  const { name, authId, email, phone } = await db
-    .selectFrom('engagements')
-    .innerJoin('users', 'users.id', 'engagements.customerId')
-    .select(['name', 'authId', 'email', 'phone'])
-    .where('engagements.id', '=', engagementId)
+async function getCustomer(db: Database, customerId: string): Promise<EngagementCase['customer']> {
+  const { name, authId, phone } = await db
+    .selectFrom('users')
+    .select(['name', 'authId', 'phone'])
+    .where('id', '=', customerId)
     .executeTakeFirstOrThrow();
-  return { name, contacts: [...new Set([authId ?? '', email ?? '', phone])].filter(Boolean) };
+  return { name, contacts: [...new Set([authId ?? '', phone])].filter(Boolean) };
 }
 
 async function listMealIdsOnMenu(db: Database, engagementId: string): Promise<string[]> {
@@ -52,11 +48,11 @@ export async function viewEngagementCase(
   engagementId: string,
 ): Promise<EngagementCase> {
   const { db } = context;
-  const engagement = await viewEngagement(context, operator, engagementId);
-  assertNotParty(engagement.viewerRole);
+  const { customerId } = await getEngagementForOperator(db, engagementId, operator);
+  const engagement = await viewEngagementAs(context, 'operator', engagementId);
 
   const [customer, problems, refundBasis, listedMealIds, settlementFailure] = await Promise.all([
-    getCustomer(db, engagementId),
+    getCustomer(db, customerId),
     listProblemReports(db, { engagementId }),
     loadRefundBasis(db, engagementId),
     listMealIdsOnMenu(db, engagementId),
