@@ -34,7 +34,8 @@ export async function sharePosition(
     const etaAt = addMilliseconds(tx.now, travelMinutes * MINUTE_MS);
     await tx.db
       .updateTable('orders')
-      .set({ ...coordinates, etaAt })
+      // This ETA includes no stated delay, so withdrawing one later must not move it.
+      .set({ ...coordinates, etaAt, delayMinutes: 0 })
       .where('engagementId', '=', engagementId)
       .execute();
     publishStatus(tx, lockedAccess.engagement, { ...coordinates, etaAt: etaAt.toISOString() });
