@@ -3,6 +3,7 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@chef-hire/core/accounts/sig
 import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from '@chef-hire/core/common/durations';
 import type { Context } from '../../platform/context';
 import { InvalidFieldError, UnavailableError } from '../../platform/errors';
+import { getClientNetwork } from '../../platform/http/client-network';
 import type { RateLimit } from '../../platform/rate-limiter';
 import { isEmailContact, isPhoneNumberInCountries, parseContact } from '../accounts';
 import { computeKeyedHash } from './keyed-hash';
@@ -87,7 +88,7 @@ export async function requestCode(
   const channel = isEmailContact(authId)
     ? createMailChannel(context, authId)
     : createSmsChannel(context, authId);
-  await consumeRequestQuota(context, IP_ADDRESS_LIMIT, ipAddress);
+  await consumeRequestQuota(context, IP_ADDRESS_LIMIT, getClientNetwork(ipAddress));
   await consumeRequestQuota(context, CONTACT_LIMIT, authId);
 
   const id = randomUUID();

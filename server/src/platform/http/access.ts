@@ -5,6 +5,7 @@ import { ForbiddenError, UnauthorizedError } from '../errors';
 import type { RateLimit } from '../rate-limiter';
 import type { Viewer } from '../viewer';
 import type { Api } from './api';
+import { getClientNetwork } from './client-network';
 
 /** `public` ignores a token, and `optional` reads it if one is sent. */
 type Access = 'public' | 'optional' | 'user' | 'operator';
@@ -45,7 +46,7 @@ export function registerAccessControl(
   api.addHook('onRequest', async (request, reply) => {
     // A route that serves something cacheable overrides this header.
     reply.header('cache-control', 'no-store');
-    await context.rateLimiter.consumeQuota(requestLimit, request.ip);
+    await context.rateLimiter.consumeQuota(requestLimit, getClientNetwork(request.ip));
 
     const access = request.routeOptions.config.access ?? DEFAULT_ACCESS;
     if (access === 'public' || request.is404) return;
