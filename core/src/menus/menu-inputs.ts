@@ -57,7 +57,7 @@ export const mealInputSchema = z
   });
 export type MealInput = z.infer<typeof mealInputSchema>;
 
-export const availabilitySchema = z.object({ available: z.boolean() });
+export const mealAvailabilitySchema = z.object({ available: z.boolean() });
 
 export const sortOrderSchema = z.object({
   ids: createUniqueListSchema(idSchema, MAX_MEAL_COUNT).describe('Every item, in its new order'),

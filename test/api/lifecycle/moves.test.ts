@@ -124,7 +124,7 @@ test('the deadline job declines an unanswered order without a sweep', async ({ s
   server.clock.advanceBy(15 * MINUTE_MS);
   await sql`
     select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
-    from graphile_worker.jobs where task_identifier = 'expire-request'
+    from graphile_worker.jobs where task_identifier = 'expire_request'
   `.execute(server.db);
   await server.waitForJobs();
 

@@ -8,7 +8,7 @@ import type { RateLimit } from '../../platform/rate-limiter';
 import { deleteAccount } from './delete-account';
 import { exportPersonalData } from './export-personal-data';
 
-const tags = ['Account'];
+const tags = ['Accounts'];
 
 const DOWNLOAD_LIMIT: RateLimit = {
   name: 'data_downloads',
@@ -23,7 +23,7 @@ export function registerAccountClosureRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'downloadPersonalData',
-        summary: 'Get everything that is stored about the caller',
+        summary: 'Get everything that is stored about you',
         tags,
         response: { 200: z.record(z.string(), z.unknown()) },
       },
@@ -40,7 +40,7 @@ export function registerAccountClosureRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'deleteAccount',
-        summary: "Erase the caller's account, unless it has active work or a pending payment",
+        summary: 'Erase your account, unless it has active work or a pending payment',
         tags,
         response: { 204: noContentSchema },
       },

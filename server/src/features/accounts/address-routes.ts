@@ -10,7 +10,7 @@ import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
 
-const tags = ['Account'];
+const tags = ['Accounts'];
 
 export function registerAddressRoutes(api: Api, context: Context): void {
   api.get(
@@ -18,7 +18,7 @@ export function registerAddressRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'listAddresses',
-        summary: "List the caller's addresses, the default first",
+        summary: 'List your addresses, the default first',
         tags,
         response: { 200: createListSchema(savedAddressSchema) },
       },

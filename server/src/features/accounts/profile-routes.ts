@@ -5,7 +5,7 @@ import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
 import { getProfile, updateProfile } from './profile';
 
-const tags = ['Account'];
+const tags = ['Accounts'];
 
 export function registerProfileRoutes(api: Api, context: Context): void {
   api.get(
@@ -13,7 +13,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'getProfile',
-        summary: "Get the caller's profile and roles",
+        summary: 'Get your profile and roles',
         tags,
         response: { 200: profileSchema },
       },
@@ -26,7 +26,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'updateProfile',
-        summary: "Change the given fields of the caller's profile",
+        summary: 'Change the given fields of your profile',
         tags,
         body: profileInputSchema.partial(),
         response: { 200: profileSchema },

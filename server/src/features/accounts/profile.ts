@@ -24,12 +24,12 @@ export async function getProfile(db: Database, viewer: Viewer): Promise<Profile>
     .selectFrom('users')
     .leftJoin('chefs', 'chefs.userId', 'users.id')
     .select(PROFILE_COLUMNS)
-    .select((expression) => [
+    .select((builder) => [
       'chefs.id as chefId',
       'chefs.active as isAdmittedChef',
-      expression
+      builder
         .exists(
-          expression
+          builder
             .selectFrom('couriers')
             .select('couriers.id')
             .whereRef('couriers.authId', '=', 'users.authId'),

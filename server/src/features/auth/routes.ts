@@ -52,7 +52,7 @@ export function registerAuthRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'signOut',
-        summary: "Revoke the caller's token, close its sockets and drop its push token",
+        summary: 'Revoke your token, close its sockets and drop its push token',
         tags,
         response: { 204: noContentSchema },
       },

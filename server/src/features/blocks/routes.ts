@@ -33,7 +33,7 @@ export function registerBlockRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'listBlocks',
-        summary: 'List the blocks that the caller made, newest first',
+        summary: 'List the blocks that you made, newest first',
         tags,
         querystring: pageQuerySchema,
         response: { 200: createPageSchema(blockSchema) },
@@ -47,7 +47,7 @@ export function registerBlockRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'deleteBlock',
-        summary: 'Remove a block that the caller made',
+        summary: 'Remove a block that you made',
         tags,
         params: idParamsSchema,
         response: { 204: noContentSchema },

@@ -7,7 +7,7 @@ import type { PostalAddress } from '@chef-hire/core/places/address';
 import type { Database } from '../../platform/database/connection';
 import { ConflictError } from '../../platform/errors';
 import type { Chef } from '../chefs';
-import { loadBookingCalendar } from './load-calendar';
+import { getBookingCalendar } from './get-booking-calendar';
 
 interface BookingRequest extends Pick<
   BookingDraft,
@@ -43,7 +43,7 @@ export async function quoteBooking(
   const { hourlyRate, minHours, guestFee, includesIngredients } = chef;
   const { billedHours, visitPrice, total } = estimateBooking(chef, request);
   const series = { ...request, billedHours, timeZone: venue.timeZone };
-  const calendar = await loadBookingCalendar(db, chef, now);
+  const calendar = await getBookingCalendar(db, chef, now);
   return {
     total,
     terms: { hourlyRate, minHours, guestFee, includesIngredients, visitPrice },

@@ -8,10 +8,10 @@ import type { Api } from '../../platform/http/api';
 import { getActiveChef } from '../chefs';
 import { viewEngagement } from '../engagements';
 import { createCalendarFile } from './create-calendar-file';
-import { loadBookingCalendar } from './load-calendar';
+import { getBookingCalendar } from './get-booking-calendar';
 import { saveBookingDraft } from './save-booking-draft';
 
-const tags = ['bookings'];
+const tags = ['Bookings'];
 
 export function registerBookingRoutes(api: Api, context: Context): void {
   api.get(
@@ -29,7 +29,7 @@ export function registerBookingRoutes(api: Api, context: Context): void {
       const now = context.clock.now();
       const chef = await getActiveChef(context.db, request.params.id);
       return {
-        ...(await loadBookingCalendar(context.db, chef, now)),
+        ...(await getBookingCalendar(context.db, chef, now)),
         serverTime: now.toISOString(),
       };
     },

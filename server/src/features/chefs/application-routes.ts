@@ -11,6 +11,8 @@ import { presentKitchen } from './present-chef';
 import { submitApplication } from './submit-application';
 import { updateDocuments } from './update-documents';
 
+const tags = ['Chefs'];
+
 export function registerApplicationRoutes(api: Api, context: Context): void {
   api.get(
     '/api/kitchen',
@@ -18,7 +20,7 @@ export function registerApplicationRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'getKitchen',
         summary: 'Get your own kitchen and the state of its application',
-        tags: ['Kitchen'],
+        tags,
         response: { 200: kitchenSchema },
       },
     },
@@ -34,7 +36,7 @@ export function registerApplicationRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'createKitchen',
         summary: 'Start an application as a chef',
-        tags: ['Kitchen'],
+        tags,
         body: newKitchenSchema,
         response: { 200: kitchenSchema },
       },
@@ -52,7 +54,7 @@ export function registerApplicationRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'updateKitchenDocuments',
         summary: 'Set your permit number, ID and selfie',
-        tags: ['Kitchen'],
+        tags,
         body: kitchenDocumentsSchema,
         response: { 200: kitchenSchema },
       },
@@ -69,7 +71,7 @@ export function registerApplicationRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'submitApplication',
         summary: 'Ask an operator to admit or verify you',
-        tags: ['Kitchen'],
+        tags,
         response: { 200: kitchenSchema },
       },
     },

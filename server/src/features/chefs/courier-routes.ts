@@ -10,6 +10,8 @@ import type { RateLimit } from '../../platform/rate-limiter';
 import { getOwnChef } from './chef-rows';
 import { inviteCourier, listCouriers, removeCourier } from './manage-couriers';
 
+const tags = ['Chefs'];
+
 /** An invitation sends a message to any contact that the chef types. */
 const INVITATION_LIMIT: RateLimit = {
   name: 'courier_invitations',
@@ -25,7 +27,7 @@ export function registerCourierRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'listCouriers',
         summary: 'List your couriers',
-        tags: ['Kitchen'],
+        tags,
         response: { 200: createListSchema(courierSchema) },
       },
     },
@@ -41,7 +43,7 @@ export function registerCourierRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'inviteCourier',
         summary: 'Make whoever signs in with a contact your courier',
-        tags: ['Kitchen'],
+        tags,
         body: courierInvitationSchema,
         response: { 200: courierSchema },
       },
@@ -59,7 +61,7 @@ export function registerCourierRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'removeCourier',
         summary: 'Remove a courier. Their deliveries return to you',
-        tags: ['Kitchen'],
+        tags,
         params: idParamsSchema,
         response: { 204: noContentSchema },
       },

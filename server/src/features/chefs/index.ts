@@ -3,7 +3,7 @@ import { createJobHandler } from '../../platform/jobs/job';
 import { registerApplicationRoutes } from './application-routes';
 import { registerCourierRoutes } from './courier-routes';
 import { eraseExpiredIdentityPhotos } from './identity-photos';
-import { registerProfileRoutes } from './profile-routes';
+import { registerChefProfileRoutes } from './chef-profile-routes';
 import { registerScheduleRoutes } from './schedule-routes';
 import { SEND_COURIER_INVITATION_JOB, sendCourierInvitation } from './send-courier-invitation';
 
@@ -30,7 +30,7 @@ export { IS_WAITING_CHEF } from './submit-application';
 export const chefsFeature: Feature = {
   routes: [
     registerApplicationRoutes,
-    registerProfileRoutes,
+    registerChefProfileRoutes,
     registerScheduleRoutes,
     registerCourierRoutes,
   ],

@@ -3,6 +3,7 @@ import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
 import { getOpenState } from '@chef-hire/core/hours/opening';
 import type { Region } from '@chef-hire/core/places/place';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import type { Chef } from './chef-rows';
 
@@ -10,7 +11,7 @@ export function listRegionsByCode(db: Database, codes: string[]): Promise<Region
   return db
     .selectFrom('regions')
     .select(['code', 'name'])
-    .where('code', '=', (builder) => builder.fn.any(builder.val(codes)))
+    .where('code', '=', sql<string>`any(${codes})`)
     .orderBy('name')
     .execute();
 }

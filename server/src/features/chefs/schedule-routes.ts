@@ -11,6 +11,8 @@ import type { Api } from '../../platform/http/api';
 import { updateChef } from './chef-rows';
 import { editKitchen } from './edit-kitchen';
 
+const tags = ['Chefs'];
+
 export function registerScheduleRoutes(api: Api, context: Context): void {
   api.put(
     '/api/kitchen/opening-hours',
@@ -18,7 +20,7 @@ export function registerScheduleRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'updateOpeningHours',
         summary: 'Set your weekly opening hours',
-        tags: ['Kitchen'],
+        tags,
         body: openingHoursSchema,
         response: { 200: kitchenSchema },
       },
@@ -35,7 +37,7 @@ export function registerScheduleRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'pauseKitchen',
         summary: 'Pause new orders for a while, or resume them',
-        tags: ['Kitchen'],
+        tags,
         body: pauseSchema,
         response: { 200: kitchenSchema },
       },
@@ -54,7 +56,7 @@ export function registerScheduleRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'updateBookingSettings',
         summary: 'Set your booking terms, booking hours and days off',
-        tags: ['Kitchen'],
+        tags,
         body: bookingSettingsSchema,
         response: { 200: kitchenSchema },
       },

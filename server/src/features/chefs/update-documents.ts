@@ -20,7 +20,7 @@ export async function updateDocuments(
     await attachPhotos(tx, chef.userId, [photoId], 'operators', field);
     changes[field] = photoId;
     // Images that are never submitted expire too.
-    if (!chef.submittedAt) changes.identityPhotosExpireAt = computeIdentityPhotoExpiry(tx.now);
+    changes.identityPhotosExpireAt = computeIdentityPhotoExpiry(tx.now);
   }
 
   const updatedChef = await updateChef(tx, chef.id, changes);

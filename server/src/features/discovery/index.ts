@@ -1,11 +1,11 @@
 import type { Feature } from '../../platform/feature';
 import { createJobHandler } from '../../platform/jobs/job';
 import { PRUNE_VOCABULARY_JOB, pruneVocabulary } from './prune-vocabulary';
-import { registerFavouriteRoutes, registerSearchRoutes } from './routes';
+import { registerDiscoveryRoutes } from './routes';
 
 export { eraseDiscoveryData, exportDiscoveryData } from './personal-data';
 
 export const discoveryFeature: Feature = {
-  routes: [registerSearchRoutes, registerFavouriteRoutes],
+  routes: [registerDiscoveryRoutes],
   jobs: [createJobHandler(PRUNE_VOCABULARY_JOB, pruneVocabulary)],
 };

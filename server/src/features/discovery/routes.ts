@@ -14,7 +14,7 @@ import { searchChefs } from './search-chefs';
 
 const tags = ['Discovery'];
 
-export function registerSearchRoutes(api: Api, context: Context): void {
+export function registerDiscoveryRoutes(api: Api, context: Context): void {
   api.get(
     '/api/chefs',
     {
@@ -29,9 +29,7 @@ export function registerSearchRoutes(api: Api, context: Context): void {
     },
     (request) => searchChefs(context, request.query, request.viewer?.userId ?? null),
   );
-}
 
-export function registerFavouriteRoutes(api: Api, context: Context): void {
   api.get(
     '/api/me/favourites',
     {
@@ -62,7 +60,7 @@ export function registerFavouriteRoutes(api: Api, context: Context): void {
     async (request, reply) => {
       const { userId } = getViewer(request);
       await runTransaction(context, (tx) => addFavourite(tx, userId, request.params.id));
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 
@@ -79,7 +77,7 @@ export function registerFavouriteRoutes(api: Api, context: Context): void {
     },
     async (request, reply) => {
       await removeFavourite(context.db, getViewer(request).userId, request.params.id);
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 }

@@ -9,6 +9,8 @@ import { getBalance } from './balances';
 import { exportLedgerCsv } from './export-ledger';
 import { listWeeks } from './list-weeks';
 
+const tags = ['Earnings'];
+
 export function registerEarningsRoutes(api: Api, { db, settings }: Context): void {
   api.get(
     '/api/kitchen/earnings',
@@ -16,7 +18,7 @@ export function registerEarningsRoutes(api: Api, { db, settings }: Context): voi
       schema: {
         operationId: 'getEarnings',
         summary: 'Get your balance and your earnings by week',
-        tags: ['Earnings'],
+        tags,
         querystring: pageQuerySchema,
         response: { 200: earningsSchema },
       },
@@ -37,7 +39,7 @@ export function registerEarningsRoutes(api: Api, { db, settings }: Context): voi
       schema: {
         operationId: 'exportEarnings',
         summary: 'Download every order, visit, refund and payout as CSV',
-        tags: ['Earnings'],
+        tags,
         response: {
           200: {
             description: 'One row for each entry',

@@ -12,7 +12,7 @@ import type { Api } from '../../platform/http/api';
 import { listEngagements } from './list-engagements';
 import { viewEngagement, viewInbox } from './view-engagement';
 
-const tags = ['engagements'];
+const tags = ['Engagements'];
 
 export function registerEngagementRoutes(api: Api, context: Context): void {
   api.get(

@@ -9,18 +9,18 @@ export type EngagementJobPayload = z.infer<typeof payloadSchema>;
 
 // Sweeps repeat the work of these two jobs, so they need few retries of their own.
 export const EXPIRE_JOB: Job<EngagementJobPayload> = {
-  name: 'expire-request',
+  name: 'expire_request',
   payloadSchema,
   maxAttempts: 3,
 };
 export const SETTLE_JOB: Job<EngagementJobPayload> = {
-  name: 'settle-engagement',
+  name: 'settle_engagement',
   payloadSchema,
   maxAttempts: 3,
 };
 
 export const RECEIPT_JOB: Job<EngagementJobPayload> = {
-  name: 'send-receipt',
+  name: 'send_receipt',
   payloadSchema,
   maxAttempts: 12,
 };

@@ -12,21 +12,19 @@ import { lockEngagementForParty, moveEngagement } from './move-engagement';
 import { payEngagement } from './pay-engagement';
 import { skipVisits } from './skip-visits';
 
-const sharedSchema = {
-  tags: ['engagements'],
-  params: idParamsSchema,
-  response: { 200: engagementSchema },
-};
+const tags = ['Engagements'];
 
 export function registerLifecycleRoutes(api: Api, context: Context): void {
   api.post(
     '/api/engagements/:id/payment',
     {
       schema: {
-        ...sharedSchema,
         operationId: 'payEngagement',
         summary: 'Pay for a draft. Safe to repeat',
+        tags,
+        params: idParamsSchema,
         body: paymentRequestSchema,
+        response: { 200: engagementSchema },
       },
     },
     async (request) => {
@@ -40,10 +38,12 @@ export function registerLifecycleRoutes(api: Api, context: Context): void {
     '/api/engagements/:id/moves',
     {
       schema: {
-        ...sharedSchema,
         operationId: 'moveEngagement',
         summary: 'Make one of the allowed moves',
+        tags,
+        params: idParamsSchema,
         body: moveRequestSchema,
+        response: { 200: engagementSchema },
       },
     },
     async (request) => {
@@ -57,10 +57,12 @@ export function registerLifecycleRoutes(api: Api, context: Context): void {
     '/api/bookings/:id/skips',
     {
       schema: {
-        ...sharedSchema,
         operationId: 'skipVisits',
         summary: 'Skip visits and refund them. Safe to repeat',
+        tags,
+        params: idParamsSchema,
         body: skipRequestSchema,
+        response: { 200: engagementSchema },
       },
     },
     async (request) => {

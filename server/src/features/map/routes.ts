@@ -3,6 +3,8 @@ import { createRequire } from 'node:module';
 import * as z from 'zod';
 import type { Api } from '../../platform/http/api';
 
+const tags = ['Map'];
+
 const CACHE_CONTROL = 'public, max-age=86400';
 
 /** Metro cannot bundle a web worker. The apps add MapLibre's version to the URL as a cache key. */
@@ -25,7 +27,7 @@ export function registerMapRoutes(api: Api): void {
       schema: {
         operationId: 'getMapStyle',
         summary: 'Get the plain MapLibre style that is used when no other is configured',
-        tags: ['Map'],
+        tags,
         response: { 200: z.looseObject({ version: z.int() }) },
       },
     },

@@ -11,6 +11,8 @@ import { createCategory, deleteCategory, renameCategory } from './edit-categorie
 import { editMenu } from './edit-menu';
 import { sortCategories, sortMeals } from './sort-menu';
 
+const tags = ['Menus'];
+
 export function registerCategoryRoutes(api: Api, context: Context): void {
   api.post(
     '/api/kitchen/categories',
@@ -18,7 +20,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'createCategory',
         summary: 'Add a category at the end of your menu',
-        tags: ['Menu'],
+        tags,
         body: categoryInputSchema,
         response: { 200: createdItemSchema },
       },
@@ -35,7 +37,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'renameCategory',
         summary: 'Rename a category',
-        tags: ['Menu'],
+        tags,
         params: idParamsSchema,
         body: categoryInputSchema,
         response: { 204: noContentSchema },
@@ -55,7 +57,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'deleteCategory',
         summary: 'Delete an empty category',
-        tags: ['Menu'],
+        tags,
         params: idParamsSchema,
         response: { 204: noContentSchema },
       },
@@ -74,7 +76,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'sortCategories',
         summary: 'Set the order of your categories',
-        tags: ['Menu'],
+        tags,
         body: sortOrderSchema,
         response: { 204: noContentSchema },
       },
@@ -93,7 +95,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'sortMeals',
         summary: "Set the order of a category's meals",
-        tags: ['Menu'],
+        tags,
         params: idParamsSchema,
         body: sortOrderSchema,
         response: { 204: noContentSchema },

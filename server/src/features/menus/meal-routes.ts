@@ -1,6 +1,6 @@
 import { idParamsSchema, noContentSchema } from '@chef-hire/core/common/scalars';
 import {
-  availabilitySchema,
+  mealAvailabilitySchema,
   createdItemSchema,
   mealInputSchema,
 } from '@chef-hire/core/menus/menu-inputs';
@@ -10,6 +10,8 @@ import type { Api } from '../../platform/http/api';
 import { createMeal, deleteMeal, setMealAvailability, updateMeal } from './edit-meals';
 import { editMenu } from './edit-menu';
 
+const tags = ['Menus'];
+
 export function registerMealRoutes(api: Api, context: Context): void {
   api.post(
     '/api/kitchen/meals',
@@ -17,7 +19,7 @@ export function registerMealRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'createMeal',
         summary: 'Add a meal at the end of a category',
-        tags: ['Menu'],
+        tags,
         body: mealInputSchema,
         response: { 200: createdItemSchema },
       },
@@ -32,7 +34,7 @@ export function registerMealRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'updateMeal',
         summary: 'Change a meal. Past orders are unaffected',
-        tags: ['Menu'],
+        tags,
         params: idParamsSchema,
         body: mealInputSchema,
         response: { 204: noContentSchema },
@@ -52,9 +54,9 @@ export function registerMealRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'setMealAvailability',
         summary: 'Mark a meal sold out, or put it on sale',
-        tags: ['Menu'],
+        tags,
         params: idParamsSchema,
-        body: availabilitySchema,
+        body: mealAvailabilitySchema,
         response: { 204: noContentSchema },
       },
     },
@@ -72,7 +74,7 @@ export function registerMealRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'deleteMeal',
         summary: 'Delete a meal. Past orders are unaffected',
-        tags: ['Menu'],
+        tags,
         params: idParamsSchema,
         response: { 204: noContentSchema },
       },

@@ -6,6 +6,8 @@ import type { Api } from '../../platform/http/api';
 import { getOwnChef } from '../chefs';
 import { getKitchenMenu, getPublicMenu } from './get-menu';
 
+const tags = ['Menus'];
+
 export function registerMenuRoutes(api: Api, { db, clock }: Context): void {
   api.get(
     '/api/chefs/:id/menu',
@@ -14,7 +16,7 @@ export function registerMenuRoutes(api: Api, { db, clock }: Context): void {
       schema: {
         operationId: 'getMenu',
         summary: "Get a chef's menu",
-        tags: ['Chefs'],
+        tags,
         params: idParamsSchema,
         querystring: menuQuerySchema,
         response: { 200: menuSchema },
@@ -29,7 +31,7 @@ export function registerMenuRoutes(api: Api, { db, clock }: Context): void {
       schema: {
         operationId: 'getKitchenMenu',
         summary: 'Get your own menu, including what is not on sale',
-        tags: ['Menu'],
+        tags,
         response: { 200: kitchenMenuSchema },
       },
     },

@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/feature';
-import { registerReadingRoutes, registerSendingRoutes } from './routes';
+import { registerMessageRoutes } from './routes';
 
 export { eraseMessageData, exportMessageData } from './personal-data';
 
-export const messagesFeature: Feature = { routes: [registerReadingRoutes, registerSendingRoutes] };
+export const messagesFeature: Feature = { routes: [registerMessageRoutes] };

@@ -29,7 +29,7 @@ const MESSAGE_LIMIT: RateLimit = {
   message: "You're sending messages too quickly. Wait a minute and try again.",
 };
 
-export function registerSendingRoutes(api: Api, context: Context): void {
+export function registerMessageRoutes(api: Api, context: Context): void {
   api.post(
     '/api/engagements/:id/messages',
     {
@@ -71,9 +71,7 @@ export function registerSendingRoutes(api: Api, context: Context): void {
       );
     },
   );
-}
 
-export function registerReadingRoutes(api: Api, context: Context): void {
   api.get(
     '/api/engagements/:id/messages',
     {
@@ -119,7 +117,7 @@ export function registerReadingRoutes(api: Api, context: Context): void {
     {
       schema: {
         operationId: 'listUnreadCounts',
-        summary: "Count the caller's unread messages on each engagement",
+        summary: 'Count your unread messages on each engagement',
         tags,
         querystring: unreadCountQuerySchema,
         response: { 200: createListSchema(unreadCountSchema) },

@@ -6,6 +6,8 @@ import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
 import { registerPushToken } from './push-tokens';
 
+const tags = ['Notifications'];
+
 export function registerNotificationRoutes(api: Api, context: Context): void {
   api.put(
     '/api/me/push-token',
@@ -13,7 +15,7 @@ export function registerNotificationRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'registerPushToken',
         summary: "Register this session's device for push notifications",
-        tags: ['Notifications'],
+        tags,
         body: pushRegistrationSchema,
         response: { 204: noContentSchema },
       },

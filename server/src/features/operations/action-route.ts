@@ -8,7 +8,7 @@ import type { Viewer } from '../../platform/viewer';
 import { publishDeskChange } from './operator-notices';
 
 export const OPERATOR_CONFIG = { access: 'operator' } as const;
-export const OPERATOR_TAGS = ['operator'];
+export const OPERATOR_TAGS = ['Operator'];
 
 interface ActionRoute<Input> {
   /** `:id` is the action's subject. */

@@ -1,9 +1,9 @@
 import type { Feature } from '../../platform/feature';
-import { registerChefCaseRoutes } from './chef-routes';
+import { registerChefCaseRoutes } from './chef-case-routes';
 import { registerDeskRoutes } from './desk-routes';
-import { registerEngagementCaseRoutes } from './engagement-routes';
+import { registerEngagementCaseRoutes } from './engagement-case-routes';
 import { registerReportRoutes } from './report-routes';
-import { registerReviewCaseRoutes } from './review-routes';
+import { registerReviewCaseRoutes } from './review-case-routes';
 
 export { eraseOperationsData, exportOperationsData } from './personal-data';
 

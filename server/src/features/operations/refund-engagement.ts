@@ -14,7 +14,7 @@ import type { Viewer } from '../../platform/viewer';
 import { refundCaptured } from '../lifecycle';
 import { logEngagementAction } from './action-log';
 import { lockEngagementForOperator } from './engagement-access';
-import { loadRefundBasis } from './refund-basis';
+import { getRefundBasis } from './get-refund-basis';
 
 interface SavedRefund {
   engagementId: string;
@@ -79,7 +79,7 @@ export async function refundEngagement(
   { id, target, reason }: RefundInput,
 ): Promise<void> {
   const engagement = await lockEngagementForOperator(tx, engagementId, operator);
-  const basis = await loadRefundBasis(tx.db, engagementId);
+  const basis = await getRefundBasis(tx.db, engagementId);
 
   const savedRefund = await findRefund(tx.db, id);
   if (savedRefund) {

@@ -7,7 +7,7 @@ import { lockUser } from '../accounts';
 import { getEngagementForViewer } from '../engagements';
 import { attachPhotos } from '../photos';
 import { notifyOfUrgentReport, publishDeskChange } from './operator-notices';
-import { listProblemReports } from './problem-reports';
+import { listProblemReports } from './list-problem-reports';
 
 /** For one reporter on one engagement. It allows a report for each visit of the longest series. */
 const MAX_REPORT_COUNT = 20;

@@ -21,9 +21,9 @@ import { reportDelay } from './report-delay';
 import { saveOrderDraft } from './save-order-draft';
 import { sharePosition } from './share-position';
 
-const tags = ['orders'];
+const tags = ['Orders'];
 
-export function registerCartRoutes(api: Api, context: Context): void {
+export function registerOrderRoutes(api: Api, context: Context): void {
   api.post(
     '/api/orders/quote',
     {
@@ -56,9 +56,7 @@ export function registerCartRoutes(api: Api, context: Context): void {
       return viewEngagement(context, viewer, request.params.id);
     },
   );
-}
 
-export function registerCookListRoute(api: Api, { db, clock }: Context): void {
   api.get(
     '/api/kitchen/cook-list',
     {
@@ -69,12 +67,12 @@ export function registerCookListRoute(api: Api, { db, clock }: Context): void {
         response: { 200: cookListSchema },
       },
     },
-    async (request) =>
-      getCookList(db, await getOwnChef(db, getViewer(request).userId), clock.now()),
+    async (request) => {
+      const chef = await getOwnChef(context.db, getViewer(request).userId);
+      return getCookList(context.db, chef, context.clock.now());
+    },
   );
-}
 
-export function registerDeliveryRoutes(api: Api, context: Context): void {
   api.put(
     '/api/orders/:id/delay',
     {

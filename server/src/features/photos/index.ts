@@ -1,14 +1,9 @@
 import type { Feature } from '../../platform/feature';
-import { deleteUnattachedPhotos } from './photo-records';
+import { deleteUnattachedPhotos } from './photo-rows';
 import { registerPhotoRoutes } from './routes';
 
-export {
-  attachPhotos,
-  deletePhotos,
-  erasePhotoData,
-  exportPhotoData,
-  storePhoto,
-} from './photo-records';
+export { erasePhotoData, exportPhotoData } from './personal-data';
+export { attachPhotos, deletePhotos, storePhoto } from './photo-rows';
 
 export const photosFeature: Feature = {
   routes: [registerPhotoRoutes],

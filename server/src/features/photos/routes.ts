@@ -7,8 +7,8 @@ import type { Context } from '../../platform/context';
 import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
 import type { RateLimit } from '../../platform/rate-limiter';
-import { storePhoto } from './photo-records';
-import { readPhoto } from './read-photo';
+import { storePhoto } from './photo-rows';
+import { getPhoto } from './get-photo';
 import { readUpload } from './read-upload';
 import { PHOTO_CONTENT_TYPE } from './resize-photo';
 
@@ -66,7 +66,7 @@ export function registerPhotoRoutes(api: Api, context: Context): void {
       },
     },
     async ({ viewer, params }, reply) => {
-      const photo = await readPhoto(context.db, viewer, params.id, params.size);
+      const photo = await getPhoto(context.db, viewer, params.id, params.size);
       if (photo.audience === 'public') reply.header('cache-control', IMMUTABLE_CACHE_CONTROL);
       return reply.type(PHOTO_CONTENT_TYPE).send(photo.content);
     },

@@ -3,7 +3,7 @@ import type { Place } from '@chef-hire/core/places/place';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import { ApiError } from '../../platform/errors';
-import { convertToPlace, PLACE_COLUMNS } from './place-view';
+import { presentPlace, PLACE_COLUMNS } from './present-place';
 
 /** The index orders by degrees, not meters, so the true nearest is chosen among several candidates. */
 const CANDIDATE_COUNT = 40;
@@ -22,7 +22,7 @@ export async function listNearbyPlaces(db: Database, point: Point): Promise<Plac
     .execute();
   return rows
     .filter((row) => computeDistanceMeters(point, row) <= MAX_DISTANCE_METERS)
-    .map(convertToPlace);
+    .map(presentPlace);
 }
 
 /** Prefers a postcode, because it names the postal city where the nearest city may be a neighbourhood. */

@@ -17,7 +17,7 @@ export function registerPlaceRoutes(api: Api, context: Context): void {
       config: { access: 'optional' },
       schema: {
         operationId: 'searchPlaces',
-        summary: "Suggest the caller's saved addresses, then regions, cities and postcodes",
+        summary: 'Suggest your saved addresses, then regions, cities and postcodes',
         tags,
         querystring: placeQuerySchema,
         response: { 200: createListSchema(placeSchema) },

@@ -2,7 +2,7 @@ import type { Place } from '@chef-hire/core/places/place';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { parsePlaceQuery } from './parse-place-query';
-import { convertToPlace, type PlaceColumns } from './place-view';
+import { presentPlace, type PlaceColumns } from './present-place';
 
 const MAX_RESULT_COUNT = 8;
 
@@ -45,5 +45,5 @@ export async function searchPlaces({ db, settings }: Context, query: string): Pr
     order by match_rank, population desc, kind, postcode, city, region
     limit ${sql.lit(MAX_RESULT_COUNT)}
   `.execute(db);
-  return rows.map(convertToPlace);
+  return rows.map(presentPlace);
 }

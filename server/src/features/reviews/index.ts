@@ -1,8 +1,10 @@
 import type { Feature } from '../../platform/feature';
-import { registerAuthorRoutes } from './author-routes';
-import { registerChefReviewRoutes } from './chef-routes';
+import { registerOwnReviewRoutes } from './own-review-routes';
+import { registerPublicReviewRoutes } from './public-review-routes';
 
 export { hideReview, lockCustomerReview } from './hide-review';
 export { eraseReviewData, exportReviewData } from './personal-data';
 
-export const reviewsFeature: Feature = { routes: [registerAuthorRoutes, registerChefReviewRoutes] };
+export const reviewsFeature: Feature = {
+  routes: [registerOwnReviewRoutes, registerPublicReviewRoutes],
+};

@@ -13,8 +13,8 @@ import { listOpenBalances } from '../earnings';
 import { OPERATOR_CONFIG, OPERATOR_TAGS, registerActionRoute } from './action-route';
 import { decideChef } from './decide-chef';
 import { recordChefPayout } from './record-chef-payout';
-import { searchChefs } from './search-chefs';
-import { viewChefCase } from './view-chef-case';
+import { searchChefCases } from './search-chef-cases';
+import { getChefCase } from './get-chef-case';
 
 export function registerChefCaseRoutes(api: Api, context: Context): void {
   api.get(
@@ -29,7 +29,7 @@ export function registerChefCaseRoutes(api: Api, context: Context): void {
         response: { 200: createPageSchema(chefListingSchema) },
       },
     },
-    (request) => searchChefs(context, request.query),
+    (request) => searchChefCases(context, request.query),
   );
 
   api.get(
@@ -44,7 +44,7 @@ export function registerChefCaseRoutes(api: Api, context: Context): void {
         response: { 200: chefCaseSchema },
       },
     },
-    (request) => viewChefCase(context.db, request.params.id),
+    (request) => getChefCase(context.db, request.params.id),
   );
 
   api.get(

@@ -25,7 +25,7 @@ function isReadableBy(photo: StoredPhoto, viewer: Viewer | null): boolean {
   }
 }
 
-export async function readPhoto(
+export async function getPhoto(
   db: Database,
   viewer: Viewer | null,
   photoId: string,

@@ -12,7 +12,7 @@ export const PLACE_COLUMNS = [
 
 export type PlaceColumns = Omit<Place, 'label' | 'addressId'> & { regionName: string };
 
-export function convertToPlace({ regionName, ...place }: PlaceColumns): Place {
+export function presentPlace({ regionName, ...place }: PlaceColumns): Place {
   const label = [place.city, `${regionName} ${place.postcode}`.trim()].filter(Boolean).join(', ');
   return { ...place, label, addressId: null };
 }

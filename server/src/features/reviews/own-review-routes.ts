@@ -8,12 +8,11 @@ import type { Api } from '../../platform/http/api';
 import { getAuthorship, presentOwnReview } from './own-review';
 import { editReview, submitReview } from './write-review';
 
-const REVIEW_PATH = '/api/engagements/:id/review';
 const tags = ['Reviews'];
 
-export function registerAuthorRoutes(api: Api, context: Context): void {
+export function registerOwnReviewRoutes(api: Api, context: Context): void {
   api.get(
-    REVIEW_PATH,
+    '/api/engagements/:id/review',
     {
       schema: {
         operationId: 'getOwnReview',
@@ -30,7 +29,7 @@ export function registerAuthorRoutes(api: Api, context: Context): void {
   );
 
   api.post(
-    REVIEW_PATH,
+    '/api/engagements/:id/review',
     {
       schema: {
         operationId: 'submitReview',
@@ -48,7 +47,7 @@ export function registerAuthorRoutes(api: Api, context: Context): void {
   );
 
   api.put(
-    REVIEW_PATH,
+    '/api/engagements/:id/review',
     {
       schema: {
         operationId: 'editReview',

@@ -17,7 +17,9 @@ import { resolveLocation } from './resolve-location';
 import { updatePhotos } from './update-photos';
 import { updateServiceArea } from './update-service-area';
 
-export function registerProfileRoutes(api: Api, context: Context): void {
+const tags = ['Chefs'];
+
+export function registerChefProfileRoutes(api: Api, context: Context): void {
   api.get(
     '/api/chefs/:id',
     {
@@ -25,7 +27,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'getChef',
         summary: "Get a chef's public profile",
-        tags: ['Chefs'],
+        tags,
         params: idParamsSchema,
         response: { 200: chefProfileSchema },
       },
@@ -42,7 +44,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'updateKitchenProfile',
         summary: 'Set your name, bio, specialties and diets',
-        tags: ['Kitchen'],
+        tags,
         body: kitchenProfileSchema,
         response: { 200: kitchenSchema },
       },
@@ -57,7 +59,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'updateKitchenPhotos',
         summary: 'Set your portrait and photos. A new portrait clears the badge',
-        tags: ['Kitchen'],
+        tags,
         body: kitchenPhotosSchema,
         response: { 200: kitchenSchema },
       },
@@ -72,7 +74,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'updateKitchenAddress',
         summary: "Set your kitchen's private address",
-        tags: ['Kitchen'],
+        tags,
         body: kitchenAddressSchema,
         response: { 200: kitchenSchema },
       },
@@ -89,7 +91,7 @@ export function registerProfileRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'updateServiceArea',
         summary: 'Set your regions, delivery radius and minimum order',
-        tags: ['Kitchen'],
+        tags,
         body: serviceAreaSchema,
         response: { 200: kitchenSchema },
       },

@@ -23,7 +23,7 @@ export function presentChefListing(chef: Chef & Pick<ChefListing, 'contact'>): C
   };
 }
 
-export async function viewChefCase(db: Database, chefId: string): Promise<ChefCase> {
+export async function getChefCase(db: Database, chefId: string): Promise<ChefCase> {
   const [chef, balance, activeEngagementIds] = await Promise.all([
     db
       .selectFrom('chefs')

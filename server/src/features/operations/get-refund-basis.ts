@@ -11,7 +11,7 @@ const REFUNDED_QUANTITY = sql<number>`(
   select coalesce(sum(line_refunds.quantity), 0) from line_refunds where line_id = order_lines.id
 )`;
 
-export async function loadRefundBasis(db: Database, engagementId: string): Promise<RefundBasis> {
+export async function getRefundBasis(db: Database, engagementId: string): Promise<RefundBasis> {
   const { total, refundTotal, serviceFee, refundedChefShare, lines } = await db
     .selectFrom('engagements')
     .leftJoin('orders', 'orders.engagementId', 'engagements.id')

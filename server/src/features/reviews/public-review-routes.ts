@@ -16,7 +16,7 @@ import { replyToReview } from './reply-to-review';
 
 const tags = ['Reviews'];
 
-export function registerChefReviewRoutes(api: Api, context: Context): void {
+export function registerPublicReviewRoutes(api: Api, context: Context): void {
   const { db } = context;
 
   api.get(
@@ -73,7 +73,7 @@ export function registerChefReviewRoutes(api: Api, context: Context): void {
       await runTransaction(context, (tx) =>
         replyToReview(tx, userId, request.params.id, request.body.text),
       );
-      return reply.code(204).send(null);
+      return reply.status(204).send(null);
     },
   );
 }

@@ -6,7 +6,7 @@ import { NotFoundError } from '../../platform/errors';
 /** A decision closes every open report, also those beyond this count. */
 const MAX_SHOWN_REPORT_COUNT = 50;
 
-export async function viewReviewCase(db: Database, reviewId: string): Promise<ReviewCase> {
+export async function getReviewCase(db: Database, reviewId: string): Promise<ReviewCase> {
   const review = await db
     .selectFrom('reviews')
     .innerJoin('users', 'users.id', 'reviews.customerId')

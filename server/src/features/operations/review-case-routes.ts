@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/api';
 import { OPERATOR_CONFIG, OPERATOR_TAGS, registerActionRoute } from './action-route';
 import { decideReview } from './decide-review';
-import { viewReviewCase } from './view-review-case';
+import { getReviewCase } from './get-review-case';
 
 export function registerReviewCaseRoutes(api: Api, context: Context): void {
   api.get(
@@ -22,7 +22,7 @@ export function registerReviewCaseRoutes(api: Api, context: Context): void {
         response: { 200: reviewCaseSchema },
       },
     },
-    (request) => viewReviewCase(context.db, request.params.id),
+    (request) => getReviewCase(context.db, request.params.id),
   );
 
   registerActionRoute(api, context, {

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import type { Chef } from '../chefs';
 
-export async function loadBookingCalendar(
+export async function getBookingCalendar(
   db: Database,
   chef: Chef,
   now: Date,

@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
 import { IS_WAITING_CHEF } from '../chefs';
 import { createContactFilter } from './contact-filter';
-import { presentChefListing } from './view-chef-case';
+import { presentChefListing } from './get-chef-case';
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
@@ -20,7 +20,7 @@ function createSearchFilter(text: string, countries: string[]): RawBuilder<boole
 }
 
 /** Oldest first. Without search text, it lists the verification queue. */
-export async function searchChefs(
+export async function searchChefCases(
   { db, settings }: Context,
   search: ChefQuery,
 ): Promise<Page<ChefListing>> {

@@ -1,5 +1,4 @@
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
-import { getPhotoPath } from '@chef-hire/core/photos/photo-path';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
@@ -69,18 +68,4 @@ export async function deleteUnattachedPhotos({ db, clock }: Context): Promise<vo
     .where('audience', '=', sql.lit('owner'))
     .where('createdAt', '<=', addMilliseconds(clock.now(), -UNATTACHED_PHOTO_LIFETIME_MS))
     .execute();
-}
-
-export async function erasePhotoData(tx: Transaction, userId: string): Promise<void> {
-  await tx.db.deleteFrom('photos').where('ownerId', '=', userId).execute();
-}
-
-export async function exportPhotoData(db: Database, userId: string): Promise<object[]> {
-  const photos = await db
-    .selectFrom('photos')
-    .select(['id', 'audience', 'createdAt'])
-    .where('ownerId', '=', userId)
-    .orderBy('createdAt')
-    .execute();
-  return photos.map((photo) => ({ ...photo, path: getPhotoPath(photo.id, 'full') }));
 }

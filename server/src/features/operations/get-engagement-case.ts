@@ -5,8 +5,8 @@ import type { Viewer } from '../../platform/viewer';
 import { viewEngagementAs } from '../engagements';
 import { findSettlement } from '../payments';
 import { getEngagementForOperator } from './engagement-access';
-import { listProblemReports } from './problem-reports';
-import { loadRefundBasis } from './refund-basis';
+import { listProblemReports } from './list-problem-reports';
+import { getRefundBasis } from './get-refund-basis';
 
 async function getCustomer(db: Database, customerId: string): Promise<EngagementCase['customer']> {
   const { name, authId, phone } = await db
@@ -42,7 +42,7 @@ async function findSettlementFailure(
   };
 }
 
-export async function viewEngagementCase(
+export async function getEngagementCase(
   context: Context,
   operator: Viewer,
   engagementId: string,
@@ -54,7 +54,7 @@ export async function viewEngagementCase(
   const [customer, problems, refundBasis, listedMealIds, settlementFailure] = await Promise.all([
     getCustomer(db, customerId),
     listProblemReports(db, { engagementId }),
-    loadRefundBasis(db, engagementId),
+    getRefundBasis(db, engagementId),
     listMealIdsOnMenu(db, engagementId),
     findSettlementFailure(db, engagementId),
   ]);

@@ -25,7 +25,7 @@ function createSearchFilter(text: string, countries: string[]): RawBuilder<boole
 }
 
 /** Newest first. Short codes are not unique, so a code can also find several. */
-export async function searchEngagements(
+export async function searchEngagementCases(
   { db, settings }: Context,
   search: EngagementSearch,
 ): Promise<Page<EngagementListing>> {

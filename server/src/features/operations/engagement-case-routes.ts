@@ -18,8 +18,8 @@ import { moveEngagementAsOperator, skipVisitsAsOperator } from './move-engagemen
 import { refundEngagement } from './refund-engagement';
 import { resolveProblem } from './resolve-problem';
 import { retrySettlement } from './retry-settlement';
-import { searchEngagements } from './search-engagements';
-import { viewEngagementCase } from './view-engagement-case';
+import { searchEngagementCases } from './search-engagement-cases';
+import { getEngagementCase } from './get-engagement-case';
 import { withdrawMeal } from './withdraw-meal';
 
 export function registerEngagementCaseRoutes(api: Api, context: Context): void {
@@ -35,7 +35,7 @@ export function registerEngagementCaseRoutes(api: Api, context: Context): void {
         response: { 200: createPageSchema(engagementListingSchema) },
       },
     },
-    (request) => searchEngagements(context, request.query),
+    (request) => searchEngagementCases(context, request.query),
   );
 
   api.get(
@@ -50,7 +50,7 @@ export function registerEngagementCaseRoutes(api: Api, context: Context): void {
         response: { 200: engagementCaseSchema },
       },
     },
-    (request) => viewEngagementCase(context, getViewer(request), request.params.id),
+    (request) => getEngagementCase(context, getViewer(request), request.params.id),
   );
 
   registerActionRoute(api, context, {
