@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { idSchema, instantSchema } from './scalars';
 
 export const PAGE_SIZE = 20;
 
@@ -8,6 +9,9 @@ export interface Page<Item> {
 }
 
 export const pageQuerySchema = z.object({ cursor: z.string().max(300).optional() });
+
+/** The sort key of a list that is ordered by a time, with ties broken by id. */
+export const timeSortKeySchema = z.tuple([instantSchema, idSchema]);
 
 export function createListSchema<Item extends z.ZodType>(
   itemSchema: Item,

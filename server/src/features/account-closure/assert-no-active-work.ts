@@ -1,89 +1,37 @@
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import { ConflictError } from '../../platform/errors';
-import type { Viewer } from '../../platform/viewer';
+import { HAS_PENDING_PAYMENT, IS_ACTIVE_ENGAGEMENT, matchParty } from '../engagements';
 
-type PartyColumn = 'engagements.customerId' | 'engagements.chefId';
-
-async function hasActiveEngagement(
-  db: Database,
-  column: PartyColumn,
-  partyId: string,
-): Promise<boolean> {
-  const engagement = await db
-    .selectFrom('engagements')
-    .select('id')
-    .where(column, '=', partyId)
-    .where('paidAt', 'is not', null)
-    .where('endedAt', 'is', null)
-    .limit(1)
-    .executeTakeFirst();
-  return engagement !== undefined;
-}
-
-async function hasPendingPayment(
-  db: Database,
-  column: PartyColumn,
-  partyId: string,
-): Promise<boolean> {
-  const attempt = await db
-    .selectFrom('paymentAttempts')
-    .innerJoin('engagements', 'engagements.id', 'paymentAttempts.engagementId')
-    .select('paymentAttempts.id')
-    .where('paymentAttempts.state', '=', sql.lit('pending'))
-    .where(column, '=', partyId)
-    .limit(1)
-    .executeTakeFirst();
-  return attempt !== undefined;
-}
-
-async function hasActiveDelivery(db: Database, authId: string): Promise<boolean> {
-  const delivery = await db
-    .selectFrom('couriers')
-    .innerJoin('orders', 'orders.courierId', 'couriers.id')
-    .innerJoin('engagements', 'engagements.id', 'orders.engagementId')
-    .select('engagements.id')
-    .where('couriers.authId', '=', authId)
-    .where('engagements.endedAt', 'is', null)
-    .limit(1)
-    .executeTakeFirst();
-  return delivery !== undefined;
-}
+const REFUSAL_MESSAGES = {
+  payment_pending: 'A payment of yours is still in progress. Try again in two minutes.',
+  active_engagement:
+    'You have an active order or booking. You can delete your account once it has ended.',
+  active_kitchen: 'Your kitchen has an active order or booking. Finish or decline it first.',
+  active_delivery:
+    'A delivery is assigned to you. Finish it first, or ask the chef to reassign it.',
+};
 
 /**
  * The user's and the chef's locks stop new payments, but a pending one can still succeed.
  * Pending payments are therefore read before active engagements, so that neither read misses it.
  */
-export async function assertNoActiveWork(
-  db: Database,
-  { userId, authId }: Viewer,
-  chefId: string | undefined,
-): Promise<void> {
-  if (await hasPendingPayment(db, 'engagements.customerId', userId))
-    throw new ConflictError(
-      'payment_pending',
-      'A payment of yours is still in progress. Try again in two minutes.',
-    );
+const CHECKS = [
+  { role: 'customer', condition: HAS_PENDING_PAYMENT, code: 'payment_pending' },
+  { role: 'customer', condition: IS_ACTIVE_ENGAGEMENT, code: 'active_engagement' },
+  { role: 'chef', condition: HAS_PENDING_PAYMENT, code: 'active_kitchen' },
+  { role: 'chef', condition: IS_ACTIVE_ENGAGEMENT, code: 'active_kitchen' },
+  { role: 'courier', condition: IS_ACTIVE_ENGAGEMENT, code: 'active_delivery' },
+] as const;
 
-  if (await hasActiveEngagement(db, 'engagements.customerId', userId))
-    throw new ConflictError(
-      'active_engagement',
-      'You have an active order or booking. You can delete your account once it has ended.',
-    );
-
-  const isKitchenBusy =
-    chefId !== undefined &&
-    ((await hasPendingPayment(db, 'engagements.chefId', chefId)) ||
-      (await hasActiveEngagement(db, 'engagements.chefId', chefId)));
-  if (isKitchenBusy)
-    throw new ConflictError(
-      'active_kitchen',
-      'Your kitchen has an active order or booking. Finish or decline it first.',
-    );
-
-  if (await hasActiveDelivery(db, authId))
-    throw new ConflictError(
-      'active_delivery',
-      'A delivery is assigned to you. Finish it first, or ask the chef to reassign it.',
-    );
+export async function assertNoActiveWork(db: Database, userId: string): Promise<void> {
+  for (const { role, condition, code } of CHECKS) {
+    const engagement = await db
+      .selectFrom('engagements')
+      .select('id')
+      .where(matchParty(userId, role))
+      .where(condition)
+      .limit(1)
+      .executeTakeFirst();
+    if (engagement) throw new ConflictError(code, REFUSAL_MESSAGES[code]);
+  }
 }

@@ -1,6 +1,5 @@
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
-import type { Viewer } from '../../platform/viewer';
 import { eraseAccountData, lockUser } from '../accounts';
 import { eraseAuthData } from '../auth';
 import { eraseBlockData } from '../blocks';
@@ -33,14 +32,13 @@ const ERASE_STEPS = [
   eraseAccountData,
 ];
 
-export async function deleteAccount(context: Context, viewer: Viewer): Promise<void> {
-  const { userId } = viewer;
+export async function deleteAccount(context: Context, userId: string): Promise<void> {
   await runTransaction(context, async (tx) => {
     await lockUser(tx, userId);
     const chef = await findOwnChef(tx.db, userId);
     if (chef) await lockChef(tx, chef.id);
 
-    await assertNoActiveWork(tx.db, viewer, chef?.id);
+    await assertNoActiveWork(tx.db, userId);
     for (const eraseData of ERASE_STEPS) await eraseData(tx, userId);
   });
   context.live.closeSockets(userId);

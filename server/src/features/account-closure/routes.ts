@@ -46,7 +46,7 @@ export function registerAccountClosureRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await deleteAccount(context, getViewer(request));
+      await deleteAccount(context, getViewer(request).userId);
       return reply.status(204).send(null);
     },
   );

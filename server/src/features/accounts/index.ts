@@ -5,6 +5,7 @@ import { registerProfileRoutes } from './profile-routes';
 export { findAddress } from './addresses';
 export { isEmailContact, isPhoneNumberInCountries, parseContact } from './contacts';
 export { eraseAccountData, exportAccountData } from './personal-data';
+export { sendToContact } from './send-to-contact';
 export { findOrCreateUser, lockUser, setUserRating } from './users';
 
 export const accountsFeature: Feature = { routes: [registerProfileRoutes, registerAddressRoutes] };

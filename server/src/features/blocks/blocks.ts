@@ -1,15 +1,11 @@
 import { getFirstName } from '@chef-hire/core/accounts/names';
-import type { Page } from '@chef-hire/core/common/pagination';
-import { idSchema, instantSchema } from '@chef-hire/core/common/scalars';
+import { timeSortKeySchema, type Page } from '@chef-hire/core/common/pagination';
 import type { Block } from '@chef-hire/core/messages/schemas';
-import * as z from 'zod';
 import type { Database } from '../../platform/database/connection';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
 import type { Transaction } from '../../platform/database/transaction';
 import { NotFoundError } from '../../platform/errors';
 import { lockUser } from '../accounts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 /** Blocks the engagement's chef for its customer, or its customer for its chef. Repeating it changes nothing. */
 export async function blockOtherParty(
@@ -58,7 +54,7 @@ export async function listBlocks(
     .orderBy('blocks.id', 'desc')
     .limit(PAGE_QUERY_LIMIT);
   if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, sortKeySchema);
+    const [createdAt, id] = decodeCursor(cursor, timeSortKeySchema);
     query = query.where((builder) =>
       builder(
         builder.refTuple('blocks.createdAt', 'blocks.id'),

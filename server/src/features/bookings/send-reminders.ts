@@ -5,7 +5,7 @@ import type { Status } from '@chef-hire/core/engagements/statuses';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { runTransaction, type Transaction } from '../../platform/database/transaction';
-import { notifyUser } from '../notifications';
+import { notifyParty } from '../engagements';
 
 /** The next sweep takes any visits beyond this count. */
 const MAX_VISITS_PER_SWEEP = 1000;
@@ -47,22 +47,17 @@ function lockDueVisits({ db, now }: Transaction): Promise<DueVisit[]> {
   );
 }
 
-function notifyParties(tx: Transaction, visit: DueVisit): void {
+function notifyOfVisit(tx: Transaction, visit: DueVisit): void {
   const start = formatVisitStart(visit.startAt, visit.timeZone);
-  const notice = {
-    title: 'Your visit is coming up',
-    channels: ['push', 'contact'],
-    data: { parentType: 'booking', parentId: visit.engagementId, status: visit.status },
-  } as const;
+  const engagement = { ...visit, id: visit.engagementId, kind: 'booking' as const };
+  const notice = { title: 'Your visit is coming up', isImportant: true };
 
-  notifyUser(tx, visit.customerId, {
+  notifyParty(tx, engagement, visit.customerId, {
     ...notice,
-    app: 'customer',
     body: `${visit.chefName} cooks for you on ${start}.`,
   });
-  notifyUser(tx, visit.chefUserId, {
+  notifyParty(tx, engagement, visit.chefUserId, {
     ...notice,
-    app: 'partner',
     body: `You cook for booking ${visit.shortCode} on ${start}.`,
   });
 }
@@ -71,7 +66,7 @@ function notifyParties(tx: Transaction, visit: DueVisit): void {
 export async function sendVisitReminders(context: Context): Promise<void> {
   await runTransaction(context, async (tx) => {
     const visits = await lockDueVisits(tx);
-    for (const visit of visits) notifyParties(tx, visit);
+    for (const visit of visits) notifyOfVisit(tx, visit);
     await tx.db
       .updateTable('visits')
       .set({ remindedAt: tx.now })

@@ -5,14 +5,22 @@ import type { Viewer } from '../../platform/viewer';
 import { lockOwnChef, type Chef } from './chef-rows';
 import { presentKitchen } from './present-chef';
 
-/** Runs `applyEdit` under the lock of the viewer's kitchen, and presents the row that it returns. */
-export function editKitchen(
+/** Runs `execute` under the lock of the viewer's kitchen. Payment rechecks the kitchen and its menu under the same lock. */
+export function runKitchenTransaction<Result>(
   context: Context,
   { userId }: Viewer,
+  execute: (tx: Transaction, chef: Chef) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(context, async (tx) => execute(tx, await lockOwnChef(tx, userId)));
+}
+
+/** Presents the row that `applyEdit` returns. */
+export function editKitchen(
+  context: Context,
+  viewer: Viewer,
   applyEdit: (tx: Transaction, chef: Chef) => Promise<Chef>,
 ): Promise<Kitchen> {
-  return runTransaction(context, async (tx) => {
-    const updatedChef = await applyEdit(tx, await lockOwnChef(tx, userId));
-    return presentKitchen(tx.db, updatedChef, tx.now);
-  });
+  return runKitchenTransaction(context, viewer, async (tx, chef) =>
+    presentKitchen(tx.db, await applyEdit(tx, chef), tx.now),
+  );
 }

@@ -12,7 +12,6 @@ export {
   getActiveChef,
   getOwnChef,
   lockChef,
-  lockOwnChef,
   setChefRating,
   type Chef,
 } from './chef-rows';
@@ -23,6 +22,7 @@ export {
   suspendChef,
   verifyChef,
 } from './decide-application';
+export { runKitchenTransaction } from './edit-kitchen';
 export { eraseChefData, exportChefData } from './personal-data';
 export { releasePhotos } from './release-photos';
 export { IS_WAITING_CHEF } from './submit-application';

@@ -2,19 +2,9 @@ import { getApplicationStatus, listIncompleteSteps } from '@chef-hire/core/chefs
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
 import { getOpenState } from '@chef-hire/core/hours/opening';
-import type { Region } from '@chef-hire/core/places/place';
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
+import { listRegionsByCode } from '../places';
 import type { Chef } from './chef-rows';
-
-export function listRegionsByCode(db: Database, codes: string[]): Promise<Region[]> {
-  return db
-    .selectFrom('regions')
-    .select(['code', 'name'])
-    .where('code', '=', sql<string>`any(${codes})`)
-    .orderBy('name')
-    .execute();
-}
 
 /** Copies an allow-list of columns, so that a new private column cannot leak. */
 export async function presentChefProfile(

@@ -1,8 +1,8 @@
 import type { ServiceArea } from '@chef-hire/core/chefs/kitchen-settings';
 import type { Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
+import { listRegionsByCode } from '../places';
 import { updateChef, type Chef } from './chef-rows';
-import { listRegionsByCode } from './present-chef';
 
 export async function updateServiceArea(
   tx: Transaction,

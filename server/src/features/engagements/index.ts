@@ -21,8 +21,10 @@ export {
   type EngagementAccess,
   type EngagementRecord,
 } from './engagement-record';
+export { HAS_PENDING_PAYMENT, IS_ACTIVE_ENGAGEMENT, matchParty } from './filters';
 export { lockParties } from './lock-parties';
 export { collectMoveFacts } from './move-facts';
+export { notifyParty, type PartyNotice } from './notify-party';
 export { eraseEngagementData, exportEngagementData } from './personal-data';
 export { publishChange, publishStatus } from './publish-events';
 export { getAmountDue, recordRefund, recordSettledMoney, type Refund } from './record-money';

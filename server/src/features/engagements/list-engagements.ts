@@ -1,17 +1,14 @@
 import { memoize } from '@chef-hire/core/common/memoize';
-import type { Page } from '@chef-hire/core/common/pagination';
-import { idSchema, instantSchema } from '@chef-hire/core/common/scalars';
+import { timeSortKeySchema, type Page } from '@chef-hire/core/common/pagination';
 import type { EngagementListQuery, EngagementSummary } from '@chef-hire/core/engagements/schemas';
 import { isServedStatus } from '@chef-hire/core/engagements/statuses';
 import { sql } from 'kysely';
-import * as z from 'zod';
 import type { Database } from '../../platform/database/connection';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Viewer } from '../../platform/viewer';
-import { matchParty } from './party-filter';
+import { matchParty } from './filters';
 
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 const FIRST_PAGE_SORT_KEY = ['infinity', '00000000-0000-0000-0000-000000000000'] as const;
 
 /** An active order's ETA, or a booking's next visit. An ended booking has its last served visit, or its first. */
@@ -67,7 +64,7 @@ export async function listEngagements(
   { role, state, cursor }: EngagementListQuery,
 ): Promise<Page<EngagementSummary>> {
   const [paidAt, id] =
-    cursor === undefined ? FIRST_PAGE_SORT_KEY : decodeCursor(cursor, sortKeySchema);
+    cursor === undefined ? FIRST_PAGE_SORT_KEY : decodeCursor(cursor, timeSortKeySchema);
   const rows = await getPageQuery(role, state)(db, { userId, paidAt, id });
 
   const summaries = rows.map((row) => ({

@@ -6,7 +6,7 @@ import { precompileQuery, type Placeholders } from '../../platform/database/prec
 import type { Viewer } from '../../platform/viewer';
 import { selectEngagementDetails, type EngagementDetailRow } from './detail-query';
 import { createEngagementNotFoundError, getViewerRole } from './engagement-record';
-import { matchParty } from './party-filter';
+import { IS_ACTIVE_ENGAGEMENT, matchParty } from './filters';
 import { presentEngagement } from './present-engagement';
 
 const selectDetailsById = precompileQuery(
@@ -49,8 +49,7 @@ export async function viewInbox(
 ): Promise<Engagement[]> {
   const rows = await selectEngagementDetails(db)
     .where(matchParty(viewer.userId, role))
-    .where('engagements.paidAt', 'is not', null)
-    .where('engagements.endedAt', 'is', null)
+    .where(IS_ACTIVE_ENGAGEMENT)
     .orderBy('engagements.deadlineAt')
     .orderBy('engagements.paidAt')
     .execute();

@@ -3,21 +3,12 @@ import { isEarlyEnd } from '@chef-hire/core/engagements/moves';
 import type { Actor } from '@chef-hire/core/engagements/statuses';
 import { formatMoney } from '@chef-hire/core/money/format-money';
 import type { Transaction } from '../../platform/database/transaction';
-import type { EngagementRecord } from '../engagements';
-import { notifyUser } from '../notifications';
+import { notifyParty, type EngagementRecord, type PartyNotice } from '../engagements';
 
-/** This text appears on lock screens, so it holds no address, allergy or free-text reason. */
-interface NoticeText {
-  title: string;
-  body: string;
-  /** Also sent by e-mail or SMS, for a person who is away from the app. */
-  isImportant?: boolean;
-}
-
-function getCustomerText(
+function getCustomerNotice(
   { kind, status, chefName }: EngagementRecord,
   action: Action,
-): NoticeText | null {
+): PartyNotice | null {
   if (isEarlyEnd(action) && status === 'completed') {
     return {
       title: 'Your remaining visits were cancelled',
@@ -64,10 +55,10 @@ function getCustomerText(
   }
 }
 
-function getPartnerText(
+function getPartnerNotice(
   { kind, shortCode, total, currency }: EngagementRecord,
   action: Action,
-): NoticeText | null {
+): PartyNotice | null {
   if (action === 'pay') {
     return {
       title: `New ${kind} ${shortCode}`,
@@ -84,21 +75,6 @@ function getPartnerText(
   };
 }
 
-export function notifyParty(
-  tx: Transaction,
-  engagement: EngagementRecord,
-  userId: string,
-  { title, body, isImportant }: NoticeText,
-): void {
-  notifyUser(tx, userId, {
-    app: userId === engagement.customerId ? 'customer' : 'partner',
-    channels: isImportant ? ['push', 'contact'] : ['push'],
-    title,
-    body,
-    data: { parentType: engagement.kind, parentId: engagement.id, status: engagement.status },
-  });
-}
-
 /** Tells every party except the one who made the move. */
 export function notifyOfMove(
   tx: Transaction,
@@ -107,11 +83,19 @@ export function notifyOfMove(
   actor: Actor,
 ): void {
   const recipients = [
-    { role: 'customer', userId: engagement.customerId, text: getCustomerText(engagement, action) },
-    { role: 'chef', userId: engagement.chefUserId, text: getPartnerText(engagement, action) },
-    { role: 'courier', userId: engagement.courierUserId, text: getPartnerText(engagement, action) },
+    {
+      role: 'customer',
+      userId: engagement.customerId,
+      notice: getCustomerNotice(engagement, action),
+    },
+    { role: 'chef', userId: engagement.chefUserId, notice: getPartnerNotice(engagement, action) },
+    {
+      role: 'courier',
+      userId: engagement.courierUserId,
+      notice: getPartnerNotice(engagement, action),
+    },
   ];
-  for (const { role, userId, text } of recipients) {
-    if (role !== actor && userId && text) notifyParty(tx, engagement, userId, text);
+  for (const { role, userId, notice } of recipients) {
+    if (role !== actor && userId && notice) notifyParty(tx, engagement, userId, notice);
   }
 }

@@ -6,9 +6,8 @@ import { getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import { listVisits, markVisitsSkipped, type VisitRecord } from '../bookings';
-import { publishChange, type EngagementAccess } from '../engagements';
+import { notifyParty, publishChange, type EngagementAccess } from '../engagements';
 import { applyMove, assertReasonGiven } from './apply-move';
-import { notifyParty } from './move-notices';
 import { refundUnserved } from './refund-engagement';
 
 function formatDate({ startAt, timeZone }: VisitRecord): string {
@@ -41,13 +40,13 @@ function notifyOfSkip(
   { engagement, role }: EngagementAccess,
   skippedVisits: VisitRecord[],
 ): void {
-  const text = {
+  const notice = {
     title: `${formatCount(skippedVisits.length, 'visit')} skipped`,
     body: `Booking ${engagement.shortCode} with ${engagement.chefName}. Skipped and refunded: ${skippedVisits.map(formatDate).join('; ')}.`,
     isImportant: true,
   };
-  if (role !== 'customer') notifyParty(tx, engagement, engagement.customerId, text);
-  if (role !== 'chef') notifyParty(tx, engagement, engagement.chefUserId, text);
+  if (role !== 'customer') notifyParty(tx, engagement, engagement.customerId, notice);
+  if (role !== 'chef') notifyParty(tx, engagement, engagement.chefUserId, notice);
 }
 
 /** Skips and refunds visits, and ends the booking when none is left. The caller holds the lock. */

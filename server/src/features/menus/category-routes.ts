@@ -7,8 +7,8 @@ import {
 import type { Context } from '../../platform/context';
 import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
+import { runKitchenTransaction } from '../chefs';
 import { createCategory, deleteCategory, renameCategory } from './edit-categories';
-import { editMenu } from './edit-menu';
 import { sortCategories, sortMeals } from './sort-menu';
 
 const tags = ['Menus'];
@@ -22,13 +22,15 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
         summary: 'Add a category at the end of your menu',
         tags,
         body: categoryInputSchema,
-        response: { 200: createdItemSchema },
+        response: { 201: createdItemSchema },
       },
     },
-    (request) =>
-      editMenu(context, getViewer(request), (tx, chef) =>
+    async (request, reply) => {
+      const category = await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
         createCategory(tx, chef.id, request.body.name),
-      ),
+      );
+      return reply.status(201).send(category);
+    },
   );
 
   api.put(
@@ -44,7 +46,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await editMenu(context, getViewer(request), (tx, chef) =>
+      await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
         renameCategory(tx, chef.id, request.params.id, request.body.name),
       );
       return reply.status(204).send(null);
@@ -63,7 +65,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await editMenu(context, getViewer(request), (tx, chef) =>
+      await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
         deleteCategory(tx, chef.id, request.params.id),
       );
       return reply.status(204).send(null);
@@ -82,7 +84,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await editMenu(context, getViewer(request), (tx, chef) =>
+      await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
         sortCategories(tx, chef.id, request.body.ids),
       );
       return reply.status(204).send(null);
@@ -102,7 +104,7 @@ export function registerCategoryRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await editMenu(context, getViewer(request), (tx, chef) =>
+      await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
         sortMeals(tx, chef.id, request.params.id, request.body.ids),
       );
       return reply.status(204).send(null);

@@ -19,6 +19,14 @@ export async function isOwnCategory(
   return categories.some((category) => category.id === categoryId);
 }
 
+export async function assertOwnCategory(
+  tx: Transaction,
+  chefId: string,
+  categoryId: string,
+): Promise<void> {
+  if (!(await isOwnCategory(tx, chefId, categoryId))) throw new NotFoundError('category');
+}
+
 export function computeNextSort(siblings: { sort: number }[]): number {
   return Math.max(-1, ...siblings.map((sibling) => sibling.sort)) + 1;
 }
@@ -56,7 +64,7 @@ export async function renameCategory(
   categoryId: string,
   name: string,
 ): Promise<void> {
-  if (!(await isOwnCategory(tx, chefId, categoryId))) throw new NotFoundError('category');
+  await assertOwnCategory(tx, chefId, categoryId);
   const categories = await listCategories(tx, chefId);
   const otherCategories = categories.filter((category) => category.id !== categoryId);
   assertNameIsUnique(name, otherCategories);
@@ -68,7 +76,7 @@ export async function deleteCategory(
   chefId: string,
   categoryId: string,
 ): Promise<void> {
-  if (!(await isOwnCategory(tx, chefId, categoryId))) throw new NotFoundError('category');
+  await assertOwnCategory(tx, chefId, categoryId);
   const meal = await tx.db
     .selectFrom('meals')
     .select('id')

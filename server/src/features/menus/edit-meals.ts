@@ -34,7 +34,11 @@ async function assertMenuHasCapacity(tx: Transaction, chef: Chef): Promise<void>
   }
 }
 
-async function assertOwnCategory(tx: Transaction, chef: Chef, categoryId: string): Promise<void> {
+async function assertValidCategoryId(
+  tx: Transaction,
+  chef: Chef,
+  categoryId: string,
+): Promise<void> {
   if (!(await isOwnCategory(tx, chef.id, categoryId))) {
     throw new InvalidFieldError('categoryId', 'Choose one of your categories.');
   }
@@ -54,7 +58,7 @@ export async function createMeal(
   chef: Chef,
   input: MealInput,
 ): Promise<{ id: string }> {
-  await assertOwnCategory(tx, chef, input.categoryId);
+  await assertValidCategoryId(tx, chef, input.categoryId);
   await assertMenuHasCapacity(tx, chef);
   if (input.photoId) await attachPhotos(tx, chef.userId, [input.photoId], 'public', 'photoId');
   return tx.db
@@ -72,7 +76,7 @@ export async function updateMeal(
   input: MealInput,
 ): Promise<void> {
   const meal = await getOwnMeal(tx, chef, mealId);
-  await assertOwnCategory(tx, chef, input.categoryId);
+  await assertValidCategoryId(tx, chef, input.categoryId);
   if (input.photoId && input.photoId !== meal.photoId) {
     await attachPhotos(tx, chef.userId, [input.photoId], 'public', 'photoId');
   }

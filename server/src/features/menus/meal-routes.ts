@@ -7,8 +7,8 @@ import {
 import type { Context } from '../../platform/context';
 import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
+import { runKitchenTransaction } from '../chefs';
 import { createMeal, deleteMeal, setMealAvailability, updateMeal } from './edit-meals';
-import { editMenu } from './edit-menu';
 
 const tags = ['Menus'];
 
@@ -21,11 +21,15 @@ export function registerMealRoutes(api: Api, context: Context): void {
         summary: 'Add a meal at the end of a category',
         tags,
         body: mealInputSchema,
-        response: { 200: createdItemSchema },
+        response: { 201: createdItemSchema },
       },
     },
-    (request) =>
-      editMenu(context, getViewer(request), (tx, chef) => createMeal(tx, chef, request.body)),
+    async (request, reply) => {
+      const meal = await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
+        createMeal(tx, chef, request.body),
+      );
+      return reply.status(201).send(meal);
+    },
   );
 
   api.put(
@@ -41,7 +45,7 @@ export function registerMealRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await editMenu(context, getViewer(request), (tx, chef) =>
+      await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
         updateMeal(tx, chef, request.params.id, request.body),
       );
       return reply.status(204).send(null);
@@ -61,7 +65,7 @@ export function registerMealRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await editMenu(context, getViewer(request), (tx, chef) =>
+      await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
         setMealAvailability(tx, chef, request.params.id, request.body.available),
       );
       return reply.status(204).send(null);
@@ -80,7 +84,7 @@ export function registerMealRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      await editMenu(context, getViewer(request), (tx, chef) =>
+      await runKitchenTransaction(context, getViewer(request), (tx, chef) =>
         deleteMeal(tx, chef, request.params.id),
       );
       return reply.status(204).send(null);

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/database/transaction';
-import { ConflictError, NotFoundError } from '../../platform/errors';
-import { isOwnCategory, listCategories } from './edit-categories';
+import { ConflictError } from '../../platform/errors';
+import { assertOwnCategory, listCategories } from './edit-categories';
 
 /** `sortedIds` must be a permutation of the ids of `rows`. */
 async function saveSortOrder(
@@ -33,7 +33,7 @@ export async function sortMeals(
   categoryId: string,
   sortedIds: string[],
 ): Promise<void> {
-  if (!(await isOwnCategory(tx, chefId, categoryId))) throw new NotFoundError('category');
+  await assertOwnCategory(tx, chefId, categoryId);
   const meals = await tx.db
     .selectFrom('meals')
     .select('id')

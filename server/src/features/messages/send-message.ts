@@ -13,10 +13,10 @@ import {
   getEngagementForViewer,
   lockEngagementForViewer,
   lockParties,
+  notifyParty,
   type EngagementAccess,
   type EngagementRecord,
 } from '../engagements';
-import { notifyUser } from '../notifications';
 import { findSendRefusal, presentMessage } from './conversation';
 import { publishMessageEvent } from './publish-message-event';
 
@@ -60,8 +60,8 @@ async function insertMessage(
     .executeTakeFirst();
   if (existingRow) return presentMessage(existingRow);
 
-  const isFromCustomer = message.authorRole === 'customer';
-  const recipientId = isFromCustomer ? engagement.chefUserId : engagement.customerId;
+  const recipientId =
+    message.authorRole === 'customer' ? engagement.chefUserId : engagement.customerId;
   const row = await tx.db
     .insertInto('messages')
     .values({
@@ -76,12 +76,10 @@ async function insertMessage(
     .executeTakeFirstOrThrow();
 
   publishMessageEvent(tx, engagement);
-  notifyUser(tx, recipientId, {
-    app: isFromCustomer ? 'partner' : 'customer',
-    channels: ['push'],
+  notifyParty(tx, engagement, recipientId, {
     title: 'New message',
     body: getPushBody(engagement, message),
-    data: { parentType: engagement.kind, parentId: engagementId, screen: 'messages' },
+    screen: 'messages',
   });
   return presentMessage(row);
 }

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../platform/database/transaction';
 import type { Notice } from './notice';
 import { SEND_PUSH_JOB } from './send-push';
-import { SEND_CONTACT_NOTICE_JOB } from './send-to-contact';
+import { SEND_CONTACT_NOTICE_JOB } from './send-contact-notice';
 
 const JOBS_BY_CHANNEL = { push: SEND_PUSH_JOB, contact: SEND_CONTACT_NOTICE_JOB };
 

@@ -2,7 +2,7 @@ import type { ReviewDecisionInput } from '@chef-hire/core/operations/review-case
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
-import { notifyUser } from '../notifications';
+import { notifyParty } from '../engagements';
 import { hideReview, lockCustomerReview } from '../reviews';
 import { logEngagementAction } from './action-log';
 import { getEngagementForOperator } from './engagement-access';
@@ -28,11 +28,10 @@ export async function decideReview(
   if (decision === 'keep') return;
 
   await hideReview(tx, review);
-  notifyUser(tx, engagement.customerId, {
-    app: 'customer',
-    channels: ['contact'],
+  notifyParty(tx, engagement, engagement.customerId, {
     title: 'Your review was hidden',
     body: `We checked your review of ${engagement.chefName}, and it is no longer public.`,
-    data: { parentType: engagement.kind, parentId: engagement.id, screen: 'review' },
+    isImportant: true,
+    screen: 'review',
   });
 }

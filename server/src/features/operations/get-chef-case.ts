@@ -1,15 +1,11 @@
 import { getApplicationStatus } from '@chef-hire/core/chefs/application';
 import type { ChefCase, ChefListing } from '@chef-hire/core/operations/chef-cases';
-import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import { NotFoundError } from '../../platform/errors';
 import type { Chef } from '../chefs';
 import { getBalance } from '../earnings';
+import { listRegionsByCode } from '../places';
 import { listActiveEngagementIds } from './active-engagements';
-
-const REGION_NAMES = sql<string[]>`array(
-  select regions.name from regions where code = any(chefs.service_regions) order by regions.name
-)`;
 
 export function presentChefListing(chef: Chef & Pick<ChefListing, 'contact'>): ChefListing {
   return {
@@ -29,19 +25,17 @@ export async function getChefCase(db: Database, chefId: string): Promise<ChefCas
       .selectFrom('chefs')
       .innerJoin('users', 'users.id', 'chefs.userId')
       .selectAll('chefs')
-      .select([
-        'users.authId as contact',
-        'users.name as ownerName',
-        REGION_NAMES.as('regionNames'),
-      ])
+      .select(['users.authId as contact', 'users.name as ownerName'])
       .where('chefs.id', '=', chefId)
       .executeTakeFirstOrThrow(() => new NotFoundError('chef')),
     getBalance(db, chefId),
     listActiveEngagementIds(db, chefId),
   ]);
+  const regions = await listRegionsByCode(db, chef.serviceRegions);
   return {
     ...chef,
     ...presentChefListing(chef),
+    regionNames: regions.map(({ name }) => name),
     activeEngagementCount: activeEngagementIds.length,
     balance: { ...balance, chefId, displayName: chef.displayName },
   };

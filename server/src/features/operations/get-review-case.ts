@@ -1,7 +1,7 @@
-import { formatPublicName } from '@chef-hire/core/accounts/names';
 import type { ReviewCase } from '@chef-hire/core/operations/review-cases';
 import type { Database } from '../../platform/database/connection';
 import { NotFoundError } from '../../platform/errors';
+import { presentPublicReview } from '../reviews';
 
 /** A decision closes every open report, also those beyond this count. */
 const MAX_SHOWN_REPORT_COUNT = 50;
@@ -12,7 +12,8 @@ export async function getReviewCase(db: Database, reviewId: string): Promise<Rev
     .innerJoin('users', 'users.id', 'reviews.customerId')
     .innerJoin('chefs', 'chefs.id', 'reviews.chefId')
     .selectAll('reviews')
-    .select(['users.name as customerName', 'displayName as chefName', 'userId as chefUserId'])
+    .select(['users.name as customerName', 'users.deletedAt as customerDeletedAt'])
+    .select(['displayName as chefName', 'userId as chefUserId'])
     .where('reviews.id', '=', reviewId)
     .where('authorRole', '=', 'customer')
     .executeTakeFirstOrThrow(() => new NotFoundError('review'));
@@ -26,12 +27,7 @@ export async function getReviewCase(db: Database, reviewId: string): Promise<Rev
     .execute();
 
   return {
-    review: {
-      ...review,
-      authorName: formatPublicName(review.customerName),
-      createdAt: review.createdAt.toISOString(),
-      editedAt: review.editedAt?.toISOString() ?? null,
-    },
+    review: presentPublicReview(review),
     isHidden: review.hiddenAt !== null,
     engagementId: review.engagementId,
     chefName: review.chefName,

@@ -2,7 +2,7 @@ import type { ActionInput } from '@chef-hire/core/operations/actions';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
-import { notifyUser } from '../notifications';
+import { notifyParty, publishChange } from '../engagements';
 import { logEngagementAction } from './action-log';
 import { getEngagementForOperator } from './engagement-access';
 
@@ -15,7 +15,7 @@ export async function resolveProblem(
 ): Promise<void> {
   const report = await tx.db
     .selectFrom('problemReports')
-    .select(['engagementId', 'reporterId', 'reporterRole', 'resolvedAt'])
+    .select(['engagementId', 'reporterId', 'resolvedAt'])
     .where('id', '=', reportId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new NotFoundError('report'));
@@ -30,13 +30,10 @@ export async function resolveProblem(
     .execute();
   await logEngagementAction(tx, operator, engagement, { kind: 'resolve_problem', reason });
 
-  const parent = { parentType: engagement.kind, parentId: engagement.id };
-  tx.publishEvent([report.reporterId], { type: 'changed', ...parent });
-  notifyUser(tx, report.reporterId, {
-    app: report.reporterRole === 'customer' ? 'customer' : 'partner',
-    channels: ['push', 'contact'],
+  publishChange(tx, engagement, [report.reporterId]);
+  notifyParty(tx, engagement, report.reporterId, {
     title: 'We answered your report',
     body: `Open ${engagement.kind} ${engagement.shortCode} to see the outcome.`,
-    data: parent,
+    isImportant: true,
   });
 }

@@ -1,15 +1,11 @@
-import type { Page } from '@chef-hire/core/common/pagination';
-import { idSchema, instantSchema } from '@chef-hire/core/common/scalars';
+import { timeSortKeySchema, type Page } from '@chef-hire/core/common/pagination';
 import type { ChefListing, ChefQuery } from '@chef-hire/core/operations/chef-cases';
 import { sql, type RawBuilder } from 'kysely';
-import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
 import { IS_WAITING_CHEF } from '../chefs';
 import { createContactFilter } from './contact-filter';
 import { presentChefListing } from './get-chef-case';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function createSearchFilter(text: string, countries: string[]): RawBuilder<boolean> {
   if (text === '') return IS_WAITING_CHEF;
@@ -35,7 +31,7 @@ export async function searchChefCases(
     .orderBy('chefs.id')
     .limit(sql.lit(PAGE_QUERY_LIMIT));
   if (search.cursor) {
-    const [time, id] = decodeCursor(search.cursor, sortKeySchema);
+    const [time, id] = decodeCursor(search.cursor, timeSortKeySchema);
     query = query.where(sql<boolean>`(${sortTime}, chefs.id) > (${time}, ${id})`);
   }
 

@@ -1,5 +1,4 @@
-import type { Page } from '@chef-hire/core/common/pagination';
-import { idSchema, instantSchema } from '@chef-hire/core/common/scalars';
+import { timeSortKeySchema, type Page } from '@chef-hire/core/common/pagination';
 import {
   ENGAGEMENT_SEARCH_HINT,
   type EngagementListing,
@@ -7,13 +6,10 @@ import {
 } from '@chef-hire/core/operations/engagement-cases';
 import { parseShortCode } from '@chef-hire/core/operations/parse-short-code';
 import { sql, type RawBuilder } from 'kysely';
-import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
 import { InvalidFieldError } from '../../platform/errors';
 import { createContactFilter } from './contact-filter';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function createSearchFilter(text: string, countries: string[]): RawBuilder<boolean> {
   const shortCode = parseShortCode(text);
@@ -42,7 +38,7 @@ export async function searchEngagementCases(
     .orderBy('engagements.id', 'desc')
     .limit(sql.lit(PAGE_QUERY_LIMIT));
   if (search.cursor) {
-    const [paidAt, id] = decodeCursor(search.cursor, sortKeySchema);
+    const [paidAt, id] = decodeCursor(search.cursor, timeSortKeySchema);
     query = query.where(sql<boolean>`(paid_at, engagements.id) < (${paidAt}, ${id})`);
   }
 

@@ -2,8 +2,8 @@ import type { MealWithdrawal } from '@chef-hire/core/operations/engagement-cases
 import type { Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
+import { notifyParty } from '../engagements';
 import { takeMealOffSale } from '../menus';
-import { notifyUser } from '../notifications';
 import { logEngagementAction } from './action-log';
 import { getEngagementForOperator } from './engagement-access';
 
@@ -28,10 +28,9 @@ export async function withdrawMeal(
     detail: line.name,
     reason,
   });
-  notifyUser(tx, engagement.chefUserId, {
-    app: 'partner',
-    channels: ['push', 'contact'],
+  notifyParty(tx, engagement, engagement.chefUserId, {
     title: 'We took a meal off sale',
     body: `${line.name} is off sale after a report. Check its ingredients, and confirm them in your menu to sell it again.`,
+    isImportant: true,
   });
 }

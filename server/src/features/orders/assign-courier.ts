@@ -1,8 +1,12 @@
 import type { Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
-import { lockEngagementForViewer, publishChange, type EngagementRecord } from '../engagements';
-import { notifyUser } from '../notifications';
+import {
+  lockEngagementForViewer,
+  notifyParty,
+  publishChange,
+  type EngagementRecord,
+} from '../engagements';
 import { assertOrderPermission } from './order-permission';
 
 /** Null for a courier who has not signed in yet. */
@@ -44,13 +48,9 @@ export async function assignCourier(
   publishChange(tx, engagement);
   if (!courierUserId || courierUserId === engagement.courierUserId) return;
 
-  const parent = { parentType: engagement.kind, parentId: engagementId };
-  tx.publishEvent([courierUserId], { type: 'changed', ...parent });
-  notifyUser(tx, courierUserId, {
-    app: 'partner',
-    channels: ['push'],
+  publishChange(tx, engagement, [courierUserId]);
+  notifyParty(tx, engagement, courierUserId, {
     title: 'New delivery',
     body: `${engagement.chefName} has given you order ${engagement.shortCode}.`,
-    data: { ...parent, status: engagement.status },
   });
 }

@@ -5,6 +5,7 @@ import type { CookList, CookListLine, CookListMeal } from '@chef-hire/core/order
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import type { Chef } from '../chefs';
+import { IS_ACTIVE_ENGAGEMENT } from '../engagements';
 
 interface UncookedLine extends CookListLine {
   serviceDate: string;
@@ -33,9 +34,7 @@ async function listUncookedLines(db: Database, chefId: string): Promise<Uncooked
       sql<Date>`eta_at - make_interval(mins => travel_minutes)`.as('readyAt'),
     ])
     .where('chefId', '=', chefId)
-    // These two conditions select the partial index engagements_active.
-    .where('paidAt', 'is not', null)
-    .where('endedAt', 'is', null)
+    .where(IS_ACTIVE_ENGAGEMENT)
     .where('status', '<>', 'out_for_delivery')
     .orderBy('serviceDate')
     .orderBy('readyAt')

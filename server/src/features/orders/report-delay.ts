@@ -2,8 +2,7 @@ import { formatCount } from '@chef-hire/core/common/text';
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/database/transaction';
 import type { Viewer } from '../../platform/viewer';
-import { lockEngagementForViewer, publishChange } from '../engagements';
-import { notifyUser } from '../notifications';
+import { lockEngagementForViewer, notifyParty, publishChange } from '../engagements';
 import { assertOrderPermission } from './order-permission';
 
 export async function reportDelay(
@@ -28,14 +27,11 @@ export async function reportDelay(
 
   const { engagement } = access;
   publishChange(tx, engagement);
-  notifyUser(tx, engagement.customerId, {
-    app: 'customer',
-    channels: ['push'],
+  notifyParty(tx, engagement, engagement.customerId, {
     title: 'New arrival time',
     body:
       delayMinutes > 0
         ? `${engagement.chefName} is running ${formatCount(delayMinutes, 'minute')} late.`
         : `${engagement.chefName} is back on time.`,
-    data: { parentType: 'order', parentId: engagementId, status: engagement.status },
   });
 }

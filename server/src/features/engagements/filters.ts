@@ -1,7 +1,15 @@
+// Conditions on the `engagements` table.
 import type { Role } from '@chef-hire/core/engagements/statuses';
 import { sql, type RawBuilder } from 'kysely';
 
-/** A condition on `engagements` that holds where the user has `role`. */
+/** Written as in the partial index engagements_active, so that it is used. */
+export const IS_ACTIVE_ENGAGEMENT = sql<boolean>`(engagements.paid_at is not null and engagements.ended_at is null)`;
+
+export const HAS_PENDING_PAYMENT = sql<boolean>`exists (
+  select from payment_attempts where engagement_id = engagements.id and state = 'pending'
+)`;
+
+/** Holds where the user has `role`. */
 export function matchParty(
   userId: string | RawBuilder<string>,
   role: Exclude<Role, 'operator'>,
