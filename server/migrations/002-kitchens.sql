@@ -68,7 +68,6 @@ create table couriers (
   chef_id uuid not null references chefs,
   auth_id text not null,
   name text not null,
-  created_at timestamptz not null,
   unique (auth_id, chef_id)
 );
 create index on couriers (chef_id);

@@ -77,5 +77,4 @@ $$;
 -- For the operator's searches and queue.
 create index chefs_by_name on chefs using gin (normalize_name(display_name) gin_trgm_ops);
 create index on users (phone);
-create index on users (email);
 create index settlements_failed on settlements (engagement_id) where failure_count > 0;

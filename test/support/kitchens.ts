@@ -118,7 +118,7 @@ export async function createCourier(server: TestServer, chefId: string) {
   const user = await createUser(server, { name: 'Test Courier' });
   const { id } = await server.db
     .insertInto('couriers')
-    .values({ chefId, authId: user.contact, name: 'Test Courier', createdAt: server.clock.now() })
+    .values({ chefId, authId: user.contact, name: 'Test Courier' })
     .returning('id')
     .executeTakeFirstOrThrow();
   return { ...user, courierId: id };

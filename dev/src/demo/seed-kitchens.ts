@@ -76,7 +76,7 @@ async function insertChef(
   const courierEmail = isRunByPerson ? COURIER_EMAIL : BOT_COURIER_EMAIL;
   await db
     .insertInto('couriers')
-    .values({ chefId: id, authId: courierEmail, name: 'Demo Courier', createdAt: now })
+    .values({ chefId: id, authId: courierEmail, name: 'Demo Courier' })
     .execute();
   return id;
 }

@@ -55,7 +55,7 @@ export async function inviteCourier(
 
   const courier = await tx.db
     .insertInto('couriers')
-    .values({ chefId: chef.id, authId, name, createdAt: tx.now })
+    .values({ chefId: chef.id, authId, name })
     .onConflict((conflict) => conflict.columns(['authId', 'chefId']).doUpdateSet({ name }))
     .returning(COURIER_COLUMNS)
     .executeTakeFirstOrThrow();
