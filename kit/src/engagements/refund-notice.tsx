@@ -5,7 +5,9 @@ import { formatPrice } from '../format';
 import { Notice } from '../ui';
 
 function describeRefund({ payment, isRefundPending }: Engagement): string {
-  const card = payment ? `the card ending in ${payment.cardLastDigits}` : 'the card';
+  const card = payment?.cardLastDigits
+    ? `the card ending in ${payment.cardLastDigits}`
+    : 'the card';
   if (isRefundPending) return `We're returning it to ${card}.`;
   if (payment?.state === 'released') return `No money was taken. The hold on ${card} was released.`;
   return `It went back to ${card}. A bank can take a few days to show it.`;
