@@ -1,9 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { text } from 'node:stream/consumers';
 import { createTwilioSender } from '@chef-hire/server/adapters/twilio-sender';
 import { expect, onTestFinished, test } from 'vitest';
+import { startMockHttpServer } from './mock-http-server';
 
 const SMS = { to: '+13125550142', text: '123456 is your code & more', validitySeconds: 600 };
 const QUEUED = { status: 201, body: { sid: 'SM1', status: 'queued' } };
@@ -12,20 +9,19 @@ const THROTTLED = { status: 429, body: { code: 20429, message: 'Too Many Request
 /** The mock sends `responses` in order, and leaves any further request unanswered. */
 async function startTwilioMock(responses: { status: number; body: object }[], options = {}) {
   const requests: object[] = [];
-  const server = createServer(async (request, reply) => {
-    const response = responses[requests.length];
-    const form = Object.fromEntries(new URLSearchParams(await text(request)));
-    requests.push({ url: request.url, authorization: request.headers.authorization, form });
-    if (response) reply.writeHead(response.status).end(JSON.stringify(response.body));
+  const server = await startMockHttpServer();
+  onTestFinished(server.stop);
+  server.handleRequest.mockImplementation(({ url, headers, body }) => {
+    const form = Object.fromEntries(new URLSearchParams(body));
+    requests.push({ url, authorization: headers.authorization, form });
+    return responses[requests.length - 1] ?? null;
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
 
   const sender = createTwilioSender({
     accountSid: 'AC1',
     authToken: 'secret',
     from: '+13125550100',
-    baseUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    baseUrl: server.url,
     ...options,
   });
   return { sender, requests };

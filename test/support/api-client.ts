@@ -39,3 +39,4 @@ export function createApiClient(baseUrl: string, token?: string) {
     delete: (path: string) => sendExpectingSuccess('DELETE', path),
   };
 }
+export type ApiClient = ReturnType<typeof createApiClient>;

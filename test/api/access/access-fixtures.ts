@@ -9,7 +9,7 @@ import {
 import { createCourier, createKitchen, KITCHEN_ADDRESS } from '../../support/kitchens';
 import type { TestServer } from '../../support/test-server';
 import { createAddress, createCustomer, createOperator, createUser } from '../../support/users';
-import { insertPhoto } from '../kitchens/photo-rows';
+import { insertPhoto } from '../photos/photo-fixtures';
 import { reportProblem } from '../operations/desk-steps';
 
 /** Every private text of the owners contains this word. */

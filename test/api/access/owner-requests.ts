@@ -11,7 +11,7 @@ import {
 import { createCourier, createKitchen, createMeal } from '../../support/kitchens';
 import type { TestServer } from '../../support/test-server';
 import { createAddress, HOME_ADDRESS } from '../../support/users';
-import { insertPhoto } from '../kitchens/photo-rows';
+import { insertPhoto } from '../photos/photo-fixtures';
 import { buildProblem } from '../operations/desk-steps';
 import type { RequestTable, SampleRequest } from './operations';
 

@@ -126,7 +126,7 @@ describe('erasure', () => {
     );
   });
 
-  test('a dump of the database holds no profile, address or documents of a deleted chef', async () => {
+  test('a dump of the database holds no profile, position, menu, courier or documents of a deleted chef', async () => {
     const server = await startIsolatedServer();
     const parties = await createParties(server, {
       kitchen: { displayName: `${MARKER} kitchen`, bio: `${MARKER} bio`, verifiedAt: null },
@@ -138,12 +138,14 @@ describe('erasure', () => {
       idPhotoId: idPhoto.id,
       selfiePhotoId: selfie.id,
     });
+    await chef.post('/api/kitchen/meals', { ...kitchen.main, name: `${MARKER} meal` });
+    await chef.post('/api/kitchen/couriers', { name: MARKER, contact: `${MARKER}@test.example` });
     await placeDeliveredOrder(server, parties);
 
     await chef.delete('/api/me');
     await server.waitForJobs();
 
-    const values = [MARKER, chef.contact, KITCHEN_ADDRESS.line1, idPhoto.id, selfie.id];
+    const values = [MARKER, chef.contact, KITCHEN_ADDRESS.line1, '-87.64', idPhoto.id, selfie.id];
     expect(await findRows(server, values)).toEqual([]);
   });
 

@@ -1,3 +1,4 @@
+import type { ApiClient } from '../../support/api-client';
 import {
   createParties,
   listProviderPayments,
@@ -25,11 +26,7 @@ export async function createConfirmedBooking(server: TestServer, fields = {}, co
 }
 
 /** Moves the clock to the next planned visit, and takes the chef through it. */
-export async function completeNextVisit(
-  server: TestServer,
-  chef: Pick<TestCustomer, 'get' | 'post'>,
-  bookingId: string,
-) {
+export async function completeNextVisit(server: TestServer, chef: ApiClient, bookingId: string) {
   const { booking } = await chef.get(`/api/engagements/${bookingId}`);
   const nextVisit = booking.visits.find(({ status }: { status: string }) => status === 'planned');
   server.clock.setTime(nextVisit.startAt);
@@ -37,11 +34,7 @@ export async function completeNextVisit(
 }
 
 /** Returns the response, whatever its status. */
-export function sendSkip(
-  client: Pick<TestCustomer, 'send'>,
-  bookingId: string,
-  weekNumbers: number[],
-) {
+export function sendSkip(client: ApiClient, bookingId: string, weekNumbers: number[]) {
   return client.send('POST', `/api/bookings/${bookingId}/skips`, { weekNumbers });
 }
 

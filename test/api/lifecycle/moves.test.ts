@@ -12,6 +12,7 @@ import {
   saveOrderDraft,
   sendMove,
 } from '../../support/engagements';
+import { listPushes, registerDevice } from '../../support/push-devices';
 import { openSocket } from '../../support/socket-client';
 import { createOperator } from '../../support/users';
 
@@ -44,6 +45,35 @@ test("the customer's socket gets each status in the documented shape", async ({ 
       sequence: 2,
       at: server.clock.now().toISOString(),
     });
+});
+
+test('a socket that reconnects after missing statuses continues with the next sequence', async ({
+  server,
+}) => {
+  const parties = await createParties(server);
+  const { id } = await placeOrder(parties);
+  (await openSocket(server.url, parties.customer.token)).socket.terminate();
+  await makeMoves(server, parties.chef, id, ['accept', 'prepare']);
+
+  const { events } = await openSocket(server.url, parties.customer.token);
+  await sendMove(parties.chef, id, 'pick_up');
+
+  await expect.poll(() => events).toMatchObject([{ status: 'out_for_delivery', sequence: 4 }]);
+});
+
+test('when the customer cancels, the chef is alerted and Accept is gone', async ({ server }) => {
+  const { customer, chef, kitchen } = await createParties(server);
+  const { id, shortCode } = await placeOrder({ customer, kitchen });
+  const pushToken = await registerDevice(chef, 'partner');
+  const { events } = await openSocket(server.url, chef.token);
+
+  await makeMoves(server, customer, id, ['cancel']);
+
+  await expect.poll(() => events[0]).toMatchObject({ parentId: id, status: 'cancelled' });
+  expect(listPushes(server, pushToken).map(({ title }) => title)).toContain(
+    `${shortCode} was cancelled`,
+  );
+  expect((await chef.get(`/api/engagements/${id}`)).allowedMoves).toEqual([]);
 });
 
 test('each party is offered only its own moves', async ({ server }) => {

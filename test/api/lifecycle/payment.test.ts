@@ -1,14 +1,14 @@
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import { describe, expect, vi } from 'vitest';
-import { startPeerServer, test } from '../../support/api-test';
 import { createApiClient } from '../../support/api-client';
+import { startPeerServer, test } from '../../support/api-test';
 import {
   APPROVED_CARD,
+  buildOrderDraft,
   createParties,
   DECLINED_CARD,
   listProviderPayments,
   saveOrderDraft,
-  buildOrderDraft,
   sendPayment,
 } from '../../support/engagements';
 import type { TestServer } from '../../support/test-server';

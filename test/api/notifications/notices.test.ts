@@ -5,9 +5,9 @@ import { runTransaction } from '@chef-hire/server/platform/database/transaction'
 import { sql } from 'kysely';
 import { describe, expect, vi } from 'vitest';
 import { test } from '../../support/api-test';
+import { listPushes, registerDevice } from '../../support/push-devices';
 import type { TestServer } from '../../support/test-server';
 import { createUser, signInAs } from '../../support/users';
-import { listPushes, registerDevice } from '../../support/push-devices';
 
 const ORDER_ID = randomUUID();
 const DEAD_TOKEN = { status: 'failed', reason: 'DeviceNotRegistered', isTokenDead: true } as const;

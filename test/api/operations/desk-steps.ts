@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { OperatorAction } from '@chef-hire/core/operations/actions';
 import type { QueueItem } from '@chef-hire/core/operations/queue';
-import type { TestServer } from '../../support/test-server';
-
-export type Client = TestServer['anonymous'];
+import type { ApiClient } from '../../support/api-client';
 
 export function buildProblem(fields = {}) {
   return { id: randomUUID(), category: 'wrong_items', text: 'The spinach is missing.', ...fields };
 }
 
 /** Returns the report's id. */
-export async function reportProblem(reporter: Client, engagementId: string, fields = {}) {
+export async function reportProblem(reporter: ApiClient, engagementId: string, fields = {}) {
   const problem = buildProblem(fields);
   await reporter.post(`/api/engagements/${engagementId}/problems`, problem);
   return problem.id;
@@ -18,7 +16,7 @@ export async function reportProblem(reporter: Client, engagementId: string, fiel
 
 /** Follows every cursor of a paged route. */
 export async function listAllItems<Item>(
-  client: Client,
+  client: ApiClient,
   path: string,
   query = {},
 ): Promise<Item[]> {
@@ -28,11 +26,29 @@ export async function listAllItems<Item>(
 }
 
 /** The kinds of one engagement's items in the queue. */
-export async function listQueueKinds(operator: Client, engagementId: string) {
+export async function listQueueKinds(operator: ApiClient, engagementId: string) {
   const items = await listAllItems<QueueItem>(operator, '/api/operator/queue');
   return items.filter(({ engagement }) => engagement.id === engagementId).map(({ kind }) => kind);
 }
 
-export function listActions(operator: Client, filter: { chefId?: string; engagementId?: string }) {
+export function listActions(
+  operator: ApiClient,
+  filter: { chefId?: string; engagementId?: string },
+) {
   return listAllItems<OperatorAction>(operator, '/api/operator/actions', filter);
+}
+
+export function sendChefDecision(
+  operator: ApiClient,
+  chefId: string,
+  decision: string,
+  fields = {},
+) {
+  const body = { decision, reason: 'The permit was checked.', ...fields };
+  return operator.send('POST', `/api/operator/chefs/${chefId}/decisions`, body);
+}
+
+export function sendReviewDecision(operator: ApiClient, reviewId: string, decision: string) {
+  const body = { decision, reason: 'I read it.' };
+  return operator.send('POST', `/api/operator/reviews/${reviewId}/decisions`, body);
 }

@@ -2,6 +2,7 @@ import { HOUR_MS } from '@chef-hire/core/common/durations';
 import { PAGE_SIZE } from '@chef-hire/core/common/pagination';
 import type { EngagementListing } from '@chef-hire/core/operations/engagement-cases';
 import { expect } from 'vitest';
+import type { ApiClient } from '../../support/api-client';
 import { test } from '../../support/api-test';
 import {
   createParties,
@@ -13,8 +14,8 @@ import {
 } from '../../support/engagements';
 import type { TestServer } from '../../support/test-server';
 import { createOperator } from '../../support/users';
-import { listMessageTexts, sendMessage } from '../messages/conversations';
-import { listActions, listAllItems, listQueueKinds, type Client } from './desk-steps';
+import { listMessageTexts, sendMessage } from '../messages/message-fixtures';
+import { listActions, listAllItems, listQueueKinds } from './desk-steps';
 
 async function searchEngagementIds(server: TestServer, searchText: string) {
   const operator = await createOperator(server);
@@ -24,14 +25,14 @@ async function searchEngagementIds(server: TestServer, searchText: string) {
   return listings.map(({ id }) => id);
 }
 
-async function setUpOrderOutForDelivery(server: TestServer) {
+async function createOrderOutForDelivery(server: TestServer) {
   const parties = await createParties(server);
   const { id } = await placeOrder(parties);
   const order = await makeMoves(server, parties.chef, id, ['accept', 'prepare', 'pick_up']);
   return { ...parties, order, operator: await createOperator(server) };
 }
 
-async function setUpConfirmedSeries(server: TestServer) {
+async function createConfirmedSeries(server: TestServer) {
   const parties = await createParties(server);
   const { id, booking } = await placeBooking(parties, { repeatWeeks: 2 });
   await makeMoves(server, parties.chef, id, ['accept']);
@@ -39,7 +40,7 @@ async function setUpConfirmedSeries(server: TestServer) {
 }
 
 function sendOperatorMove(
-  operator: Client,
+  operator: ApiClient,
   engagementId: string,
   action: string,
   reason = 'The chef phoned.',
@@ -98,7 +99,7 @@ test('text that is neither a code nor a contact is refused by field', async ({ s
 });
 
 test('an order is overdue from 2 hours past its ETA', async ({ server }) => {
-  const { order, operator } = await setUpOrderOutForDelivery(server);
+  const { order, operator } = await createOrderOutForDelivery(server);
   server.clock.setTime(order.order.etaAt);
 
   server.clock.advanceBy(2 * HOUR_MS - 1);
@@ -109,7 +110,7 @@ test('an order is overdue from 2 hours past its ETA', async ({ server }) => {
 });
 
 test('a visit is overdue from 2 hours past its planned end', async ({ server }) => {
-  const { bookingId, firstVisit, operator } = await setUpConfirmedSeries(server);
+  const { bookingId, firstVisit, operator } = await createConfirmedSeries(server);
   server.clock.setTime(firstVisit.endAt);
 
   server.clock.advanceBy(2 * HOUR_MS - 1);
@@ -120,7 +121,7 @@ test('a visit is overdue from 2 hours past its planned end', async ({ server }) 
 });
 
 test('finishing an overdue order takes it out of the queue', async ({ server }) => {
-  const { order, operator } = await setUpOrderOutForDelivery(server);
+  const { order, operator } = await createOrderOutForDelivery(server);
   server.clock.advanceBy(5 * HOUR_MS);
 
   await sendOperatorMove(operator, order.id, 'deliver');
@@ -129,7 +130,7 @@ test('finishing an overdue order takes it out of the queue', async ({ server }) 
 });
 
 test('cancelling an order that is out for delivery refunds all of it', async ({ server }) => {
-  const { order, operator } = await setUpOrderOutForDelivery(server);
+  const { order, operator } = await createOrderOutForDelivery(server);
 
   await sendOperatorMove(operator, order.id, 'cancel');
 
@@ -139,7 +140,7 @@ test('cancelling an order that is out for delivery refunds all of it', async ({ 
 });
 
 test("an operator's move needs a reason", async ({ server }) => {
-  const { order, operator } = await setUpOrderOutForDelivery(server);
+  const { order, operator } = await createOrderOutForDelivery(server);
 
   const response = await sendOperatorMove(operator, order.id, 'deliver', '');
 
@@ -147,7 +148,7 @@ test("an operator's move needs a reason", async ({ server }) => {
 });
 
 test('a repeated skip of an imminent visit is refunded and logged once', async ({ server }) => {
-  const { bookingId, firstVisit, operator } = await setUpConfirmedSeries(server);
+  const { bookingId, firstVisit, operator } = await createConfirmedSeries(server);
   server.clock.setTime(firstVisit.startAt);
   const request = { weekNumbers: [1], reason: 'The customer is ill.' };
 
@@ -161,7 +162,7 @@ test('a repeated skip of an imminent visit is refunded and logged once', async (
 });
 
 test('a meal that is taken off sale leaves the menu', async ({ server }) => {
-  const { order, kitchen, operator } = await setUpOrderOutForDelivery(server);
+  const { order, kitchen, operator } = await createOrderOutForDelivery(server);
 
   await operator.post(`/api/operator/engagements/${order.id}/meal-withdrawals`, {
     mealId: kitchen.main.id,
@@ -173,7 +174,7 @@ test('a meal that is taken off sale leaves the menu', async ({ server }) => {
 });
 
 test('a meal that is not in the order cannot be taken off sale through it', async ({ server }) => {
-  const { order, operator } = await setUpOrderOutForDelivery(server);
+  const { order, operator } = await createOrderOutForDelivery(server);
   const { kitchen: otherKitchen } = await createParties(server);
 
   const response = await operator.send(
@@ -188,7 +189,7 @@ test('a meal that is not in the order cannot be taken off sale through it', asyn
 test('a chef cannot keep an operator out of a case by making them its courier', async ({
   server,
 }) => {
-  const { order, customer, chef, operator } = await setUpOrderOutForDelivery(server);
+  const { order, customer, chef, operator } = await createOrderOutForDelivery(server);
   await sendMessage(customer, order.id, 'Where is my food?');
   const courier = await chef.post('/api/kitchen/couriers', {
     name: 'Sam',

@@ -1,4 +1,7 @@
+import { getPhotoPath } from '@chef-hire/core/photos/photo-path';
 import sharp from 'sharp';
+import type { ApiClient } from '../../support/api-client';
+import type { TestServer } from '../../support/test-server';
 
 export function createImage(width = 60, height = 40) {
   return sharp({ create: { width, height, channels: 3, background: 'red' } });
@@ -29,4 +32,23 @@ export async function uploadPhoto(user, bytes?: Uint8Array) {
     '/api/photos',
     createUploadForm(bytes ?? (await createImage().jpeg().toBuffer())),
   );
+}
+
+/** Inserts an unattached upload directly, which skips the slow re-encoding. */
+export async function insertPhoto({ db, clock }: TestServer, ownerId: string) {
+  const { id } = await db
+    .insertInto('photos')
+    .values({ ownerId, createdAt: clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await db
+    .insertInto('photoFiles')
+    .values({ photoId: id, size: 'full', content: Buffer.from('image') })
+    .execute();
+  return id;
+}
+
+export async function getPhotoStatus(client: ApiClient, photoId: string) {
+  const { status } = await client.send('GET', getPhotoPath(photoId, 'full'));
+  return status;
 }

@@ -3,6 +3,7 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { startIsolatedServer, startPeerServer, test } from '../../support/api-test';
 import { startDatabaseProxy } from '../../support/database-proxy';
 import { createParties, placeDeliveredOrder } from '../../support/engagements';
+import { registerDevice } from '../../support/push-devices';
 import { startTestServer } from '../../support/test-server';
 
 async function startServerBehindProxy() {
@@ -37,16 +38,22 @@ test('after a database outage, the same server takes an order and runs its jobs'
 });
 
 test('an order goes through while mail, push and the road router are down', async () => {
-  const failRequest = vi.fn().mockRejectedValue(new Error('connection refused'));
+  const [sendMail, sendMessages, findRoute] = Array.from({ length: 3 }, () =>
+    vi.fn().mockRejectedValue(new Error('connection refused')),
+  );
   const server = await startIsolatedServer({
-    mail: { sendMail: failRequest },
-    push: { sendMessages: failRequest, getReceipts: failRequest },
-    roads: { findRoute: failRequest },
+    mail: { sendMail },
+    push: { sendMessages, getReceipts: vi.fn() },
+    roads: { findRoute },
   });
+  const parties = await createParties(server);
+  await registerDevice(parties.customer);
 
-  const order = await placeDeliveredOrder(server, await createParties(server));
+  const order = await placeDeliveredOrder(server, parties);
 
   expect(order.status).toBe('delivered');
+  for (const failingCall of [sendMail, sendMessages, findRoute])
+    expect(failingCall).toHaveBeenCalled();
 });
 
 test('two servers that start at once on an empty database both come up', async () => {

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import type { createApiClient } from '../../support/api-client';
+import type { ApiClient } from '../../support/api-client';
 import { createParties, placeOrder } from '../../support/engagements';
 import type { TestServer } from '../../support/test-server';
-
-export type ApiClient = ReturnType<typeof createApiClient>;
 
 export async function createPaidOrder(server: TestServer) {
   const parties = await createParties(server);
