@@ -21,7 +21,7 @@ create table engagements (
   -- Rises whenever a draft changes. A payment names the revision that the customer saw.
   revision integer not null default 1,
   currency text not null,
-  total integer not null check (total > 0),
+  total integer not null check (total > 0 or status = 'draft'),
   -- The sum of the engagement's refunds. The amount due is total - refund_total.
   refund_total integer not null default 0 check (refund_total between 0 and total),
   -- How much of refund_total the provider has returned or released.

@@ -2,7 +2,7 @@ import { describeOccasion } from '@chef-hire/core/bookings/descriptions';
 import type { BookingDraft } from '@chef-hire/core/bookings/schemas';
 import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
-import { assertNoProblems, loadDraftParties, saveDraft } from '../engagements';
+import { assertNoProblems, getDraftParties, saveDraft } from '../engagements';
 import { quoteBooking } from './quote-booking';
 
 function describeBooking(draft: BookingDraft): string {
@@ -17,7 +17,7 @@ export async function saveBookingDraft(
   draft: BookingDraft,
 ): Promise<void> {
   const { chefId, addressId, dietaryNote, ...request } = draft;
-  const { chef, address } = await loadDraftParties(context.db, customerId, { chefId, addressId });
+  const { chef, address } = await getDraftParties(context.db, customerId, { chefId, addressId });
   const { total, terms, problems } = await quoteBooking(
     context.db,
     { ...request, chef, venue: address },

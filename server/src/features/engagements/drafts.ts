@@ -23,15 +23,12 @@ import {
   getEngagement,
   type EngagementRecord,
 } from './engagement-record';
+import { HAS_PENDING_PAYMENT } from './filters';
 
 /** Omits the characters that are confused when read aloud or handwritten, and the vowels, which could spell words. */
 const SHORT_CODE_ALPHABET = '23456789BCDFGHJKMNPQRTVWXY';
 const SHORT_CODE_LENGTH = 5;
 const DRAFT_LIFETIME_MS = 7 * DAY_MS;
-
-const HAS_NO_PENDING_PAYMENT = sql<boolean>`not exists (
-  select from payment_attempts where engagement_id = engagements.id and state = 'pending'
-)`;
 
 type DraftFields = Pick<
   EngagementRecord,
@@ -91,7 +88,7 @@ export async function assertCanRequest(
   await assertNotBlocked(db, customerId, chef.userId);
 }
 
-export async function loadDraftParties(
+export async function getDraftParties(
   db: Database,
   customerId: string,
   draft: { chefId: string; addressId: string },
@@ -128,7 +125,7 @@ const upsertDraft = precompileQuery((db, row: Placeholders<DraftRow>) => {
         .where('engagements.customerId', '=', customerId)
         .where('engagements.kind', '=', kind)
         .where('engagements.status', '=', 'draft')
-        .where(HAS_NO_PENDING_PAYMENT),
+        .where((builder) => builder.not(HAS_PENDING_PAYMENT)),
     )
     .returning('revision');
 });
@@ -180,7 +177,7 @@ export async function deleteExpiredDrafts({ db, clock }: Context): Promise<void>
     await transaction
       .deleteFrom('engagements')
       .where('id', '=', sql<string>`any(${rows.map(({ id }) => id)})`)
-      .where(HAS_NO_PENDING_PAYMENT)
+      .where((builder) => builder.not(HAS_PENDING_PAYMENT))
       .where(
         sql<boolean>`not exists (select from settlements where engagement_id = engagements.id)`,
       )

@@ -6,7 +6,7 @@ export {
   assertCanRequest,
   assertNoProblems,
   createPaymentPendingError,
-  loadDraftParties,
+  getDraftParties,
   reviseDraft,
   saveDraft,
   type DraftRecheck,

@@ -59,7 +59,7 @@ const selectMealsOnSale = precompileQuery((db, filter: Placeholders<MealFilter>)
     .$narrowType<{ containsAllergens: NotNull }>(),
 );
 
-export async function loadCartMeals(
+export async function listCartMeals(
   db: Database,
   chef: Chef,
   lines: OrderLineInput[],

@@ -11,7 +11,7 @@ import type { Travel } from '@chef-hire/core/orders/travel';
 import type { Point } from '@chef-hire/core/places/geometry';
 import type { Transaction } from '../../platform/database/transaction';
 import type { Chef } from '../chefs';
-import { loadCartMeals, type CartMeal } from './cart-meals';
+import { listCartMeals, type CartMeal } from './cart-meals';
 
 interface Cart {
   chef: Chef;
@@ -42,7 +42,7 @@ export async function priceCart(
   { db, now, settings }: Pick<Transaction, 'db' | 'now' | 'settings'>,
   cart: Cart,
 ): Promise<PricedCart> {
-  const meals = await loadCartMeals(db, cart.chef, cart.lines, now);
+  const meals = await listCartMeals(db, cart.chef, cart.lines, now);
   const snapshots = cart.lines.flatMap((line) => {
     const meal = meals.find(({ id }) => id === line.mealId);
     return meal ? [createSnapshot(line, meal)] : [];

@@ -8,7 +8,7 @@ import {
 import type { OrderDraft, OrderQuote } from '@chef-hire/core/orders/schemas';
 import type { PostalAddress } from '@chef-hire/core/places/address';
 import type { Context } from '../../platform/context';
-import { loadDraftParties } from '../engagements';
+import { getDraftParties } from '../engagements';
 import { countPortionsLeft } from './cart-meals';
 import { listCartProblems } from './cart-problems';
 import { measureTravel } from './measure-travel';
@@ -20,7 +20,7 @@ export async function priceOrderDraft(
   draft: OrderDraft,
 ): Promise<{ cart: PricedCart; address: PostalAddress }> {
   const { db, clock, settings } = context;
-  const { chef, address } = await loadDraftParties(db, customerId, draft);
+  const { chef, address } = await getDraftParties(db, customerId, draft);
   const travel = await measureTravel(context, getPublicPoint(chef), address);
   const windowStartAt = draft.windowStartAt === null ? null : new Date(draft.windowStartAt);
   const cart = await priceCart(

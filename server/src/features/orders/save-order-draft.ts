@@ -70,7 +70,6 @@ export async function saveOrderDraft(
   draft: OrderDraft,
 ): Promise<void> {
   const { cart, address } = await priceOrderDraft(context, customerId, draft);
-  assertNoProblems(listCartProblems(cart, context.settings.currency, context.clock.now()));
 
   await runTransaction(context, async (tx) => {
     const { isNew } = await saveDraft(tx, {
@@ -83,6 +82,8 @@ export async function saveOrderDraft(
       address,
       dietaryNote: draft.dietaryNote,
     });
+    // After saveDraft, which rejects a paid order: its own portions would be reported as sold out.
+    assertNoProblems(listCartProblems(cart, tx.settings.currency, tx.now));
     if (isNew) await insertOrder(tx, id, cart);
     else await replaceOrder(tx, id, cart);
   });
