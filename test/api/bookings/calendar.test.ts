@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import type { ApiClient } from '../../support/api-client';
 import { startPeerServer, test } from '../../support/api-test';
 import {

@@ -1,5 +1,5 @@
 import { createAgenda } from '@chef-hire/core/bookings/agenda';
-import { addMilliseconds } from '@chef-hire/core/common/durations';
+import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
 import { describe, expect } from 'vitest';
 import { test } from '../../support/api-test';
 import { makeMoves, placeBooking, sendMove } from '../../support/engagements';

@@ -1,5 +1,5 @@
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@chef-hire/core/common/durations';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { startPeerServer, test } from '../../support/api-test';
 import { listProviderPayments, makeMoves, sendMove } from '../../support/engagements';
 import type { TestServer } from '../../support/test-server';

@@ -171,10 +171,11 @@ describe('personal data', () => {
     ]);
   });
 
-  test('erasing a customer also erases the replies to them', async ({ server }) => {
+  test('a customer's account deletion also erases the replies to them', async ({ server }) => {
     const { customer, chef, orderId } = await createPaidOrder(server);
     await sendMessage(customer, orderId, 'No peanuts, please');
     await sendMessage(chef, orderId, 'No peanuts, understood');
+    await makeMoves(server, customer, orderId, ['cancel']);
 
     await customer.delete('/api/me');
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import { PAGE_SIZE } from '@chef-hire/core/common/pagination';
 import type { QueueItem } from '@chef-hire/core/operations/queue';
-import { expect, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 import type { ApiClient } from '../../support/api-client';
 import { test } from '../../support/api-test';
 import {

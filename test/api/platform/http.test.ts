@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { UNAUTHORIZED_CLOSE_CODE } from '@chef-hire/core/common/live-events';
 import { runTransaction } from '@chef-hire/server/platform/database/transaction';
-import { expect, vi } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { startPeerServer, test } from '../../support/api-test';
 import {
   APPROVED_CARD,
