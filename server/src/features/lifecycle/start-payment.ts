@@ -6,7 +6,6 @@ import type { Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
 import type { Card } from '../../ports/payment-provider';
 import { lockUser } from '../accounts';
-import { lockChef } from '../chefs';
 import {
   assertCanRequest,
   createEngagementNotFoundError,
@@ -38,13 +37,15 @@ type PaymentStart =
 
 type Allergies = Pick<EngagementRecord, 'allergens' | 'allergies'>;
 
-const selectOwnEngagement = precompileQuery(
+const lockChefOfOwnEngagement = precompileQuery(
   (db, { customerId, engagementId }: Placeholders<{ customerId: string; engagementId: string }>) =>
     db
       .selectFrom('engagements')
-      .select(['chefId', 'address'])
-      .where('id', '=', engagementId)
-      .where('customerId', '=', customerId),
+      .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
+      .selectAll('chefs')
+      .where('engagements.id', '=', engagementId)
+      .where('customerId', '=', customerId)
+      .forNoKeyUpdate('chefs'),
 );
 
 function listChanges(
@@ -90,11 +91,11 @@ export async function startPayment(
   const { customerId, engagementId } = command;
   const { allergens, allergies } = await lockUser(tx, customerId);
   // Editing a draft takes the user's lock, so its chef cannot change after this read.
-  const [ownEngagement] = await selectOwnEngagement(tx.db, { customerId, engagementId });
-  if (!ownEngagement?.address) throw createEngagementNotFoundError();
-  const { chefId, address } = ownEngagement;
-  const chef = await lockChef(tx, chefId);
+  const [chef] = await lockChefOfOwnEngagement(tx.db, { customerId, engagementId });
+  if (!chef) throw createEngagementNotFoundError();
   const draft = await lockEngagement(tx, engagementId);
+  const { address, chefId } = draft;
+  if (!address) throw createEngagementNotFoundError();
   if (draft.status !== 'draft') return { status: 'already_paid' };
 
   const earlierAttempts = await listAttempts(tx.db, engagementId);
