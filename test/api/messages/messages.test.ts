@@ -171,7 +171,7 @@ describe('personal data', () => {
     ]);
   });
 
-  test('a customer's account deletion also erases the replies to them', async ({ server }) => {
+  test("a customer's account deletion also erases the replies to them", async ({ server }) => {
     const { customer, chef, orderId } = await createPaidOrder(server);
     await sendMessage(customer, orderId, 'No peanuts, please');
     await sendMessage(chef, orderId, 'No peanuts, understood');
