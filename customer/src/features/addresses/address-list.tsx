@@ -1,6 +1,6 @@
 import { formatAddress } from '@chef-hire/core/places/format-address';
 import { QueryView } from '@chef-hire/kit/data';
-import { Badge, ListGroup, ListRow, Skeleton } from '@chef-hire/kit/ui';
+import { ListGroup, ListRow, Skeleton } from '@chef-hire/kit/ui';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -15,9 +15,8 @@ export function AddressList(): ReactNode {
             <ListRow
               key={address.id}
               icon={MapPin}
-              title={address.label}
+              title={address.isDefault ? `${address.label} (default)` : address.label}
               subtitle={formatAddress(address)}
-              trailing={address.isDefault && <Badge label="Default" />}
               href={`/addresses/${address.id}`}
             />
           ))}

@@ -5,14 +5,35 @@ import { MAX_QUANTITY } from '@chef-hire/core/orders/schemas';
 import { getPhotoUrl, useMoneyFormatter } from '@chef-hire/kit/data';
 import { Button, FieldError, Photo, Row, Stack, Stepper, Text, TextLink } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { DietaryBadges } from '../menu/meal-badges';
 import { setCartLineQuantity } from './cart-store';
 import { LineNoteSheet } from './line-note-sheet';
 import type { CartQuote } from './order-queries';
 
-const PHOTO_SIZE = 60;
-const PHOTO_GAP = 12;
+const PHOTO_SIZE = 68;
+
+function QuantityControl({ item: { line, meal } }: { item: CartItem }): ReactNode {
+  if (!meal?.available) {
+    return (
+      <Button
+        label="Remove"
+        accessibilityLabel={`Remove ${meal?.name ?? line.name}`}
+        variant="danger"
+        size="small"
+        onPress={() => setCartLineQuantity(line, 0)}
+      />
+    );
+  }
+  return (
+    <Stepper
+      label={meal.name}
+      value={line.quantity}
+      min={0}
+      max={MAX_QUANTITY}
+      onChange={(quantity) => setCartLineQuantity(line, quantity)}
+    />
+  );
+}
 
 interface CartItemRowProps {
   item: CartItem;
@@ -20,7 +41,8 @@ interface CartItemRowProps {
   onEditNote: () => void;
 }
 
-function CartItemRow({ item: { line, meal }, error, onEditNote }: CartItemRowProps): ReactNode {
+function CartItemRow({ item, error, onEditNote }: CartItemRowProps): ReactNode {
+  const { line, meal } = item;
   const formatAmount = useMoneyFormatter();
   const name = meal?.name ?? line.name;
   const noteLabel = line.note
@@ -28,45 +50,27 @@ function CartItemRow({ item: { line, meal }, error, onEditNote }: CartItemRowPro
     : `Add a note for ${name}`;
 
   return (
-    <Stack role="article" aria-label={name} gap={4}>
-      <Row gap={PHOTO_GAP}>
-        <Photo
-          uri={getPhotoUrl(meal?.photoId ?? null, 'thumbnail')}
-          seed={name}
-          width={PHOTO_SIZE}
-        />
-        <Stack gap={0} grow>
-          <Text bold>{name}</Text>
-          <TextLink
-            label={line.note || 'Add a note'}
-            accessibilityLabel={noteLabel}
-            onPress={onEditNote}
-          />
-          {meal?.available && <Text>{formatAmount(meal.price * line.quantity)}</Text>}
-        </Stack>
-        {meal?.available ? (
-          <Stepper
-            label={name}
-            value={line.quantity}
-            min={0}
-            max={MAX_QUANTITY}
-            onChange={(quantity) => setCartLineQuantity(line, quantity)}
-          />
-        ) : (
-          <Button
-            label="Remove"
-            accessibilityLabel={`Remove ${name}`}
-            variant="danger"
-            size="small"
-            onPress={() => setCartLineQuantity(line, 0)}
-          />
-        )}
-      </Row>
-      <Row wrap gap={4} style={styles.badges}>
-        {meal && <DietaryBadges meal={meal} />}
-      </Row>
-      <FieldError message={error} />
-    </Stack>
+    <Row role="article" aria-label={name} gap={12} align="flex-start">
+      <Photo uri={getPhotoUrl(meal?.photoId, 'thumbnail')} seed={name} width={PHOTO_SIZE} />
+      <Stack gap={2} grow>
+        <Text bold>{name}</Text>
+        <Row>
+          <Stack gap={2} grow>
+            <TextLink
+              label={line.note || 'Add a note'}
+              accessibilityLabel={noteLabel}
+              onPress={onEditNote}
+            />
+            {meal?.available && <Text>{formatAmount(meal.price * line.quantity)}</Text>}
+          </Stack>
+          <QuantityControl item={item} />
+        </Row>
+        <Row wrap gap={4}>
+          {meal && <DietaryBadges meal={meal} />}
+        </Row>
+        <FieldError message={error} />
+      </Stack>
+    </Row>
   );
 }
 
@@ -98,5 +102,3 @@ export function CartItemList({ items, quote }: CartItemListProps): ReactNode {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ badges: { paddingStart: PHOTO_SIZE + PHOTO_GAP } });

@@ -1,17 +1,21 @@
-import { formatList } from '@chef-hire/core/common/text';
-import { formatAllergenMatch } from '@chef-hire/core/diet/allergen-matches';
+import { groupItems } from '@chef-hire/core/common/group-items';
+import { formatAllergens } from '@chef-hire/core/diet/allergen-matches';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
 import { Checkbox, Notice } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
+
+function describeMeal({ name, allergenMatches }: OrderLine): string {
+  const clauses = groupItems(allergenMatches, ({ certainty }) =>
+    certainty === 'contains' ? 'contains' : 'may contain',
+  ).map(([verb, matches]) => `${verb} ${formatAllergens(matches.map(({ allergen }) => allergen))}`);
+  return `${name} ${clauses.join(', and ')}.`;
+}
 
 /** "Kung pao chicken contains peanuts.", one meal to a line. Empty when no meal matches. */
 export function describeAllergenMatches(lines: OrderLine[]): string {
   const sentences = lines
     .filter(({ allergenMatches }) => allergenMatches.length > 0)
-    .map(
-      ({ name, allergenMatches }) =>
-        `${name} ${formatList(allergenMatches.map(formatAllergenMatch)).toLowerCase()}.`,
-    );
+    .map(describeMeal);
   return [...new Set(sentences)].join('\n');
 }
 

@@ -14,6 +14,7 @@ import {
   SkeletonCards,
   Stack,
   Text,
+  useIsDesktop,
 } from '@chef-hire/kit/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -22,6 +23,8 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+/** On a desktop. */
+export const CHEF_COLUMN_COUNT = 3;
 const AVATAR_SIZE = 56;
 
 interface ChefCardViewProps {
@@ -116,7 +119,16 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
 });
 
 export function ChefCardSkeletons(): ReactNode {
-  return <SkeletonCards photoHeight={132} />;
+  const columnCount = useIsDesktop() ? CHEF_COLUMN_COUNT : 1;
+  return (
+    <Row gap={16}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <Stack key={index} grow>
+          <SkeletonCards photoHeight={132} />
+        </Stack>
+      ))}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,7 @@ import { CartBar } from '../cart/cart-bar';
 import { AreaPicker } from './area-picker';
 import { AreaSelector } from './area-selector';
 import { useArea } from './area-store';
-import { ChefCardSkeletons, ChefCardView } from './chef-card-view';
+import { CHEF_COLUMN_COUNT, ChefCardSkeletons, ChefCardView } from './chef-card-view';
 import { FilterBar } from './filter-bar';
 import { NoChefsInArea, NoMatches } from './no-results';
 import { CLEARED_FILTERS, DEFAULT_FILTERS, hasClearableFilters } from './search-filters';
@@ -47,7 +47,7 @@ export function DiscoverScreen(): ReactNode {
         renderItem={(chef) => (
           <ChefCardView chef={chef} mode={filters.mode} bookingDate={filters.freeOn} />
         )}
-        desktopColumnCount={3}
+        desktopColumnCount={CHEF_COLUMN_COUNT}
         header={
           <>
             <Row paddingVertical={4}>

@@ -2,7 +2,7 @@ import { QueryScreen } from '@chef-hire/kit/data';
 import { EmptyState, List, Screen } from '@chef-hire/kit/ui';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
-import { ChefCardSkeletons, ChefCardView } from '../discover/chef-card-view';
+import { CHEF_COLUMN_COUNT, ChefCardSkeletons, ChefCardView } from '../discover/chef-card-view';
 import { openDiscover } from '../discover/open-discover';
 import { useFavourites } from './favourite-queries';
 
@@ -19,7 +19,7 @@ export function FavouritesScreen(): ReactNode {
             renderItem={(chef) => (
               <ChefCardView chef={chef} mode={chef.offersDelivery ? 'delivery' : 'booking'} />
             )}
-            desktopColumnCount={3}
+            desktopColumnCount={CHEF_COLUMN_COUNT}
             empty={
               <EmptyState
                 icon={Heart}

@@ -1,10 +1,9 @@
 // The sections that Checkout and the receipt share.
 import { formatAllergies, hasAllergies } from '@chef-hire/core/diet/allergen-matches';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import { BookingPriceLines } from '@chef-hire/kit/bookings';
 import { EngagementPriceLines } from '@chef-hire/kit/engagements';
-import { formatDateTime } from '@chef-hire/kit/format';
+import { formatDateTime, joinFacts } from '@chef-hire/kit/format';
 import { ListGroup, ListRow } from '@chef-hire/kit/ui';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -19,12 +18,9 @@ interface EngagementDetailsProps {
 }
 
 export function EngagementDetails({
-  engagement: { address, dietary, status },
+  engagement: { address, dietary },
   children,
 }: EngagementDetailsProps): ReactNode {
-  const unconfirmedText = isFinalStatus(status)
-    ? undefined
-    : 'The chef must confirm them to accept';
   return (
     <ListGroup>
       {children}
@@ -32,12 +28,11 @@ export function EngagementDetails({
       {dietary && hasAllergies(dietary) && (
         <ListRow
           icon={dietary.confirmedAt ? ShieldCheck : ShieldAlert}
-          title={`Your allergies: ${formatAllergies(dietary)}`}
-          subtitle={
-            dietary.confirmedAt
-              ? `Confirmed by the chef on ${formatDateTime(dietary.confirmedAt)}`
-              : unconfirmedText
-          }
+          title={dietary.confirmedAt ? 'Your allergies, confirmed by the chef' : 'Your allergies'}
+          subtitle={joinFacts([
+            formatAllergies(dietary),
+            dietary.confirmedAt && formatDateTime(dietary.confirmedAt),
+          ])}
         />
       )}
       {dietary && dietary.note !== '' && (
