@@ -4,10 +4,11 @@ import { createPool } from '@chef-hire/server/platform/database/connection';
 import { createLogger } from '@chef-hire/server/platform/logger';
 import { startServer, type RunningServer } from '@chef-hire/server/server';
 import { DEV_DATABASE_URL } from './databases';
+import { chicagoMapFeature, MAP_STYLE_PATH } from './demo/map-feature';
 import { seedDemo } from './demo/seed-demo';
 import type { DevAddresses } from './dev-addresses';
 import { createLocalSettings } from './local-settings';
-import { createDevFeature, MAP_STYLE_PATH } from './page/dev-feature';
+import { createPageFeature } from './page/page-feature';
 import { Inbox } from './stand-ins/inbox';
 import { createPersistentPaymentProvider } from './stand-ins/persistent-payment-provider';
 import { createRecordingSenders } from './stand-ins/recording-senders';
@@ -45,6 +46,6 @@ export async function startDevServer(addresses: DevAddresses): Promise<RunningSe
     push,
     payments,
     roads: null,
-    extraFeatures: [createDevFeature(addresses, inbox)],
+    extraFeatures: [createPageFeature(addresses, inbox), chicagoMapFeature],
   });
 }

@@ -67,7 +67,6 @@ async function insertChef(
       ),
       active: true,
       verifiedAt: kitchen.isUnverified ? null : now,
-      submittedAt: kitchen.isUnverified ? now : null,
       createdAt: now,
     })
     .returning('id')
@@ -111,6 +110,25 @@ async function insertMenu(
   }
 }
 
+/** Puts a kitchen in the operator's verification queue. Its portrait stands in for the ID and the selfie. */
+async function submitForVerification(
+  context: Context,
+  userId: string,
+  kitchen: DemoKitchen,
+): Promise<void> {
+  const portrait = await readFile(new URL(`${kitchen.portrait}.webp`, PHOTOS_DIRECTORY));
+  const idPhotoId = await storePhoto(context, userId, portrait);
+  const selfiePhotoId = await storePhoto(context, userId, portrait);
+  await runTransaction(context, async (tx) => {
+    await attachPhotos(tx, userId, [idPhotoId, selfiePhotoId], 'operators', 'photoIds');
+    await tx.db
+      .updateTable('chefs')
+      .set({ idPhotoId, selfiePhotoId, submittedAt: tx.now })
+      .where('userId', '=', userId)
+      .execute();
+  });
+}
+
 export async function seedKitchen(context: Context, kitchen: DemoKitchen): Promise<void> {
   const userId = await upsertUser(context, kitchen.email, 'Demo Chef');
   const existingChef = await context.db
@@ -125,4 +143,5 @@ export async function seedKitchen(context: Context, kitchen: DemoKitchen): Promi
     await attachPhotos(tx, userId, [...photoIds.values()], 'public', 'photoIds');
     await insertMenu(tx, await insertChef(tx, userId, kitchen, photoIds), kitchen, photoIds);
   });
+  if (kitchen.isUnverified) await submitForVerification(context, userId, kitchen);
 }

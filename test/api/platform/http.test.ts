@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { UNAUTHORIZED_CLOSE_CODE } from '@chef-hire/core/common/live-events';
 import { runTransaction } from '@chef-hire/server/platform/database/transaction';
 import { describe, expect, vi } from 'vitest';
@@ -13,14 +11,7 @@ import {
 } from '../../support/engagements';
 import { openRawSocket, openSocket } from '../../support/socket-client';
 import { createUser } from '../../support/users';
-
-async function findFreePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
+import { findFreePort } from '../../support/find-free-port';
 
 test('the content policy allows scripts only from the server itself', async ({ server }) => {
   const { headers } = await server.anonymous.send('GET', '/api/health');

@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { createWebAppsFeature } from '@chef-hire/server/platform/http/web-apps';
+import { findFreePort } from '../../support/find-free-port';
 import { DEFAULT_START_TIME } from '../../support/test-clock';
 import { startTestServer, type TestServerOptions } from '../../support/test-server';
 
@@ -20,14 +19,6 @@ function createRunningClock() {
       offsetMs += durationMs;
     },
   };
-}
-
-async function findFreePort() {
-  const listener = createServer().listen(0, LOOPBACK_HOST);
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
 }
 
 /** Starts a test server that also serves both web builds. PUBLIC_URL needs the port before it listens. */

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger as WorkerLogger, run, runMigrations, type TaskList } from 'graphile-worker';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -11,6 +12,8 @@ export const WORKER_POOL_SIZE = 4;
 
 /** Only batched results are retried. Without batching, a connection lost at that moment ends the process. */
 const RESULT_BATCH_DELAY_MS = 10;
+
+const FAILING_POLLS_DELAY_MS = 250;
 
 function createWorkerLogger(logger: Logger): WorkerLogger {
   return new WorkerLogger(() => (level: string, message: string) => {
@@ -53,6 +56,11 @@ export function startWorker(
         },
       },
     });
-    await Promise.race([runner.promise, failedPollOrStop.then(() => runner.stop())]);
+    async function stopRunner(): Promise<void> {
+      // A poll that fails during a stop is printed outside the log, so the other polls get time to fail first.
+      if (!stopSignal.aborted) await sleep(FAILING_POLLS_DELAY_MS);
+      await runner.stop();
+    }
+    await Promise.race([runner.promise, failedPollOrStop.then(stopRunner)]);
   });
 }

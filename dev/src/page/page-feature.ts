@@ -10,10 +10,6 @@ import { OPERATOR_EMAIL } from '../local-settings';
 import { APPROVED_CARD_NUMBER, DECLINED_CARD_NUMBER } from '../stand-ins/fake-payment-provider';
 import type { Inbox } from '../stand-ins/inbox';
 
-const MAP_PATH = '/dev/map';
-export const MAP_STYLE_PATH = `${MAP_PATH}/style.json`;
-
-const MAP_DIRECTORY = new URL('../../assets/map/', import.meta.url);
 const PUBLIC_ROUTE = { config: { access: 'public' } } as const;
 
 const templates = new Eta({ views: fileURLToPath(new URL('.', import.meta.url)) });
@@ -53,22 +49,6 @@ function registerPageRoutes(api: Api, addresses: DevAddresses, { messages }: Inb
   );
 }
 
-function registerMapRoutes(api: Api, { serverUrl }: DevAddresses): void {
-  api.get(MAP_STYLE_PATH, PUBLIC_ROUTE, async (_request, reply) => {
-    const style = await readFile(new URL('style.json', MAP_DIRECTORY), 'utf8');
-    return reply.type('application/json').send(style.replace('BASE', serverUrl + MAP_PATH));
-  });
-  api.get(`${MAP_PATH}/chicago.geojson`, PUBLIC_ROUTE, async (_request, reply) =>
-    reply
-      .headers({
-        'content-type': 'application/geo+json',
-        'content-encoding': 'gzip',
-        'cache-control': 'max-age=86400',
-      })
-      .send(await readFile(new URL('chicago.geojson.gz', MAP_DIRECTORY))),
-  );
-}
-
 /** In production the server hosts both apps, so links in mail and shared links point at it. */
 function registerAppRedirects(api: Api, { customerUrl, partnerUrl }: DevAddresses): void {
   api.get('/partner/*', PUBLIC_ROUTE, (request, reply) =>
@@ -80,10 +60,9 @@ function registerAppRedirects(api: Api, { customerUrl, partnerUrl }: DevAddresse
   });
 }
 
-export function createDevFeature(addresses: DevAddresses, inbox: Inbox): Feature {
+export function createPageFeature(addresses: DevAddresses, inbox: Inbox): Feature {
   function registerRoutes(api: Api): void {
     registerPageRoutes(api, addresses, inbox);
-    registerMapRoutes(api, addresses);
     registerAppRedirects(api, addresses);
   }
   return { routes: [registerRoutes] };
