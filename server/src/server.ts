@@ -73,7 +73,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool(databaseUrl, settings.databasePoolSize, logger);
   const workerPool = createPool(databaseUrl, WORKER_POOL_SIZE, logger);
   const db = createDatabase(pool);
-  const sockets = new SocketRegistry();
+  const sockets = new SocketRegistry(ports.clock);
   const live = startBroadcaster({ db, databaseUrl, sockets, logger });
   const rateLimiter = createRateLimiter(pool, rateLimitMultiplier);
   const stopController = new AbortController();

@@ -30,7 +30,7 @@ export type StatusEvent = z.infer<typeof statusEventSchema>;
 
 export const liveEventSchema = z.discriminatedUnion('type', [
   /** Sent after authentication, and again whenever events may have been lost. The client refetches. */
-  z.object({ type: z.literal('ready') }),
+  z.object({ type: z.literal('ready'), serverTime: instantSchema }),
   statusEventSchema,
   /** Any other change to an engagement: capture, refund, skipped visit, ETA, courier, problem report. */
   parentSchema.extend({ type: z.literal('changed') }),

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@chef-hire/core/common/durations';
 import type { LiveEvent } from '@chef-hire/core/common/live-events';
 import { useEffect, useEffectEvent } from 'react';
+import { setServerTime } from '../format';
 import { ALL_LIVE_TOPICS, createEventInvalidator, invalidateTopics } from './live-queries';
 import { openLiveSocket } from './live-socket';
 import { useIsOnline } from './online-state';
@@ -36,6 +37,7 @@ export function useLiveConnection(): void {
     const closeSocket = openLiveSocket({
       token,
       onEvent(event) {
+        if (event.type === 'ready') setServerTime(event.serverTime);
         invalidateQueries(event);
         for (const listener of listeners) listener(event);
       },

@@ -15,4 +15,4 @@ export { joinFacts } from './join-facts';
 export { DEVICE_LOCALE, DEVICE_TIME_ZONE } from './locale';
 export { DISTANCE_UNIT, formatDistance, formatNumber, formatPrice } from './numbers';
 export { formatOpenState } from './open-state';
-export { useNow } from './use-now';
+export { setServerTime, useNow } from './use-now';

@@ -1,5 +1,6 @@
 import { UNAUTHORIZED_CLOSE_CODE, type LiveEvent } from '@chef-hire/core/common/live-events';
 import type { WebSocket } from '@fastify/websocket';
+import type { Clock } from '../context';
 import type { Viewer } from '../viewer';
 
 const MAX_SOCKETS_PER_USER = 20;
@@ -8,6 +9,12 @@ export const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 /** The authenticated sockets of this server. */
 export class SocketRegistry {
   private readonly socketsByUserId = new Map<string, Map<WebSocket, Viewer>>();
+
+  constructor(private readonly clock: Clock) {}
+
+  private createReadyEvent(): LiveEvent {
+    return { type: 'ready', serverTime: this.clock.now().toISOString() };
+  }
 
   addSocket(socket: WebSocket, viewer: Viewer): void {
     const sockets = this.socketsByUserId.get(viewer.userId) ?? new Map<WebSocket, Viewer>();
@@ -20,7 +27,7 @@ export class SocketRegistry {
       sockets.delete(socket);
       if (sockets.size === 0) this.socketsByUserId.delete(viewer.userId);
     });
-    socket.send(JSON.stringify({ type: 'ready' } satisfies LiveEvent));
+    socket.send(JSON.stringify(this.createReadyEvent()));
   }
 
   sendEvent(userIds: Iterable<string>, event: LiveEvent): void {
@@ -31,7 +38,7 @@ export class SocketRegistry {
   }
 
   requestRefetchFromAll(): void {
-    this.sendEvent(this.socketsByUserId.keys(), { type: 'ready' });
+    this.sendEvent(this.socketsByUserId.keys(), this.createReadyEvent());
   }
 
   /** Closes the sockets of one session, or of all the user's sessions when `sessionId` is omitted. */
