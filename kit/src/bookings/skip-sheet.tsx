@@ -4,8 +4,9 @@ import { reasonSchema } from '@chef-hire/core/engagements/moves';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
+import { ReasonField } from '../engagements';
 import { formatDate, formatPrice } from '../format';
-import { FormSheet, FormTextField, useAppForm } from '../forms';
+import { FormSheet, useAppForm } from '../forms';
 import { PriceLines, Text } from '../ui';
 
 const optionalReasonSchema = z.object({ reason: reasonSchema });
@@ -70,15 +71,7 @@ export function SkipSheet({
       <Text color="muted">
         {describeRemainingVisits(booking, weekNumbers)} You can&apos;t undo this.
       </Text>
-      {viewerRole !== 'customer' && (
-        <FormTextField
-          control={form.control}
-          name="reason"
-          label="Reason"
-          hint="The customer and the chef both see it."
-          onSubmitEditing={form.submit}
-        />
-      )}
+      {viewerRole !== 'customer' && <ReasonField form={form} viewerRole={viewerRole} />}
     </FormSheet>
   );
 }

@@ -3,8 +3,9 @@ import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { EngagementKind } from '@chef-hire/core/engagements/statuses';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { FormSheet, FormTextField, useAppForm } from '../forms';
+import { FormSheet, useAppForm } from '../forms';
 import { Chip, ChipRow, Text } from '../ui';
+import { ReasonField } from './reason-field';
 
 const formSchema = z.object({ reason: reasonSchema.min(1, 'Give a reason.') });
 
@@ -56,13 +57,7 @@ export function MoveReasonSheet({
           ))}
         </ChipRow>
       )}
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        hint="The customer and the chef both see it."
-        onSubmitEditing={form.submit}
-      />
+      <ReasonField form={form} viewerRole={engagement.viewerRole} />
     </FormSheet>
   );
 }

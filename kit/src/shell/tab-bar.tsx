@@ -127,7 +127,7 @@ const useStyles = createThemedStyles((colors) => ({
   sideTab: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 16,
     padding: 12,
     borderRadius: RADII.control,
   },

@@ -33,7 +33,7 @@ export function MapCanvas({
   const isInteractive = onCenterChange !== undefined;
   return (
     <Map
-      aria-label={label}
+      accessibilityLabel={label}
       mapStyle={styleUrl}
       // A surface view ignores its parent's rounded corners, and lags behind a scroll view.
       androidView="texture"

@@ -12,11 +12,10 @@ export interface StepperProps {
   value: number;
   min: number;
   max: number;
-  step?: number;
   onChange: (value: number) => void;
 }
 
-export function Stepper({ label, value, min, max, step = 1, onChange }: StepperProps): ReactNode {
+export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactNode {
   const styles = useStyles();
 
   function changeValueBy(difference: number): void {
@@ -32,7 +31,7 @@ export function Stepper({ label, value, min, max, step = 1, onChange }: StepperP
         iconSize={18}
         label={`Decrease ${label}`}
         isDisabled={value <= min}
-        onPress={() => changeValueBy(-step)}
+        onPress={() => changeValueBy(-1)}
       />
       <Text role="status" bold align="center" style={styles.value}>
         {value}
@@ -42,7 +41,7 @@ export function Stepper({ label, value, min, max, step = 1, onChange }: StepperP
         iconSize={18}
         label={`Increase ${label}`}
         isDisabled={value >= max}
-        onPress={() => changeValueBy(step)}
+        onPress={() => changeValueBy(1)}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleCheck from 'lucide-react-native/icons/circle-check-big';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
@@ -90,7 +90,7 @@ export function RadioRow({ label, hint, isSelected, trailing, onPress }: RadioRo
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
       <Icon
-        icon={isSelected ? CircleDot : Circle}
+        icon={isSelected ? CircleCheck : Circle}
         size={24}
         color={isSelected ? 'brand' : 'muted'}
       />

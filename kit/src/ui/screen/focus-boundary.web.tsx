@@ -1,11 +1,17 @@
 import { useIsFocused } from 'expo-router';
-import { Activity, type ReactNode } from 'react';
+import { Activity, useDeferredValue, useState, type ReactNode } from 'react';
 
 /**
- * Suspends the effects of `children` while their screen is covered. A covered screen has
- * `display: none`, where FlashList would measure each row as zero and so mount every row.
+ * Suspends `children` while their screen is covered. A covered screen has `display: none`, where
+ * FlashList would measure each row as zero and so mount every row.
  */
 export function FocusBoundary({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
-  return <Activity mode={isFocused ? 'visible' : 'hidden'}>{children}</Activity>;
+  const haveEffectsResumed = useDeferredValue(isFocused);
+
+  // A FlashList whose effects are suspended throws if its items shrink, so its props are frozen too.
+  const [shownChildren, setShownChildren] = useState(children);
+  if (isFocused && haveEffectsResumed && shownChildren !== children) setShownChildren(children);
+
+  return <Activity mode={isFocused ? 'visible' : 'hidden'}>{shownChildren}</Activity>;
 }

@@ -17,10 +17,7 @@ type ForwardedProps<Item> = Pick<
   | 'maintainVisibleContentPosition'
   | 'onEndReached'
   | 'onScroll'
-  | 'onStartReached'
-  | 'onViewableItemsChanged'
   | 'overrideItemLayout'
-  | 'stickyHeaderIndices'
 >;
 
 export interface ListProps<Item> extends ForwardedProps<Item> {

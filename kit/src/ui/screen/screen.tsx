@@ -29,7 +29,13 @@ export interface ScreenProps extends ScreenHeaderProps, BodyProps {
 /** Screen wraps `footer` in this bar. A bar that decides its own visibility renders it directly. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
-  return children ? <View style={styles.actionBar}>{children}</View> : null;
+  if (!children) return null;
+
+  return (
+    <View style={styles.actionBar}>
+      <View style={[getColumnStyle('narrow'), styles.actions]}>{children}</View>
+    </View>
+  );
 }
 
 function getColumnStyle(width: BodyProps['width'] = 'narrow'): ViewStyle {
@@ -105,7 +111,7 @@ export function Screen({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: {
     flexGrow: 1,
@@ -115,10 +121,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: 24,
   },
   contentUnderHero: { paddingTop: SCREEN_PADDING },
+  actions: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingVertical: 12 },
   actionBar: {
-    gap: 8,
-    paddingHorizontal: SCREEN_PADDING,
-    paddingVertical: 12,
     borderTopWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.background,
