@@ -1,11 +1,11 @@
 import { formatDecimalAmount } from '@chef-hire/core/money/parse-money';
 import { stringify } from 'csv-stringify/sync';
-import { sql } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
+import type { LedgerEntries } from '../../platform/database/tables.gen';
 import { findOwnChef, type Chef } from '../chefs';
-import { selectLedger, type LedgerEntry } from './ledger';
 
-interface ExportedEntry extends LedgerEntry {
+interface ExportedEntry extends Selectable<LedgerEntries> {
   /** In the chef's zone. */
   date: string;
   meals: string | null;
@@ -27,11 +27,11 @@ const CSV_HEADERS = {
 
 async function listExportedEntries(db: Database, chef: Chef): Promise<ExportedEntry[]> {
   const { rows } = await sql<ExportedEntry>`
-    select ledger.*, timezone(${chef.timeZone}::text, at)::date as date, (
+    select *, timezone(${chef.timeZone}::text, at)::date as date, (
       select string_agg(quantity || ' × ' || name, ', ' order by sort)
-      from order_lines where engagement_id = ledger.source_id and ledger.kind = 'order'
+      from order_lines where engagement_id = source_id and kind = 'order'
     ) as meals
-    from ${selectLedger(sql.val(chef.id))} as ledger
+    from ledger_entries where chef_id = ${chef.id}
     order by at, paid, refund
   `.execute(db);
   return rows;

@@ -1,5 +1,6 @@
 import type { PayoutInput } from '@chef-hire/core/earnings/earnings';
 import { formatMoney } from '@chef-hire/core/money/format-money';
+import { sql } from 'kysely';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, InvalidFieldError } from '../../platform/errors';
 import { lockChef } from '../chefs';
@@ -12,9 +13,10 @@ export async function recordPayout(
 ): Promise<{ isNew: boolean }> {
   const chef = await lockChef(tx, chefId);
   const existingPayout = await tx.db
-    .selectFrom('payouts')
-    .select(['chefId', 'amount'])
-    .where('id', '=', id)
+    .selectFrom('ledgerEntries')
+    .select(['chefId', 'paid as amount'])
+    .where('kind', '=', sql.lit('payout'))
+    .where('sourceId', '=', id)
     .executeTakeFirst();
   if (existingPayout) {
     if (existingPayout.chefId === chefId && existingPayout.amount === amount)
@@ -35,8 +37,8 @@ export async function recordPayout(
   }
 
   await tx.db
-    .insertInto('payouts')
-    .values({ id, chefId, amount, reference, createdAt: tx.now })
+    .insertInto('ledgerEntries')
+    .values({ chefId, kind: 'payout', sourceId: id, reference, at: tx.now, paid: amount })
     .execute();
   tx.publishEvent([chef.userId], { type: 'account' });
   return { isNew: true };
