@@ -75,6 +75,9 @@ language sql immutable as $$
 $$;
 
 -- For the operator's searches and queue.
-create index chefs_by_name on chefs using gin (normalize_name(display_name) gin_trgm_ops);
+alter table chefs add search_name text not null generated always as (normalize_name(display_name)) stored;
+create index chefs_by_name on chefs using gin (search_name gin_trgm_ops);
+create index chefs_by_waiting_time on chefs (coalesce(submitted_at, created_at), id);
+create index visits_by_planned_end on visits (end_at) where status = 'planned';
 create index on users (phone);
 create index settlements_failed on settlements (engagement_id) where failure_count > 0;

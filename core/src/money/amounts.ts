@@ -1,5 +1,6 @@
 import { code as findCurrency } from 'currency-codes';
 import * as z from 'zod';
+import { memoize } from '../common/memoize';
 
 /** The largest amount that a person can enter, in minor units. */
 export const MAX_AMOUNT = 100_000_000;
@@ -17,11 +18,11 @@ export function isCurrencyCode(text: string): boolean {
 }
 
 /** Follows ISO 4217, as card gateways do. `Intl` disagrees with it on some currencies, such as HUF. */
-export function getMinorUnitDigits(currency: string): number {
+export const getMinorUnitDigits = memoize((currency: string): number => {
   const record = findCurrency(currency);
   if (!record) throw new RangeError(`currency is not an ISO 4217 code: ${currency}`);
   return record.digits;
-}
+});
 
 /** Computes amount × numerator ÷ denominator for non-negative integers, exactly, and rounds half up. */
 export function scaleAmount(amount: number, numerator: number, denominator: number): number {

@@ -12,6 +12,7 @@ import { IS_WAITING_CHEF } from '../chefs';
 /** Counted from an order's ETA, or from a visit's planned end. */
 const OVERDUE_AFTER_MS = 2 * HOUR_MS;
 
+const SORT_KEY = sql`priority, waiting_since, queue.id`;
 const sortKeySchema = z.tuple([z.int32(), instantSchema, idSchema]);
 
 interface QueueRow extends Pick<QueueItem, 'kind' | 'id' | 'detail'> {
@@ -21,7 +22,10 @@ interface QueueRow extends Pick<QueueItem, 'kind' | 'id' | 'detail'> {
   waitingSince: Date;
 }
 
-/** The queue is derived from the records themselves, so an item leaves it as soon as its cause is gone. */
+/**
+ * The queue is derived from the records themselves, so an item leaves it as soon as its cause is gone.
+ * `limit 1` keeps the planner from scanning every order in a join.
+ */
 function selectQueue(now: Date): AliasedRawBuilder<QueueRow, 'queue'> {
   const overdueCutoff = addMilliseconds(now, -OVERDUE_AFTER_MS);
   return sql<QueueRow>`(
@@ -34,12 +38,15 @@ function selectQueue(now: Date): AliasedRawBuilder<QueueRow, 'queue'> {
     from problem_reports where resolved_at is null and category <> 'allergic_reaction'
 
     union all
-    select 3, 'overdue', id, id, description, due_at
-    from engagements, coalesce(
-      (select eta_at from orders where engagement_id = engagements.id),
-      (select min(end_at) from visits where engagement_id = engagements.id and status = 'planned')
-    ) as due_at
-    where paid_at is not null and ended_at is null and due_at <= ${overdueCutoff}
+    select 3, 'overdue', id, id, description, eta_at
+    from engagements, lateral (select eta_at from orders where engagement_id = id limit 1) as active_order
+    where kind = 'order' and paid_at is not null and ended_at is null and eta_at <= ${overdueCutoff}
+
+    union all
+    select 3, 'overdue', engagements.id, engagements.id, description, min(end_at)
+    from visits join engagements on engagements.id = engagement_id
+    where visits.status = 'planned' and end_at <= ${overdueCutoff} and paid_at is not null and ended_at is null
+    group by engagements.id
 
     union all
     select 4, 'failed_payment', id, id, failure_reason, updated_at
@@ -57,8 +64,19 @@ export async function listQueueItems(
   { db, clock }: Context,
   cursor: string | undefined,
 ): Promise<Page<QueueItem>> {
-  let query = db
+  let pageQuery = db
     .selectFrom(selectQueue(clock.now()))
+    .selectAll()
+    .orderBy(SORT_KEY)
+    .limit(sql.lit(PAGE_QUERY_LIMIT));
+  if (cursor) {
+    const sortKey = sql.join(decodeCursor(cursor, sortKeySchema));
+    pageQuery = pageQuery.where(sql<boolean>`(${SORT_KEY}) > (${sortKey})`);
+  }
+
+  // The page is cut first, so that the joins read only its rows.
+  const rows = await db
+    .selectFrom(pageQuery.as('queue'))
     .innerJoin('engagements', 'engagements.id', 'queue.engagementId')
     .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
     .select(['priority', 'queue.kind', 'queue.id', 'detail', 'waitingSince'])
@@ -71,16 +89,8 @@ export async function listQueueItems(
         status: builder.ref('engagements.status'),
       }).as('engagement'),
     ])
-    .orderBy('priority')
-    .orderBy('waitingSince')
-    .orderBy('queue.id')
-    .limit(sql.lit(PAGE_QUERY_LIMIT));
-  if (cursor) {
-    const sortKey = sql.join(decodeCursor(cursor, sortKeySchema));
-    query = query.where(sql<boolean>`(priority, waiting_since, queue.id) > (${sortKey})`);
-  }
-
-  const rows = await query.execute();
+    .orderBy(SORT_KEY)
+    .execute();
   const items = rows.map((row) => ({ ...row, waitingSince: row.waitingSince.toISOString() }));
   return createPage(items, ({ priority, waitingSince, id }) => [priority, waitingSince, id]);
 }

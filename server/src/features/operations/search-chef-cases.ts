@@ -11,7 +11,7 @@ function createSearchFilter(text: string, countries: string[]): RawBuilder<boole
   if (text === '') return IS_WAITING_CHEF;
   return (
     createContactFilter(text, countries) ??
-    sql`normalize_name(chefs.display_name) like '%' || nullif(normalize_name(${text}), '') || '%'`
+    sql`chefs.search_name like '%' || nullif(normalize_name(${text}), '') || '%'`
   );
 }
 

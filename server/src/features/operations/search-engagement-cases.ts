@@ -11,6 +11,9 @@ import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/datab
 import { InvalidFieldError } from '../../platform/errors';
 import { createContactFilter } from './contact-filter';
 
+/** Unlike a join, a subquery runs only for the rows of the page. */
+const CHEF_NAME = sql<string>`(select display_name from chefs where id = chef_id)`;
+
 function createSearchFilter(text: string, countries: string[]): RawBuilder<boolean> {
   const shortCode = parseShortCode(text);
   if (shortCode) return sql`engagements.short_code = ${shortCode}`;
@@ -28,9 +31,8 @@ export async function searchEngagementCases(
   let query = db
     .selectFrom('engagements')
     .innerJoin('users', 'users.id', 'engagements.customerId')
-    .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
     .select(['engagements.id', 'kind', 'shortCode', 'status', 'description', 'total', 'currency'])
-    .select(['paidAt', 'chefs.displayName as chefName', 'users.name as customerName'])
+    .select(['paidAt', CHEF_NAME.as('chefName'), 'users.name as customerName'])
     .where(createSearchFilter(search.q, settings.countries))
     .where('paidAt', 'is not', null)
     .$narrowType<{ paidAt: Date }>()
