@@ -17,7 +17,9 @@ export function createApiClient(baseUrl: string, token?: string) {
     return {
       status: response.status,
       headers: response.headers,
-      body: isJsonResponse ? await response.json() : Buffer.from(await response.arrayBuffer()),
+      body: isJsonResponse
+        ? JSON.parse(await response.text())
+        : Buffer.from(await response.arrayBuffer()),
     };
   }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import {
   APPROVED_CARD_NUMBER,
   DECLINED_CARD_NUMBER,
@@ -49,7 +50,7 @@ export function buildBookingDraft({ customer, kitchen }: Parties, fields = {}) {
   };
 }
 
-export function saveOrderDraft(parties: Parties, fields = {}) {
+export function saveOrderDraft(parties: Parties, fields = {}): Promise<Engagement> {
   return parties.customer.put(`/api/orders/${randomUUID()}`, buildOrderDraft(parties, fields));
 }
 
@@ -78,11 +79,11 @@ function payDraft(customer: TestCustomer, draft: { id: string; revision: number 
   });
 }
 
-export async function placeOrder(parties: Parties, fields = {}) {
+export async function placeOrder(parties: Parties, fields = {}): Promise<Engagement> {
   return payDraft(parties.customer, await saveOrderDraft(parties, fields));
 }
 
-export async function placeBooking(parties: Parties, fields = {}) {
+export async function placeBooking(parties: Parties, fields = {}): Promise<Engagement> {
   return payDraft(parties.customer, await saveBookingDraft(parties, fields));
 }
 
@@ -113,7 +114,11 @@ export async function makeMoves(
   return client.get(`/api/engagements/${engagementId}`);
 }
 
-export async function placeDeliveredOrder(server: TestServer, parties: Parties, fields = {}) {
+export async function placeDeliveredOrder(
+  server: TestServer,
+  parties: Parties,
+  fields = {},
+): Promise<Engagement> {
   const order = await placeOrder(parties, fields);
   return makeMoves(server, parties.kitchen.chef, order.id, [
     'accept',

@@ -41,14 +41,13 @@ export function getOperation(operations: Operation[], operationId: string) {
   return operation;
 }
 
+export function buildPath({ path }: Operation, { id = '', query }: SampleRequest) {
+  return `${path.replace('{id}', id).replace('{size}', 'full')}?${new URLSearchParams(query)}`;
+}
+
 /** Returns the response's status, and its body as text. */
-export async function sendRequest(
-  client: Client,
-  { method, path }: Operation,
-  { id = '', query, body }: SampleRequest,
-) {
-  const url = `${path.replace('{id}', id).replace('{size}', 'full')}?${new URLSearchParams(query)}`;
-  const response = await client.send(method, url, body);
+export async function sendRequest(client: Client, operation: Operation, request: SampleRequest) {
+  const response = await client.send(operation.method, buildPath(operation, request), request.body);
   const text = Buffer.isBuffer(response.body)
     ? response.body.toString()
     : JSON.stringify(response.body);

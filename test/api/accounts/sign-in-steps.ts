@@ -9,7 +9,7 @@ export function createEmailAddress() {
 /** Returns the body of a correct `POST /api/auth/sessions`. */
 export async function requestCode(server: TestServer, contact = createEmailAddress()) {
   const { challengeId } = await server.anonymous.post('/api/auth/codes', { contact });
-  const [code] = server.messages.at(-1).text.match(/\d{6}/);
+  const code = server.messages.at(-1)?.text.match(/\d{6}/)?.[0];
   return { challengeId, code };
 }
 
