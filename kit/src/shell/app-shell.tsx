@@ -3,15 +3,16 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, ThemeProvider, type Theme } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { DataProvider, useIsSignedIn } from '../data';
 import { KeyboardProvider } from '../device/keyboard';
 import {
   clearAnnouncement,
   HeadingFontContext,
+  IsDarkThemeContext,
   OverlayHost,
   useColors,
-  useIsDarkTheme,
 } from '../ui';
 import { OfflineBannerFrame } from './offline-banner-frame';
 import { ScreenStack } from './screen-stack';
@@ -20,10 +21,10 @@ const HEADING_FONT_FAMILY = 'Fraunces_600SemiBold';
 
 void SplashScreen.preventAutoHideAsync();
 
-function useNavigationTheme(): Theme {
+function NavigationThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const { background, brand, divider, surface, text } = useColors();
-  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
-  return {
+  const baseTheme = use(IsDarkThemeContext) ? DarkTheme : DefaultTheme;
+  const theme: Theme = {
     ...baseTheme,
     colors: {
       background,
@@ -34,6 +35,7 @@ function useNavigationTheme(): Theme {
       border: divider,
     },
   };
+  return <ThemeProvider value={theme}>{children}</ThemeProvider>;
 }
 
 /** Holds the splash screen until the font has loaded or failed. Returns whether it loaded. */
@@ -47,7 +49,7 @@ function useHeadingFont(): boolean {
 
 /** The root layout. It mounts the navigator at once, so that a notification can open a screen on a cold start. */
 export function AppShell(): ReactNode {
-  const navigationTheme = useNavigationTheme();
+  const isDarkTheme = useColorScheme() === 'dark';
   const isFontLoaded = useHeadingFont();
   const isSignedIn = useIsSignedIn();
 
@@ -56,18 +58,20 @@ export function AppShell(): ReactNode {
     if (!isSignedIn) clearAnnouncement();
   }, [isSignedIn]);
   return (
-    <ThemeProvider value={navigationTheme}>
+    <IsDarkThemeContext value={isDarkTheme}>
       <HeadingFontContext value={isFontLoaded ? HEADING_FONT_FAMILY : undefined}>
         <KeyboardProvider>
           <DataProvider>
             <StatusBar style="auto" />
             <OfflineBannerFrame>
-              <ScreenStack />
+              <NavigationThemeProvider>
+                <ScreenStack />
+              </NavigationThemeProvider>
             </OfflineBannerFrame>
             <OverlayHost />
           </DataProvider>
         </KeyboardProvider>
       </HeadingFontContext>
-    </ThemeProvider>
+    </IsDarkThemeContext>
   );
 }

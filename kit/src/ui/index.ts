@@ -38,11 +38,11 @@ export { Heading, Text } from './text';
 export {
   createThemedStyles,
   HeadingFontContext,
+  IsDarkThemeContext,
   MIN_TOUCH_SIZE,
   RADII,
   SCREEN_PADDING,
   useColors,
-  useIsDarkTheme,
   useIsDesktop,
   type Tone,
 } from './theme';

@@ -1,5 +1,5 @@
-import { createContext } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { Appearance, StyleSheet, useWindowDimensions, type TextStyle } from 'react-native';
 
 const LIGHT_COLORS = {
   background: '#FBF7F1',
@@ -93,12 +93,11 @@ export function useIsDesktop(): boolean {
   return useWindowDimensions().width >= DESKTOP_MIN_WIDTH;
 }
 
-export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
-}
+/** One subscription at the root. On the web, `useColorScheme` adds a media query listener for each caller. */
+export const IsDarkThemeContext = createContext(Appearance.getColorScheme() === 'dark');
 
 export function useColors(): Colors {
-  return useIsDarkTheme() ? DARK_COLORS : LIGHT_COLORS;
+  return use(IsDarkThemeContext) ? DARK_COLORS : LIGHT_COLORS;
 }
 
 /** Builds a style sheet once for each theme, and returns a hook that selects the current one. */
@@ -108,6 +107,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
   return function useStyles() {
-    return useIsDarkTheme() ? darkStyles : lightStyles;
+    return use(IsDarkThemeContext) ? darkStyles : lightStyles;
   };
 }
