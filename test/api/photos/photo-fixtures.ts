@@ -27,7 +27,7 @@ export function createUploadForm(bytes: Uint8Array, fieldName = 'file') {
   return form;
 }
 
-export async function uploadPhoto(user: TestServer['anonymous'], bytes?: Uint8Array) {
+export async function uploadPhoto(user: ApiClient, bytes?: Uint8Array) {
   return user.post(
     '/api/photos',
     createUploadForm(bytes ?? (await createImage().jpeg().toBuffer())),
