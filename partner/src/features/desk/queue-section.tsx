@@ -20,17 +20,14 @@ const KIND_BADGES: Record<QueueItem['kind'], ComponentProps<typeof Badge>> = {
   reported_review: { label: 'Reported review', icon: Flag },
 };
 
-/** A draft is private to its customer. It is in the queue only while its card hold cannot be released. */
-function getItemHref({ kind, id, engagement }: QueueItem): string | undefined {
-  if (kind === 'reported_review') return `/desk/reviews/${id}`;
-  return engagement.status === 'draft' ? undefined : `/desk/engagements/${engagement.id}`;
+function getItemHref({ kind, id, engagement }: QueueItem): string {
+  return kind === 'reported_review' ? `/desk/reviews/${id}` : `/desk/engagements/${engagement.id}`;
 }
 
 function QueueCard({ item }: { item: QueueItem }): ReactNode {
-  const href = getItemHref(item);
   const time = formatTimestamp(item.waitingSince, useNow());
   return (
-    <Card href={href} gap={8}>
+    <Card href={getItemHref(item)} gap={8}>
       <Row wrap justify="space-between">
         <Badge {...KIND_BADGES[item.kind]} />
         <Text size="small" color="muted">
@@ -41,11 +38,6 @@ function QueueCard({ item }: { item: QueueItem }): ReactNode {
       {item.detail !== '' && (
         <Text color="muted" numberOfLines={2}>
           {item.detail}
-        </Text>
-      )}
-      {href === undefined && (
-        <Text size="small" color="muted">
-          It was never placed. Releasing its card hold is retried automatically.
         </Text>
       )}
     </Card>
