@@ -1,14 +1,10 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Identifies the servers' database connections, which the suite cuts. */
-export const SERVER_APPLICATION_NAME = 'chef-hire-fault-suite';
-
 /** Starts a script of this directory, and resolves once it reports its address. Throws if it exits first. */
 export async function startChildProcess(fileName: string, args: (string | number)[]) {
   const child = fork(new URL(fileName, import.meta.url), args.map(String), {
     execArgv: ['--import', 'tsx'],
-    env: { ...process.env, PGAPPNAME: SERVER_APPLICATION_NAME },
   });
   const exit = once(child, 'exit');
   const [message] = await Promise.race([once(child, 'message'), exit]);

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Random } from 'random-js';
 import { createApiClient } from '../support/api-client';
 import { createManualClock } from '../support/test-clock';
-import { SERVER_APPLICATION_NAME, startChildProcess, type RunningProcess } from './child-process';
+import { startChildProcess, type RunningProcess } from './child-process';
 import { LATE_DELAY_MS } from './faulty-provider';
 
 const SERVER_NAMES = ['first', 'second'];
@@ -69,13 +69,12 @@ export async function startCluster(databaseUrl: string, random: Random) {
     armKill() {
       if (!restart) provider.sendMessage('arm_kill');
     },
-    /** A server that cannot reach its database refuses to start, so none is cut off while one restarts. */
+    /** A server that cannot reach its database refuses to start, so only a running one is cut off. */
     async cutConnections(queryPattern: string) {
-      if (restart) return;
       counts.connectionCuts++;
       await sql`
         select pg_terminate_backend(pid) from pg_stat_activity
-        where datname = current_database() and application_name = ${SERVER_APPLICATION_NAME} and query ilike ${queryPattern}
+        where datname = current_database() and application_name = ${random.pick([...servers.keys()])} and query ilike ${queryPattern}
       `.execute(db);
     },
     async stopFaults() {

@@ -10,7 +10,8 @@ import { createWorkload } from './workload';
 
 const CONCURRENT_HISTORY_COUNT = 12;
 const TICK_INTERVAL_MS = 100;
-const CLOCK_STEP_MS = 10 * SECOND_MS;
+/** The clock follows the work, so that a slow machine sees the same mix of outcomes. */
+const CLOCK_STEP_MS = 1.5 * SECOND_MS;
 const SAFETY_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 const MAX_CONVERGENCE_ROUNDS = 40;
 
@@ -34,12 +35,16 @@ async function runFaultPhase(cluster, workload) {
     while (!isFinished()) await runStep();
   };
 
+  async function runHistoryStep() {
+    await workload.runStep();
+    // An occasional jump reaches the bookings' deadlines and visits.
+    cluster.advanceClock(random.bool(0.002) ? 12 * HOUR_MS : CLOCK_STEP_MS);
+  }
+
   async function injectFaults() {
     await sleep(TICK_INTERVAL_MS);
-    // An occasional jump reaches the bookings' deadlines and visits.
-    cluster.advanceClock(random.bool(0.01) ? 12 * HOUR_MS : CLOCK_STEP_MS);
     const progress = workload.getEngagementCount() / target.engagementCount;
-    if (random.bool(0.03)) await cluster.cutConnections(random.pick(['%', 'listen%']));
+    if (random.bool(0.02)) await cluster.cutConnections(random.pick(['%', 'listen%']));
     else if (cluster.counts.kills < progress * target.killCount && random.bool(0.2))
       cluster.armKill();
   }
@@ -50,7 +55,7 @@ async function runFaultPhase(cluster, workload) {
   }
 
   await Promise.all(
-    [injectFaults, checkSafety, ...Array(CONCURRENT_HISTORY_COUNT).fill(workload.runStep)].map(
+    [injectFaults, checkSafety, ...Array(CONCURRENT_HISTORY_COUNT).fill(runHistoryStep)].map(
       repeatUntilFinished,
     ),
   );

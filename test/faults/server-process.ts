@@ -5,9 +5,11 @@ import { startTestServer } from '../support/test-server';
 import { createRemoteProvider } from './faulty-provider';
 
 /** About twice a minute on the suite's fast clock. */
-const SWEEP_INTERVAL_MS = 300;
+const SWEEP_INTERVAL_MS = 500;
 
 const [serverName, databaseUrl, providerUrl, startMs] = process.argv.slice(2);
+// The suite finds this server's database connections by name in order to cut them.
+process.env.PGAPPNAME = serverName;
 const clock = createManualClock(new Date(Number(startMs)).toISOString());
 process.on('message', (nowMs: number) => clock.setTime(new Date(nowMs)));
 process.on('disconnect', () => process.exit());
