@@ -2,20 +2,22 @@ import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import { createParties, makeMoves, placeBooking, placeOrder } from '../support/engagements';
 import { createMeal } from '../support/kitchens';
 import { getVisitRow, selectOption } from './steps/booking-steps';
+import { openTab } from './steps/kitchen-steps';
 import { dismissAlert, getCard, openTicket, submitSheet, takeAction } from './steps/partner-steps';
 import { expectStatus } from './steps/tracking-steps';
 import { expect, test } from './support/journey-test';
 
-test('a new request sounds and shows its countdown until it is declined', async ({
+test('a new request sounds on any tab, and shows its countdown until it is declined', async ({
   server,
   openPartnerApp,
 }) => {
   const parties = await createParties(server);
   const page = await openPartnerApp(parties.chef, '/orders');
-  await page.getByRole('heading', { name: 'No new requests' }).click();
+  await openTab(page, 'Menu');
   const chimeResponse = page.waitForResponse(/new-request.*\.wav/);
 
   await placeOrder(parties);
+  await page.getByRole('button', { name: 'View' }).click();
 
   await expect(getCard(page)).toContainText(/14:\d\d to answer/);
   expect((await chimeResponse).ok()).toBe(true);

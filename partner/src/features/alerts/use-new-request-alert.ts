@@ -1,13 +1,14 @@
 import { SECOND_MS } from '@chef-hire/core/common/durations';
 import { announceMessage, showToast } from '@chef-hire/kit/ui';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useUnansweredCount } from '../inbox/inbox-queries';
 import { playChime } from './chime';
+import { openTab } from './open-tab';
 
 const CHIME_INTERVAL_MS = 8 * SECOND_MS;
 const NEW_REQUEST_MESSAGE = 'A new request is waiting for your answer.';
-const OPEN_INBOX_ACTION = { label: 'View', onPress: () => router.dismissTo('/orders') };
+const OPEN_INBOX_ACTION = { label: 'View', onPress: () => openTab('/orders') };
 
 function useRepeatingChime(isSounding: boolean): void {
   useEffect(() => {

@@ -8,6 +8,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { findEngagement } from '../inbox/inbox-queries';
 import { playChime } from './chime';
+import { openTab } from './open-tab';
 
 const MAX_RETRY_COUNT = 3;
 
@@ -28,7 +29,7 @@ function describeRemoval(
     return {
       title: `${subject} was reassigned`,
       message,
-      openSubject: () => router.dismissTo('/deliveries'),
+      openSubject: () => openTab('/deliveries'),
     };
   }
 

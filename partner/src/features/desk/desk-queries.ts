@@ -15,9 +15,12 @@ import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tans
 
 type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, ErrorBody>;
 
+const POLL_INTERVAL_MS = 10 * SECOND_MS;
+const REFUND_POLL_INTERVAL_MS = 2 * SECOND_MS;
+
 /** Reports and other operators' actions arrive as live events. Polling finds the rest, such as an order that became overdue. */
 const LIVE_OPTIONS = {
-  refetchInterval: 10 * SECOND_MS,
+  refetchInterval: POLL_INTERVAL_MS,
   meta: { liveTopics: ['account'] },
 } as const;
 const LIVE_PAGING_OPTIONS = { ...PAGING_OPTIONS, ...LIVE_OPTIONS };
@@ -68,7 +71,11 @@ export function useEngagementCase(id: string): UseQueryResult<EngagementCase, Er
     'get',
     '/api/operator/engagements/{id}',
     { params: { path: { id } } },
-    LIVE_OPTIONS,
+    {
+      ...LIVE_OPTIONS,
+      refetchInterval: ({ state }) =>
+        state.data?.engagement.isRefundPending ? REFUND_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+    },
   );
 }
 
