@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { DAY_MS } from '@chef-hire/core/common/durations';
 import { getPhotoPath, PHOTO_SIZES } from '@chef-hire/core/photos/photo-path';
 import { attachPhotos } from '@chef-hire/server/features/photos/index';
+import { resizePhoto } from '@chef-hire/server/features/photos/resize-photo';
 import { runTransaction } from '@chef-hire/server/platform/database/transaction';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
@@ -106,6 +107,15 @@ describe('refusals', () => {
     expect((await sendUpload(server, jpeg.subarray(0, jpeg.length / 2))).body.code).toBe(
       'unreadable_photo',
     );
+  });
+
+  test('a photo is refused while the queue for resizing is full', async () => {
+    const jpeg = await createImage().jpeg().toBuffer();
+
+    const results = await Promise.allSettled(Array.from({ length: 30 }, () => resizePhoto(jpeg)));
+
+    expect(results.at(0)).toMatchObject({ status: 'fulfilled' });
+    expect(results.at(-1)).toMatchObject({ reason: { statusCode: 429 } });
   });
 
   test('a photo of 65 megapixels is refused from its header', async ({ server }) => {

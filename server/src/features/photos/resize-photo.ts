@@ -1,13 +1,16 @@
 import { MINUTE_MS, SECOND_MS } from '@chef-hire/core/common/durations';
 import { MAX_PHOTO_MEGAPIXELS } from '@chef-hire/core/photos/photo-limits';
 import { Tinypool } from 'tinypool';
-import { InvalidFieldError } from '../../platform/errors';
+import { InvalidFieldError, RateLimitError } from '../../platform/errors';
 import type { PhotoFile, RefusalCode } from './resize-photo.worker';
 
 export const PHOTO_CONTENT_TYPE = 'image/webp';
 
 /** Includes the wait for a free worker. */
 const RESIZE_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** Each queued upload holds up to 20 MB of the server's memory. */
+const MAX_QUEUE_SIZE = 20;
 
 const REFUSAL_MESSAGES: Record<RefusalCode, string> = {
   unreadable_photo:
@@ -43,6 +46,9 @@ async function runWorker(bytes: Uint8Array): Promise<PhotoFile[] | RefusalCode> 
 
 /** Returns every size of the photo, upright and without metadata. */
 export async function resizePhoto(bytes: Uint8Array): Promise<PhotoFile[]> {
+  if (workerPool.queueSize >= MAX_QUEUE_SIZE) {
+    throw new RateLimitError("We're handling a lot of photos. Try again in a minute.", MINUTE_MS);
+  }
   const result = await runWorker(bytes);
   if (typeof result === 'string')
     throw new InvalidFieldError('file', REFUSAL_MESSAGES[result], result);
