@@ -1,6 +1,6 @@
 const MAX_ENTRY_COUNT = 20_000;
 
-/** Caches a pure function whose arguments are strings without spaces, or numbers. */
+/** Caches a pure function of strings and numbers. Only its last argument may hold a space. */
 export function memoize<Arguments extends (string | number)[], Result>(
   compute: (...args: Arguments) => Result,
 ): (...args: Arguments) => Result {

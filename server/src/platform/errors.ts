@@ -28,6 +28,13 @@ export class UnauthorizedError extends ApiError {
   }
 }
 
+/** The card was not charged. */
+export class PaymentError extends ApiError {
+  constructor(code: string, message: string) {
+    super(402, code, message);
+  }
+}
+
 export class ForbiddenError extends ApiError {
   constructor(message: string, code = 'forbidden') {
     super(403, code, message);

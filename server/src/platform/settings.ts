@@ -1,4 +1,5 @@
 import { isCurrencyCode } from '@chef-hire/core/money/amounts';
+import type { DeliveryRates } from '@chef-hire/core/orders/totals';
 import * as z from 'zod';
 
 const requiredTextSchema = z.string('is required');
@@ -105,4 +106,8 @@ export function parseSettings(environment: Record<string, string | undefined>): 
   ];
   if (!result.success || problems.length > 0) throw new SettingsError(problems);
   return result.data;
+}
+
+export function getDeliveryRates(settings: Settings): DeliveryRates {
+  return { baseFee: settings.deliveryBaseFee, feePerKm: settings.deliveryFeePerKm };
 }

@@ -14,6 +14,7 @@ import { getPublicPoint } from '@chef-hire/core/orders/delivery-area';
 import { computeDistanceMeters } from '@chef-hire/core/places/geometry';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
+import { getDeliveryRates } from '../../platform/settings';
 
 export interface CardRow {
   summary: string;
@@ -85,7 +86,7 @@ export function presentChefCards(
   { lat, lng }: DestinationQuery,
 ): ChefCard[] {
   const nowMs = clock.now().getTime();
-  const rates = { baseFee: settings.deliveryBaseFee, feePerKm: settings.deliveryFeePerKm };
+  const rates = getDeliveryRates(settings);
   const destination = lat === undefined || lng === undefined ? null : { lat, lng };
   const profile = JSON.parse(rows[0]?.viewerProfile ?? 'null') as DietaryProfile | null;
 

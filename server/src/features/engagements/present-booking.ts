@@ -1,4 +1,4 @@
-import { estimateBooking } from '@chef-hire/core/bookings/estimate';
+import { getBilledHours } from '@chef-hire/core/bookings/estimate';
 import type { BookingDetails, Visit } from '@chef-hire/core/bookings/schemas';
 import { listVisitSlots } from '@chef-hire/core/bookings/series';
 import { findSkipRefusal } from '@chef-hire/core/bookings/skipping';
@@ -12,7 +12,7 @@ type VisitRow = EngagementDetailRow['visits'][number];
 
 /** A draft has no visit rows, because rows hold the chef's time. */
 function listProposedVisits(booking: BookingRow): VisitRow[] {
-  const { billedHours } = estimateBooking(booking, booking);
+  const billedHours = getBilledHours(booking, booking.hours);
   return listVisitSlots({ ...booking, billedHours }).map(({ weekNumber, startMs, endMs }) => ({
     weekNumber,
     status: 'planned',

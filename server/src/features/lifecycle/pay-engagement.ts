@@ -1,7 +1,7 @@
 import type { PaymentRequest } from '@chef-hire/core/payments/card';
 import type { Context } from '../../platform/context';
 import { runTransaction, type Transaction } from '../../platform/database/transaction';
-import { ApiError, ConflictError } from '../../platform/errors';
+import { ConflictError, PaymentError } from '../../platform/errors';
 import type { Card } from '../../ports/payment-provider';
 import { lockChef } from '../chefs';
 import { lockEngagement } from '../engagements';
@@ -9,8 +9,6 @@ import { assertPaymentsConfigured, placeHold, readCard, updatePendingAttempt } f
 import { abandonAttempt } from './abandon-attempt';
 import { applyMove } from './apply-move';
 import { startPayment, type StartedPayment } from './start-payment';
-
-const PAYMENT_REQUIRED_STATUS = 402;
 
 /** Returns false when the attempt timed out, or the chef was suspended, while the provider was answering. */
 async function completePayment(
@@ -43,21 +41,18 @@ async function collectPayment(
     return;
 
   if (hold.status === 'unknown') {
-    throw new ApiError(
-      PAYMENT_REQUIRED_STATUS,
+    throw new PaymentError(
       'payment_unconfirmed',
       "We couldn't confirm your payment. You won't be charged, and you can try again in two minutes.",
     );
   }
   await abandonAttempt(context, payment.attempt, { isDeclined: hold.status === 'declined' });
   if (hold.status === 'declined')
-    throw new ApiError(
-      PAYMENT_REQUIRED_STATUS,
+    throw new PaymentError(
       'card_declined',
       `${hold.reason} Nothing was charged. Try another card.`,
     );
-  throw new ApiError(
-    PAYMENT_REQUIRED_STATUS,
+  throw new PaymentError(
     'payment_failed',
     "Your payment didn't go through. You won't be charged. Try again.",
   );

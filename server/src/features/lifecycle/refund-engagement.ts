@@ -1,6 +1,5 @@
-import { formatMoney } from '@chef-hire/core/money/format-money';
 import type { Transaction } from '../../platform/database/transaction';
-import { ConflictError, InvalidFieldError } from '../../platform/errors';
+import { ConflictError } from '../../platform/errors';
 import { getAmountDue, recordRefund, type EngagementRecord, type Refund } from '../engagements';
 import { requestSettlement } from './jobs';
 
@@ -17,7 +16,7 @@ export async function refundUnserved(
   return recordRefund(tx, engagement, { amount, reason });
 }
 
-/** An operator's refund, which can never exceed what was captured. The caller holds the lock. */
+/** An operator's refund. The caller holds the lock, and a constraint keeps refunds within the total. */
 export async function refundCaptured(
   tx: Transaction,
   engagement: EngagementRecord,
@@ -29,14 +28,6 @@ export async function refundCaptured(
       'No money has been taken, so there is nothing to refund.',
     );
 
-  const amountDue = getAmountDue(engagement);
-  if (refund.amount <= 0 || refund.amount > amountDue) {
-    const message =
-      amountDue === 0
-        ? 'Everything has been refunded already.'
-        : `You can refund up to ${formatMoney(amountDue, engagement.currency)}.`;
-    throw new InvalidFieldError('amount', message, 'invalid_refund_amount');
-  }
   await requestSettlement(tx, engagement.id);
   return recordRefund(tx, engagement, refund);
 }

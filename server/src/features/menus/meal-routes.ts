@@ -1,7 +1,7 @@
 import { idParamsSchema, noContentSchema } from '@chef-hire/core/common/scalars';
 import {
-  mealAvailabilitySchema,
   createdItemSchema,
+  mealAvailabilitySchema,
   mealInputSchema,
 } from '@chef-hire/core/menus/menu-inputs';
 import type { Context } from '../../platform/context';

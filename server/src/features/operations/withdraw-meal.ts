@@ -19,8 +19,7 @@ export async function withdrawMeal(
     .selectFrom('orderLines')
     .select('name')
     .where((builder) => builder.and({ engagementId, mealId }))
-    .executeTakeFirst();
-  if (!line) throw new InvalidFieldError('mealId', 'Choose a meal of this order.');
+    .executeTakeFirstOrThrow(() => new InvalidFieldError('mealId', 'Choose a meal of this order.'));
 
   await takeMealOffSale(tx, mealId);
   await logEngagementAction(tx, operator, engagement, {

@@ -22,8 +22,9 @@ async function getCourierUserId(
     .where('couriers.id', '=', courierId)
     .where('couriers.chefId', '=', engagement.chefId)
     .forKeyShare('couriers')
-    .executeTakeFirst();
-  if (!courier) throw new InvalidFieldError('courierId', 'Choose one of your couriers.');
+    .executeTakeFirstOrThrow(
+      () => new InvalidFieldError('courierId', 'Choose one of your couriers.'),
+    );
   if (courier.userId === engagement.customerId)
     throw new InvalidFieldError('courierId', "A courier can't deliver their own order.");
   return courier.userId;

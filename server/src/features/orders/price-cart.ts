@@ -10,6 +10,7 @@ import {
 import type { Travel } from '@chef-hire/core/orders/travel';
 import type { Point } from '@chef-hire/core/places/geometry';
 import type { Transaction } from '../../platform/database/transaction';
+import { getDeliveryRates } from '../../platform/settings';
 import type { Chef } from '../chefs';
 import { listCartMeals, type CartMeal } from './cart-meals';
 
@@ -48,10 +49,9 @@ export async function priceCart(
     return meal ? [createSnapshot(line, meal)] : [];
   });
 
-  const rates = { baseFee: settings.deliveryBaseFee, feePerKm: settings.deliveryFeePerKm };
   const totals = computeOrderTotals(
     snapshots,
-    computeDeliveryFee(rates, cart.travel.roadDistanceMeters),
+    computeDeliveryFee(getDeliveryRates(settings), cart.travel.roadDistanceMeters),
     cart.tip,
   );
   const timing = {

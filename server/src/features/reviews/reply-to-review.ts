@@ -16,8 +16,7 @@ export async function replyToReview(
   const review = await selectPublicReviews(tx.db, chef.id)
     .select('reply')
     .where('id', '=', reviewId)
-    .executeTakeFirst();
-  if (!review) throw new NotFoundError('review');
+    .executeTakeFirstOrThrow(() => new NotFoundError('review'));
   if (review.reply === text) return;
   if (review.reply !== null) {
     throw new ConflictError('already_replied', 'You have already replied to this review.');

@@ -3,7 +3,10 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Context } from '../context';
 import { UnavailableError } from '../errors';
+import { getDeliveryRates } from '../settings';
 import type { Api } from './api';
+
+const tags = ['System'];
 
 export function registerSystemRoutes(api: Api, { db, settings, sms, payments }: Context): void {
   api.get(
@@ -13,6 +16,7 @@ export function registerSystemRoutes(api: Api, { db, settings, sms, payments }: 
       schema: {
         operationId: 'getHealth',
         summary: 'Check that the server can reach its database',
+        tags,
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
@@ -34,13 +38,14 @@ export function registerSystemRoutes(api: Api, { db, settings, sms, payments }: 
       schema: {
         operationId: 'getConfig',
         summary: "Get the deployment's public settings",
+        tags,
         response: { 200: clientConfigSchema },
       },
     },
     () => ({
       currency: settings.currency,
       countries: settings.countries,
-      deliveryRates: { baseFee: settings.deliveryBaseFee, feePerKm: settings.deliveryFeePerKm },
+      deliveryRates: getDeliveryRates(settings),
       isSmsEnabled: sms !== null,
       isPaymentEnabled: payments !== null,
       publicUrl: settings.publicUrl,
