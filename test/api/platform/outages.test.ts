@@ -59,8 +59,13 @@ test('an order goes through while mail, push and the road router are down', asyn
 test('two servers that start at once on an empty database both come up', async () => {
   const databaseUrl = await createTemporaryDatabase();
   onTestFinished(() => dropDatabase(databaseUrl));
+  // A small country keeps the import of places short.
+  const options = { variables: { COUNTRIES: 'LU' } };
 
-  const servers = await Promise.all([startTestServer(databaseUrl), startTestServer(databaseUrl)]);
+  const servers = await Promise.all([
+    startTestServer(databaseUrl, options),
+    startTestServer(databaseUrl, options),
+  ]);
   for (const server of servers) onTestFinished(server.stop);
 
   expect(await Promise.all(servers.map(({ anonymous }) => anonymous.get('/api/health')))).toEqual([
