@@ -7,49 +7,56 @@ import { selectEngagementRecords } from './engagement-record';
 export function selectEngagementDetails(db: Database) {
   return selectEngagementRecords(db)
     .innerJoin('users as customers', 'customers.id', 'engagements.customerId')
-    .select(({ selectFrom }) => [
+    .select((builder) => [
       'chefs.portraitPhotoId',
       'chefs.kitchenAddress',
       'customers.name as customerName',
       'customers.ratingAvg as customerRatingAvg',
       jsonArrayFrom(
-        selectFrom('statusEvents')
+        builder
+          .selectFrom('statusEvents')
           .select(['statusEvents.sequence', 'statusEvents.status', 'actor', 'reason', 'at'])
           .whereRef('engagementId', '=', 'engagements.id')
           .orderBy('statusEvents.sequence'),
       ).as('timeline'),
       jsonArrayFrom(
-        selectFrom('refunds')
+        builder
+          .selectFrom('refunds')
           .select(['refunds.id', 'amount', 'reason', 'refunds.createdAt'])
           .whereRef('engagementId', '=', 'engagements.id')
           .orderBy('refunds.createdAt'),
       ).as('refunds'),
       jsonObjectFrom(
-        selectFrom('paymentAttempts')
+        builder
+          .selectFrom('paymentAttempts')
           .select(['state', 'cardBrand', 'cardLastDigits'])
           .whereRef('engagementId', '=', 'engagements.id')
           .where('state', '<>', 'abandoned'),
       ).as('attempt'),
       jsonObjectFrom(
-        selectFrom('orders')
+        builder
+          .selectFrom('orders')
           .leftJoin('couriers', 'couriers.id', 'orders.courierId')
           .selectAll('orders')
           .select('couriers.name as courierName')
           .whereRef('engagementId', '=', 'engagements.id'),
       ).as('order'),
       jsonArrayFrom(
-        selectFrom('orderLines')
+        builder
+          .selectFrom('orderLines')
           .selectAll('orderLines')
           .whereRef('engagementId', '=', 'engagements.id')
           .orderBy('sort'),
       ).as('lines'),
       jsonObjectFrom(
-        selectFrom('bookings')
+        builder
+          .selectFrom('bookings')
           .selectAll('bookings')
           .whereRef('engagementId', '=', 'engagements.id'),
       ).as('booking'),
       jsonArrayFrom(
-        selectFrom('visits')
+        builder
+          .selectFrom('visits')
           .select(['weekNumber', 'visits.status', 'startAt', 'endAt'])
           .whereRef('engagementId', '=', 'engagements.id')
           .orderBy('weekNumber'),

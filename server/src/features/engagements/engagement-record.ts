@@ -26,10 +26,11 @@ export function selectEngagementRecords(
     .selectFrom('engagements')
     .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
     .selectAll('engagements')
-    .select(({ selectFrom }) => [
+    .select((builder) => [
       'chefs.userId as chefUserId',
       'chefs.displayName as chefName',
-      selectFrom('orders')
+      builder
+        .selectFrom('orders')
         .innerJoin('couriers', 'couriers.id', 'orders.courierId')
         .innerJoin('users', 'users.authId', 'couriers.authId')
         .select('users.id')

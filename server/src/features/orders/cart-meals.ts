@@ -34,7 +34,7 @@ const selectMealsOnSale = precompileQuery((db, filter: Placeholders<MealFilter>)
   db
     .selectFrom('meals')
     .innerJoin('categories', 'categories.id', 'meals.categoryId')
-    .select(({ selectFrom }) => [
+    .select((builder) => [
       'meals.id',
       'meals.name',
       'categories.name as categoryName',
@@ -44,7 +44,8 @@ const selectMealsOnSale = precompileQuery((db, filter: Placeholders<MealFilter>)
       'mayContainAllergens',
       'dailyPortions',
       jsonArrayFrom(
-        selectFrom('portionReservations')
+        builder
+          .selectFrom('portionReservations')
           .select(({ fn }) => ['serviceDate', fn.sum<number>('quantity').as('quantity')])
           .whereRef('mealId', '=', 'meals.id')
           .where('meals.dailyPortions', 'is not', null)

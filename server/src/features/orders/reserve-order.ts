@@ -49,13 +49,14 @@ const selectSeenOrder = precompileQuery(
   (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
     db
       .selectFrom('orders')
-      .select(({ selectFrom }) => [
+      .select((builder) => [
         'tip',
         'windowStartAt',
         'roadDistanceMeters',
         'travelMinutes',
         jsonArrayFrom(
-          selectFrom('orderLines')
+          builder
+            .selectFrom('orderLines')
             .selectAll('orderLines')
             .whereRef('orderLines.engagementId', '=', 'orders.engagementId')
             .orderBy('sort'),

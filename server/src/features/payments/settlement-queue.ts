@@ -73,12 +73,12 @@ export async function markSettled(
     await context.db
       .updateTable('settlements')
       .set({ dueAt, failureCount: 0, failureReason: '' })
-      .where(({ and }) => and({ engagementId, requestId }))
+      .where((builder) => builder.and({ engagementId, requestId }))
       .execute();
   } else {
     await context.db
       .deleteFrom('settlements')
-      .where(({ and }) => and({ engagementId, requestId }))
+      .where((builder) => builder.and({ engagementId, requestId }))
       .execute();
   }
 }

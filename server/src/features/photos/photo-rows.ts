@@ -1,7 +1,6 @@
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import type { Database } from '../../platform/database/connection';
 import type { PhotoAudience } from '../../platform/database/tables.gen';
 import { runTransaction, type Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
