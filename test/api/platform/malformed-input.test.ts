@@ -17,6 +17,9 @@ import { createOperator, signInAs } from '../../support/users';
 
 const REQUESTS_PER_OPERATION = Number(process.env.MALFORMED_REQUEST_COUNT ?? 20);
 
+/** One test sends every request, to about 100 operations. */
+const TIMEOUT_MS = REQUESTS_PER_OPERATION * 10_000;
+
 async function createRecords(server: TestServer) {
   const parties = await createParties(server);
   const { customer, chef, kitchen } = parties;
@@ -62,50 +65,54 @@ function buildUrl(pathTemplate: string, pathValues, queryValues) {
   return `${path}?${query}`;
 }
 
-test('no operation answers malformed input with a server error', async ({ server }) => {
-  const { userIds, recordIds } = await createRecords(server);
-  const { paths, components } = await server.anonymous.get('/api/openapi.json');
-  const operations = Object.entries(paths).flatMap(([path, methods]) =>
-    Object.entries(methods).map(([method, operation]) => ({
-      path,
-      method: method.toUpperCase(),
-      ...operation,
-    })),
-  );
-  // Deletions run last, so that the other operations still find their records.
-  operations.sort(
-    (first, second) => Number(first.method === 'DELETE') - Number(second.method === 'DELETE'),
-  );
-
-  const failures = [];
-  for (const operation of operations) {
-    const clients = await Promise.all(userIds.map((userId) => signInAs(server, userId)));
-    const bodySchema = operation.requestBody?.content['application/json']?.schema;
-    const schemas = [
-      createParameterSchema(operation, 'path'),
-      createParameterSchema(operation, 'query'),
-      bodySchema ?? {},
-    ];
-    const requestArbitrary = fc.tuple(
-      fc.constantFrom(...clients),
-      ...schemas.map((schema) => createSchemaArbitrary(schema, components.schemas, recordIds)),
+test(
+  'no operation answers malformed input with a server error',
+  { timeout: TIMEOUT_MS },
+  async ({ server }) => {
+    const { userIds, recordIds } = await createRecords(server);
+    const { paths, components } = await server.anonymous.get('/api/openapi.json');
+    const operations = Object.entries(paths).flatMap(([path, methods]) =>
+      Object.entries(methods).map(([method, operation]) => ({
+        path,
+        method: method.toUpperCase(),
+        ...operation,
+      })),
+    );
+    // Deletions run last, so that the other operations still find their records.
+    operations.sort(
+      (first, second) => Number(first.method === 'DELETE') - Number(second.method === 'DELETE'),
     );
 
-    for (const [client, pathValues, queryValues, body] of fc.sample(
-      requestArbitrary,
-      REQUESTS_PER_OPERATION,
-    )) {
-      const url = buildUrl(operation.path, pathValues, queryValues);
-      const { status } = await client.send(
-        operation.method,
-        url,
-        operation.method === 'GET' ? undefined : body,
+    const failures = [];
+    for (const operation of operations) {
+      const clients = await Promise.all(userIds.map((userId) => signInAs(server, userId)));
+      const bodySchema = operation.requestBody?.content['application/json']?.schema;
+      const schemas = [
+        createParameterSchema(operation, 'path'),
+        createParameterSchema(operation, 'query'),
+        bodySchema ?? {},
+      ];
+      const requestArbitrary = fc.tuple(
+        fc.constantFrom(...clients),
+        ...schemas.map((schema) => createSchemaArbitrary(schema, components.schemas, recordIds)),
       );
-      if (status >= 500) failures.push({ method: operation.method, url, body, status });
+
+      for (const [client, pathValues, queryValues, body] of fc.sample(
+        requestArbitrary,
+        REQUESTS_PER_OPERATION,
+      )) {
+        const url = buildUrl(operation.path, pathValues, queryValues);
+        const { status } = await client.send(
+          operation.method,
+          url,
+          operation.method === 'GET' ? undefined : body,
+        );
+        if (status >= 500) failures.push({ method: operation.method, url, body, status });
+      }
     }
-  }
-  expect(failures).toEqual([]);
-});
+    expect(failures).toEqual([]);
+  },
+);
 
 test('the socket closes on any malformed first message', async ({ server }) => {
   const message = fc.oneof(
