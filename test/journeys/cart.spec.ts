@@ -81,7 +81,7 @@ test('check 6: a vegan is warned of a meat dish, and can order it with the note 
   expect((await chef.get(`/api/engagements/${orderId}`)).dietary.note).toBe('Diet: vegan');
 });
 
-test("after paying, the browser's Back skips the cart, which is empty", async ({
+test("after paying, the browser's Back leads to Orders, and the cart is empty", async ({
   server,
   openCustomerApp,
 }) => {
@@ -92,6 +92,8 @@ test("after paying, the browser's Back skips the cart, which is empty", async ({
 
   await page.goBack();
 
+  await expect(page).toHaveURL('/orders');
+  await page.getByRole('tab', { name: 'Discover' }).click();
   await expect(page.getByRole('searchbox', { name: 'Chef, dish or specialty' })).toBeVisible();
   await expect(page.getByRole('link', { name: 'View cart' })).toBeHidden();
 });

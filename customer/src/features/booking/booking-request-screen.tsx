@@ -7,13 +7,14 @@ import { QueryScreen, useHasHydrated, useMe, useMoneyFormatter } from '@chef-hir
 import { useNow } from '@chef-hire/kit/format';
 import { FormTextField, SubmitButton } from '@chef-hire/kit/forms';
 import { ChipGroup, createOptions, EmptyState, Screen } from '@chef-hire/kit/ui';
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { AddressPicker } from '../addresses/address-picker';
 import { useAddresses } from '../addresses/address-queries';
 import { DietaryNoteCard } from '../cart/dietary-note-card';
+import { useIsPaidRoute } from '../checkout/tracking-redirect';
 import { useChef } from '../chef-profile/chef-queries';
 import { openDiscover } from '../discover/open-discover';
 import type { BookingFormInputs } from './booking-defaults';
@@ -145,8 +146,12 @@ function BookingRequestLoader({ chef }: { chef: ChefProfile }): ReactNode {
 
 export function BookingRequestScreen(): ReactNode {
   const { chefId } = useLocalSearchParams<{ chefId: string }>();
+  const chefQuery = useChef(chefId);
+  const isPaid = useIsPaidRoute();
+  if (isPaid) return <Redirect href="/orders" />;
+
   return (
-    <QueryScreen query={useChef(chefId)} title={TITLE}>
+    <QueryScreen query={chefQuery} title={TITLE}>
       {(chef) =>
         chef.offersBooking ? (
           <BookingRequestLoader chef={chef} />

@@ -10,12 +10,13 @@ import {
   Stack,
   useConfirm,
 } from '@chef-hire/kit/ui';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { AddressPicker } from '../addresses/address-picker';
+import { useIsPaidRoute } from '../checkout/tracking-redirect';
 import { useMenu } from '../chef-profile/chef-queries';
 import { openDiscover } from '../discover/open-discover';
 import { CartChangesNotice } from './cart-changes-notice';
@@ -119,6 +120,8 @@ function FilledCart({ cart }: { cart: Cart }): ReactNode {
 export function CartScreen(): ReactNode {
   const cart = useCart();
   const hasHydrated = useHasHydrated(useCartStore);
+  const isPaid = useIsPaidRoute();
+  if (isPaid) return <Redirect href="/orders" />;
   if (cart) return <FilledCart cart={cart} />;
   return (
     <Screen title={TITLE}>

@@ -1,9 +1,16 @@
 import { requestPushPermission } from '@chef-hire/kit/device/push';
 import { Screen, Spinner } from '@chef-hire/kit/ui';
-import { useFocusEffect, useNavigation } from 'expo-router';
+import { useFocusEffect, useNavigation, useRoute } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { useCallback, type ReactNode } from 'react';
 import { clearPaidDraft } from './paid-drafts';
+
+const paidRouteKeys = new Set<string>();
+
+/** True on a cart or a booking form that a browser's Back has restored after its payment. */
+export function useIsPaidRoute(): boolean {
+  return paidRouteKeys.has(useRoute().key);
+}
 
 /** Replaces the history with Orders and Tracking, so that Back never returns to a paid cart or form. */
 export function TrackingRedirect({ id }: { id: string }): ReactNode {
@@ -12,14 +19,13 @@ export function TrackingRedirect({ id }: { id: string }): ReactNode {
 
   useFocusEffect(
     useCallback(() => {
+      for (const { key } of signedInStack.getState()?.routes ?? []) paidRouteKeys.add(key);
       const routes = [
         { name: '(tabs)', state: { routes: [{ name: 'orders' }] } },
         { name: 'orders/[id]/index', params: { id } },
       ];
-      // Each stack keeps its key. The router shortens a browser's history only for a known stack.
-      signedInStack.dispatch((state) => CommonActions.reset({ ...state, routes, index: 1 }));
-      rootStack.dispatch((state) =>
-        CommonActions.reset({ ...state, routes: state.routes.slice(-1), index: 0 }),
+      rootStack.dispatch(
+        CommonActions.reset({ routes: [{ name: '(signed-in)', state: { routes } }] }),
       );
       clearPaidDraft(id);
       void requestPushPermission();
