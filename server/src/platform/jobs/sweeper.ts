@@ -2,6 +2,7 @@ import { SECOND_MS } from '@chef-hire/core/common/durations';
 import type { Context } from '../context';
 
 const DEFAULT_INTERVAL_MS = 30 * SECOND_MS;
+const CONCURRENT_ROW_COUNT = 4;
 
 /** Finds overdue work in the database and does it. Every server runs every sweep, so a sweep must tolerate overlap. */
 export type Sweep = (context: Context) => Promise<void>;
@@ -18,12 +19,17 @@ export async function processEach<Row>(
   rows: Row[],
   processRow: (context: Context, row: Row) => Promise<void>,
 ): Promise<void> {
-  for (const row of rows) {
-    if (context.stopSignal.aborted) return;
-    await processRow(context, row).catch((error: unknown) => {
-      context.logger.error({ err: error, task: processRow.name }, 'Sweep item failed');
-    });
+  // The loops share one iterator, so each row is processed once.
+  const remainingRows = rows.values();
+  async function processRemainingRows(): Promise<void> {
+    for (const row of remainingRows) {
+      if (context.stopSignal.aborted) return;
+      await processRow(context, row).catch((error: unknown) => {
+        context.logger.error({ err: error, task: processRow.name }, 'Sweep item failed');
+      });
+    }
   }
+  await Promise.all(Array.from({ length: CONCURRENT_ROW_COUNT }, processRemainingRows));
 }
 
 export function startSweeper(

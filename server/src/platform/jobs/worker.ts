@@ -10,6 +10,9 @@ import type { JobHandler } from './job';
 /** One connection listens for new jobs, and the others fetch and complete them. Handlers use the main pool. */
 export const WORKER_POOL_SIZE = 4;
 
+/** Jobs mostly wait for outside services, and a few slow calls must not hold up a capture. */
+const CONCURRENT_JOB_COUNT = 16;
+
 /** Only batched results are retried. Without batching, a connection lost at that moment ends the process. */
 const RESULT_BATCH_DELAY_MS = 10;
 
@@ -46,7 +49,7 @@ export function startWorker(
       taskList,
       events,
       parsedCronItems: [],
-      concurrency: WORKER_POOL_SIZE,
+      concurrency: CONCURRENT_JOB_COUNT,
       noHandleSignals: true,
       logger: createWorkerLogger(context.logger),
       preset: {
