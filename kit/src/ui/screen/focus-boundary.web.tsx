@@ -1,5 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import { Activity, useDeferredValue, useState, type ReactNode } from 'react';
+import { Activity, useEffect, useState, type ReactNode } from 'react';
+
+function EffectProbe({ onChange }: { onChange: (areEffectsActive: boolean) => void }): ReactNode {
+  useEffect(() => {
+    onChange(true);
+    return () => onChange(false);
+  }, [onChange]);
+  return null;
+}
 
 /**
  * Suspends `children` while their screen is covered. A covered screen has `display: none`, where
@@ -7,11 +15,16 @@ import { Activity, useDeferredValue, useState, type ReactNode } from 'react';
  */
 export function FocusBoundary({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
-  const haveEffectsResumed = useDeferredValue(isFocused);
+  const [areEffectsActive, setAreEffectsActive] = useState(isFocused);
 
   // A FlashList whose effects are suspended throws if its items shrink, so its props are frozen too.
   const [shownChildren, setShownChildren] = useState(children);
-  if (isFocused && haveEffectsResumed && shownChildren !== children) setShownChildren(children);
+  if (isFocused && areEffectsActive && shownChildren !== children) setShownChildren(children);
 
-  return <Activity mode={isFocused ? 'visible' : 'hidden'}>{shownChildren}</Activity>;
+  return (
+    <Activity mode={isFocused ? 'visible' : 'hidden'}>
+      {shownChildren}
+      <EffectProbe onChange={setAreEffectsActive} />
+    </Activity>
+  );
 }
