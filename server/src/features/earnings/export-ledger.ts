@@ -50,10 +50,10 @@ export async function exportLedgerCsv(db: Database, chef: Chef, currency: string
       escape_formulas: true,
       // Every number is an amount. A negative one starts like a formula, but must stay numeric.
       cast: {
-        number: (amount) => ({
-          value: formatDecimalAmount(amount, currency),
-          escape_formulas: false,
-        }),
+        number(amount) {
+          const value = formatDecimalAmount(amount, currency);
+          return amount < 0 ? { value, escape_formulas: false } : value;
+        },
       },
     },
   );
