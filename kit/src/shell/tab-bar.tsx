@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
   useIsDesktop,
+  useOptimisticSelection,
 } from '../ui';
 
 /** Five labels must fit side by side on a 320-point screen. */
@@ -81,7 +82,10 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: TabDefinition[] }): ReactNode {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
-  const selectedName = state.routes[state.index]?.name;
+  const [selectedName, selectTab] = useOptimisticSelection(
+    state.routes[state.index]?.name,
+    (name) => navigation.navigate(name),
+  );
   return (
     <View
       role="navigation"
@@ -104,7 +108,7 @@ export function TabBar({
             key={tab.name}
             tab={tab}
             isSelected={tab.name === selectedName}
-            onPress={() => navigation.navigate(tab.name)}
+            onPress={() => selectTab(tab.name)}
           />
         ))}
       </View>

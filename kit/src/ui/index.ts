@@ -19,6 +19,7 @@ export { SearchField, TextField, type TextFieldProps } from './controls/text-fie
 export { TextLink } from './controls/text-link';
 export { Checkbox, RadioRow, SwitchRow, type ToggleProps } from './controls/toggles';
 export { Touchable } from './controls/touchable';
+export { useOptimisticSelection } from './controls/use-optimistic-selection';
 export { announceMessage, clearAnnouncement } from './feedback/announce-message';
 export { EmptyState, ErrorState } from './feedback/empty-state';
 export { LiveRegion } from './feedback/live-region';

@@ -3,7 +3,7 @@ import { countPortions } from '@chef-hire/core/orders/cart-lines';
 import { computeSubtotal } from '@chef-hire/core/orders/totals';
 import { useMoneyFormatter } from '@chef-hire/kit/data';
 import { ActionBar, Button } from '@chef-hire/kit/ui';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useMenu } from '../chef-profile/chef-queries';
 import { useCart, type Cart } from './cart-store';
 
@@ -22,6 +22,7 @@ function CartButton({ cart }: { cart: Cart }): ReactNode {
 
 /** Renders nothing while the cart is empty. */
 export function CartBar(): ReactNode {
-  const cart = useCart();
+  // The pressed meal's stepper is painted before the bar renders.
+  const cart = useDeferredValue(useCart());
   return <ActionBar>{cart && <CartButton cart={cart} />}</ActionBar>;
 }

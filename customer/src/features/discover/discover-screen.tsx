@@ -2,7 +2,7 @@ import { MAX_SEARCH_TEXT_LENGTH } from '@chef-hire/core/discovery/schemas';
 import { PagedList } from '@chef-hire/kit/data';
 import { IconButton, Row, Screen, SearchField, Text } from '@chef-hire/kit/ui';
 import Heart from 'lucide-react-native/icons/heart';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import { CartBar } from '../cart/cart-bar';
 import { AreaPicker } from './area-picker';
@@ -16,6 +16,21 @@ import { useChefSearch } from './search-queries';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
+/** Holds the typed text itself, so that a keystroke does not render the list again. */
+function ChefSearchField({ onSearch }: { onSearch: (text: string) => void }): ReactNode {
+  const [typedText, setTypedText] = useState('');
+  const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  useEffect(() => onSearch(searchText), [onSearch, searchText]);
+  return (
+    <SearchField
+      label="Chef, dish or specialty"
+      maxLength={MAX_SEARCH_TEXT_LENGTH}
+      value={typedText}
+      onChangeText={setTypedText}
+    />
+  );
+}
+
 function RegionPrompt(): ReactNode {
   return (
     <Screen title="Choose your region" header="large">
@@ -27,13 +42,14 @@ function RegionPrompt(): ReactNode {
 
 export function DiscoverScreen(): ReactNode {
   const area = useArea({ canRequestLocation: true });
-  const [typedText, setTypedText] = useState('');
-  const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  const [searchText, setSearchText] = useState('');
+  const [clearCount, setClearCount] = useState(0);
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const search = useChefSearch(area, searchText, filters);
 
   function clearSearch(): void {
-    setTypedText('');
+    setSearchText('');
+    setClearCount(clearCount + 1);
     setFilters({ ...filters, ...CLEARED_FILTERS });
   }
 
@@ -54,12 +70,7 @@ export function DiscoverScreen(): ReactNode {
               <AreaSelector area={area} />
               <IconButton icon={Heart} label="Favourites" variant="outline" href="/favourites" />
             </Row>
-            <SearchField
-              label="Chef, dish or specialty"
-              maxLength={MAX_SEARCH_TEXT_LENGTH}
-              value={typedText}
-              onChangeText={setTypedText}
-            />
+            <ChefSearchField key={clearCount} onSearch={setSearchText} />
             <FilterBar
               filters={filters}
               onChange={(changes) => setFilters({ ...filters, ...changes })}

@@ -9,6 +9,9 @@ import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 /** Half of the gap between two columns. */
 const CELL_PADDING = 8;
 
+/** Points of rows to render beyond the viewport. FlashList's default is this on phones, but double on the web. */
+const DRAW_DISTANCE = 250;
+
 export type ListRef<Item> = FlashListRef<Item>;
 
 type ForwardedProps<Item> = Pick<
@@ -72,6 +75,7 @@ export function List<Item>({
         ListFooterComponent={<View style={[styles.cell, styles.header]}>{footer}</View>}
         contentContainerStyle={styles.content}
         refreshControl={refreshControl}
+        drawDistance={DRAW_DISTANCE}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         // The web would also blur the field when new results move the scroll position.
