@@ -1,7 +1,6 @@
 import { estimateBooking } from '@chef-hire/core/bookings/estimate';
 import { OCCASION_LABELS, occasionSchema, type Occasion } from '@chef-hire/core/bookings/schemas';
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
-import { addMilliseconds } from '@chef-hire/core/common/durations';
 import { dateSchema } from '@chef-hire/core/common/scalars';
 import { QueryScreen, useHasHydrated, useMe, useMoneyFormatter } from '@chef-hire/kit/data';
 import { useNow } from '@chef-hire/kit/format';
@@ -120,7 +119,7 @@ function BookingRequestLoader({ chef }: { chef: ChefProfile }): ReactNode {
   const addressesQuery = useAddresses();
   const profile = useMe().data;
   const { date } = useLocalSearchParams();
-  const elapsedSinceFetchMs = useNow().getTime() - availabilityQuery.dataUpdatedAt;
+  const now = useNow();
   const hasHydrated = useHasHydrated(useBookingStore);
   if (!profile || !hasHydrated) return null;
 
@@ -135,7 +134,7 @@ function BookingRequestLoader({ chef }: { chef: ChefProfile }): ReactNode {
               addresses={addresses.items}
               profile={profile}
               requestedDate={dateSchema.safeParse(date).data}
-              now={addMilliseconds(new Date(availability.serverTime), elapsedSinceFetchMs)}
+              now={now}
             />
           )}
         </QueryScreen>
