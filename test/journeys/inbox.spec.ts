@@ -14,6 +14,7 @@ test('a new request sounds on any tab, and shows its countdown until it is decli
   const parties = await createParties(server);
   const page = await openPartnerApp(parties.chef, '/orders');
   await openTab(page, 'Menu');
+  await expect(page.getByRole('link', { name: 'Mapo tofu' })).toBeVisible();
   const chimeResponse = page.waitForResponse(/new-request.*\.wav/);
 
   await placeOrder(parties);
