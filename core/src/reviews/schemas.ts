@@ -4,7 +4,7 @@ import { createMultilineSchema } from '../common/text';
 import { createUniqueListSchema } from '../common/unique-list';
 
 export const REVIEW_EDIT_DAYS = 14;
-export const MAX_REVIEW_LENGTH = 1000;
+const MAX_REVIEW_LENGTH = 1000;
 export const MAX_REVIEW_PHOTO_COUNT = 3;
 
 export const NOT_REVIEWABLE_MESSAGE =
