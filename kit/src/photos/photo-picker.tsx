@@ -97,7 +97,7 @@ interface PhotoPickerProps extends FieldProps {
   maxCount: number;
   onChange: (photoIds: string[]) => void;
   /** Lets a form hold its submission until the uploads finish. */
-  onUploadingChange?: (isUploading: boolean) => void;
+  onUploadingChange: (isUploading: boolean) => void;
 }
 
 /** Picks, resizes and uploads photos. */
@@ -113,7 +113,7 @@ export function PhotoPicker({
   const upload = useMutation({
     async mutationFn(source: PhotoSource) {
       const photos = await pickPhotos(source, maxCount - retainedIds.length);
-      onUploadingChange?.(true);
+      onUploadingChange(true);
       const addedIds: string[] = [];
       // Reported one by one, so that a failure keeps the earlier photos.
       for (const photo of photos) {
@@ -121,7 +121,7 @@ export function PhotoPicker({
         onChange([...retainedIds, ...addedIds]);
       }
     },
-    onSettled: () => onUploadingChange?.(false),
+    onSettled: () => onUploadingChange(false),
   });
 
   return (

@@ -7,7 +7,7 @@ import {
 } from '@chef-hire/core/notifications/schemas';
 import { useQuery } from '@tanstack/react-query';
 import * as Notifications from 'expo-notifications';
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { fetchClient, queryClient } from '../../data';
@@ -46,19 +46,21 @@ async function registerDevice(app: AppName): Promise<boolean> {
 }
 
 /** The last response also covers the tap that started the app. */
-function useNotificationTaps(): void {
+function useNotificationTaps(app: AppName): void {
   const response = Notifications.useLastNotificationResponse();
+  // The partner tool's first route redirects to a tab, which would replace the tapped screen.
+  const isRedirecting = usePathname() === '/' && app === 'partner';
   useEffect(() => {
-    if (!response) return;
+    if (!response || isRedirecting) return;
     Notifications.clearLastNotificationResponse();
     const { data } = noticeDataSchema.safeParse(response.notification.request.content.data);
     router.navigate(getNoticePath(data));
-  }, [response]);
+  }, [response, isRedirecting]);
 }
 
 /** Registers the device if it has permission, and opens the screen of a tapped notification. It never prompts. */
 export function usePushNotifications(app: AppName): void {
-  useNotificationTaps();
+  useNotificationTaps(app);
   // A query repeats on reconnect and on foreground, which catches a permission granted in Settings.
   // Its failure is not shown, because open screens still update over the socket.
   useQuery({
