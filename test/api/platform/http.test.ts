@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { UNAUTHORIZED_CLOSE_CODE } from '@chef-hire/core/common/live-events';
 import { runTransaction } from '@chef-hire/server/platform/database/transaction';
 import { describe, expect, vi } from 'vitest';
@@ -165,4 +166,16 @@ describe('map files', () => {
     expect(response.headers.get('content-type')).toContain('text/javascript');
     expect(response.body.toString()).toContain('MapLibre GL JS');
   });
+});
+
+test('a socket that missed the end of its session is closed by the next sweep', async ({
+  server,
+}) => {
+  const user = await createUser(server);
+  const { socket } = await openSocket(server.url, user.token);
+  await server.db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+
+  const [[closeCode]] = await Promise.all([once(socket, 'close'), server.runSweeps()]);
+
+  expect(closeCode).toBe(UNAUTHORIZED_CLOSE_CODE);
 });

@@ -1,6 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { registerAuthRoutes } from './routes';
-import { deleteExpiredSessions } from './sessions';
+import { closeSocketsOfEndedSessions, deleteExpiredSessions } from './sessions';
 import { deleteExpiredChallenges } from './verify-code';
 
 export { eraseAuthData, exportAuthData } from './personal-data';
@@ -8,5 +8,5 @@ export { createAuthenticator, createSession } from './sessions';
 
 export const authFeature: Feature = {
   routes: [registerAuthRoutes],
-  sweeps: [deleteExpiredChallenges, deleteExpiredSessions],
+  sweeps: [deleteExpiredChallenges, deleteExpiredSessions, closeSocketsOfEndedSessions],
 };

@@ -29,17 +29,18 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
   return token;
 }
 
+type SessionRow = Nullable<Omit<Viewer, 'isOperator'>>;
+
 /** Returns one row for each hash, in order. Its columns are null unless the session is live. */
 const selectSessions = precompileQuery(
-  (_db, { tokenHashes, now }: Placeholders<{ tokenHashes: Buffer[]; now: Date }>) => sql<
-    Nullable<Omit<Viewer, 'isOperator'>>
-  >`
-  select sessions.id as session_id, expires_at as session_expires_at, user_id, auth_id
-  from unnest((select ${tokenHashes}::bytea[])) with ordinality as tokens (hash, position)
-  left join sessions on token_hash = hash and expires_at > ${now}
-  left join users on users.id = user_id
-  order by position
-`,
+  (_db, { tokenHashes, now }: Placeholders<{ tokenHashes: Buffer[]; now: Date }>) =>
+    sql<SessionRow>`
+      select sessions.id as session_id, expires_at as session_expires_at, user_id, auth_id
+      from unnest((select ${tokenHashes}::bytea[])) with ordinality as tokens (hash, position)
+      left join sessions on token_hash = hash and expires_at > ${now}
+      left join users on users.id = user_id
+      order by position
+    `,
 );
 
 /** Tokens that arrive in the same turn of the event loop share one query. Nothing is cached. */
@@ -73,4 +74,18 @@ export async function revokeSession({ db, live }: Context, viewer: Viewer): Prom
 
 export async function deleteExpiredSessions({ db, clock }: Context): Promise<void> {
   await db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
+}
+
+/** Covers expiry, and a sign-out that a socket missed while it was authenticating or the listener was down. */
+export async function closeSocketsOfEndedSessions({ db, clock, live }: Context): Promise<void> {
+  const viewers = live.listLocalViewers();
+  const { rows } = await sql<{ id: string }>`
+    select id from unnest(${viewers.map(({ sessionId }) => sessionId)}::uuid[]) as connected (id)
+    where not exists (select from sessions where sessions.id = connected.id and expires_at > ${clock.now()})
+  `.execute(db);
+
+  const endedSessionIds = new Set(rows.map(({ id }) => id));
+  for (const { userId, sessionId } of viewers) {
+    if (endedSessionIds.has(sessionId)) live.closeSockets(userId, sessionId);
+  }
 }

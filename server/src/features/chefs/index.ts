@@ -12,6 +12,7 @@ export {
   getActiveChef,
   getOwnChef,
   lockChef,
+  lockChefIfActive,
   setChefRating,
   type Chef,
 } from './chef-rows';

@@ -3,7 +3,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction, type Transaction } from '../../platform/database/transaction';
 import { ConflictError, PaymentError } from '../../platform/errors';
 import type { Card } from '../../ports/payment-provider';
-import { lockChef } from '../chefs';
+import { lockChefIfActive } from '../chefs';
 import { lockEngagement } from '../engagements';
 import { assertPaymentsConfigured, placeHold, readCard, updatePendingAttempt } from '../payments';
 import { abandonAttempt } from './abandon-attempt';
@@ -15,10 +15,9 @@ async function completePayment(
   tx: Transaction,
   { attempt, chefId, answerPeriodStart }: StartedPayment,
 ): Promise<boolean> {
-  const chef = await lockChef(tx, chefId);
+  if (!(await lockChefIfActive(tx, chefId))) return false;
   const draft = await lockEngagement(tx, attempt.engagementId);
-  if (!chef.active || !(await updatePendingAttempt(tx.db, attempt.id, { state: 'succeeded' })))
-    return false;
+  if (!(await updatePendingAttempt(tx.db, attempt.id, { state: 'succeeded' }))) return false;
 
   await applyMove(tx, draft, {
     action: 'pay',
@@ -34,11 +33,10 @@ async function collectPayment(
   card: Card,
 ): Promise<void> {
   const hold = await placeHold(context, payment, card);
-  if (
-    hold.status === 'held' &&
-    (await runTransaction(context, (tx) => completePayment(tx, payment)))
-  )
-    return;
+  if (hold.status === 'held') {
+    const isPaid = await runTransaction(context, (tx) => completePayment(tx, payment));
+    if (isPaid) return;
+  }
 
   if (hold.status === 'unknown') {
     throw new PaymentError(

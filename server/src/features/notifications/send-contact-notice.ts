@@ -1,6 +1,7 @@
 import { getNoticePath } from '@chef-hire/core/notifications/notice-path';
 import type { AppName } from '@chef-hire/core/notifications/schemas';
 import type { Context } from '../../platform/context';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Job } from '../../platform/jobs/job';
 import { sendToContact } from '../accounts';
 import { addressedNoticeSchema, type AddressedNotice } from './notice';
@@ -13,18 +14,18 @@ export const SEND_CONTACT_NOTICE_JOB: Job<AddressedNotice> = {
   maxAttempts: 8,
 };
 
+const selectContact = precompileQuery((db, { userId }: Placeholders<{ userId: string }>) =>
+  db.selectFrom('users').select('authId').where('id', '=', userId),
+);
+
 /** A deleted account gets nothing. */
 export async function sendContactNotice(
   context: Context,
   { userId, app, title, body, data }: AddressedNotice,
 ): Promise<void> {
-  const { authId } = await context.db
-    .selectFrom('users')
-    .select('authId')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  if (authId === null) return;
+  const [user] = await selectContact(context.db, { userId });
+  if (!user?.authId) return;
 
   const url = context.settings.publicUrl + APP_BASE_PATHS[app] + getNoticePath(data);
-  await sendToContact(context, { to: authId, subject: title, text: `${body}\n\n${url}` });
+  await sendToContact(context, { to: user.authId, subject: title, text: `${body}\n\n${url}` });
 }

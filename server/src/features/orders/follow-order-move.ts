@@ -1,31 +1,31 @@
 import type { Action } from '@chef-hire/core/engagements/move-tables';
 import { isEarlyEnd } from '@chef-hire/core/engagements/moves';
-import { sql, type UpdateObject } from 'kysely';
-import type { DB } from '../../platform/database/tables.gen';
+import { sql } from 'kysely';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
 import { releasePortions } from './reserve-order';
 
-function getTrackingColumns(action: Action, now: Date): UpdateObject<DB, 'orders'> | null {
-  switch (action) {
-    case 'pay':
-    case 'accept':
-      return {
-        etaAt: sql`greatest(window_start_at, ${now}::timestamptz + make_interval(mins => prep_minutes + travel_minutes))`,
-      };
-    case 'pick_up':
-      // A delay in the kitchen is over, so withdrawing it later must not move this ETA.
-      return {
-        etaAt: sql`${now}::timestamptz + make_interval(mins => travel_minutes)`,
-        delayMinutes: 0,
-      };
-    case 'deliver':
-    case 'decline':
-    case 'cancel':
-      return { etaAt: null, courierLat: null, courierLng: null };
-    default:
-      return null;
-  }
-}
+type OrderAtTime = Placeholders<{ engagementId: string; now: Date }>;
+
+const estimateFromKitchen = precompileQuery((db, { engagementId, now }: OrderAtTime) =>
+  db
+    .updateTable('orders')
+    .set({
+      etaAt: sql`greatest(window_start_at, ${now}::timestamptz + make_interval(mins => prep_minutes + travel_minutes))`,
+    })
+    .where('engagementId', '=', engagementId),
+);
+
+/** A delay in the kitchen is over, so withdrawing it later must not move this ETA. */
+const estimateFromRoad = precompileQuery((db, { engagementId, now }: OrderAtTime) =>
+  db
+    .updateTable('orders')
+    .set({
+      etaAt: sql`${now}::timestamptz + make_interval(mins => travel_minutes)`,
+      delayMinutes: 0,
+    })
+    .where('engagementId', '=', engagementId),
+);
 
 /** Keeps the ETA, the courier's position and the portions in step with a move. */
 export async function followOrderMove(
@@ -33,12 +33,15 @@ export async function followOrderMove(
   engagementId: string,
   action: Action,
 ): Promise<void> {
-  const columns = getTrackingColumns(action, tx.now);
-  if (columns)
-    await tx.db
+  const { db, now } = tx;
+  if (action === 'pay' || action === 'accept') await estimateFromKitchen(db, { engagementId, now });
+  if (action === 'pick_up') await estimateFromRoad(db, { engagementId, now });
+  if (action === 'deliver' || isEarlyEnd(action)) {
+    await db
       .updateTable('orders')
-      .set(columns)
+      .set({ etaAt: null, courierLat: null, courierLng: null })
       .where('engagementId', '=', engagementId)
       .execute();
+  }
   if (isEarlyEnd(action)) await releasePortions(tx, engagementId);
 }

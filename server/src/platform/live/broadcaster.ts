@@ -4,6 +4,7 @@ import type { LiveEvent } from '@chef-hire/core/common/live-events';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import type { Database } from '../database/connection';
+import type { Viewer } from '../viewer';
 import { startChannelListener } from './channel-listener';
 import type { SocketRegistry } from './socket-registry';
 
@@ -26,6 +27,8 @@ export interface LivePublisher {
   publishEvent(userIds: string[], event: LiveEvent): void;
   /** Closes the sockets of one session, or of all the user's sessions when `sessionId` is omitted. */
   closeSockets(userId: string, sessionId?: string): void;
+  /** One for each socket of this server alone. */
+  listLocalViewers(): Viewer[];
 }
 
 interface Broadcaster extends LivePublisher {
@@ -97,6 +100,7 @@ export function startBroadcaster({
     closeSockets(userId, sessionId) {
       broadcastCommand({ action: 'close', userId, sessionId });
     },
+    listLocalViewers: () => sockets.listViewers(),
     async stop() {
       await Promise.all([flushing, stopListener()]);
     },

@@ -49,12 +49,7 @@ export class SocketRegistry {
     }
   }
 
-  closeExpiredSockets(now: Date): void {
-    for (const sockets of this.socketsByUserId.values()) {
-      for (const [socket, viewer] of sockets) {
-        if (viewer.sessionExpiresAt <= now)
-          socket.close(UNAUTHORIZED_CLOSE_CODE, 'Session expired');
-      }
-    }
+  listViewers(): Viewer[] {
+    return [...this.socketsByUserId.values()].flatMap((sockets) => [...sockets.values()]);
   }
 }

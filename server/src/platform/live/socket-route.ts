@@ -77,7 +77,6 @@ export async function registerSocketRoute(
   );
 
   const heartbeatTimer = setInterval(() => {
-    sockets.closeExpiredSockets(context.clock.now());
     for (const socket of api.websocketServer.clients) {
       if (socketsAwaitingPong.has(socket)) {
         socket.terminate();
