@@ -2,6 +2,7 @@ import { QueryScreen } from '@chef-hire/kit/data';
 import { Screen, Skeleton, SkeletonCards } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAddresses } from '../addresses/address-queries';
 import { BookingBar } from '../booking/booking-tab';
 import { CartBar } from '../cart/cart-bar';
 import { FavouriteButton } from '../favourites/favourite-button';
@@ -23,6 +24,8 @@ export function ChefProfileScreen(): ReactNode {
   const { id, tab: requestedTab } = useLocalSearchParams<{ id: string; tab?: string }>();
   const chefQuery = useChef(id);
   const menuQuery = useMenu(id);
+  // The delivery fee and the favourites need the addresses, so they load in parallel with the chef.
+  useAddresses();
 
   return (
     <QueryScreen query={chefQuery} title="Chef" width="wide" skeleton={<ProfileSkeleton />}>
