@@ -1,13 +1,14 @@
 import { Button, List, Screen, Sheet, TextField } from '@chef-hire/kit/ui';
 import { expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { ScrollView, TextInput } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { renderAsScreen } from './support/render-routes';
 
 // The library's own mock renders plain views, which a test cannot tell apart.
 jest.mock('react-native-keyboard-controller', () => ({
@@ -27,6 +28,14 @@ function renderForm({ isScrollable = true } = {}) {
         {field}
       </Screen>
     </SafeAreaInsetsContext>,
+  );
+}
+
+function renderSheet() {
+  renderAsScreen(
+    <Sheet title="Add a note" isOpen onClose={jest.fn()} footer={footer}>
+      {field}
+    </Sheet>,
   );
 }
 
@@ -79,13 +88,26 @@ test('a screen that does not scroll shrinks above the keyboard', () => {
 });
 
 test('a sheet shrinks above the keyboard', () => {
-  render(
-    <Sheet title="Add a note" isOpen onClose={jest.fn()} footer={footer}>
-      {field}
-    </Sheet>,
-  );
+  renderSheet();
 
   const avoidingView = screen.UNSAFE_getByType(KeyboardAvoidingView);
 
   expect(within(avoidingView).queryByLabelText('Note')).not.toBeNull();
 });
+
+test.each([
+  { viewportHeight: 600, expectedCount: 0 },
+  { viewportHeight: 260, expectedCount: 1 },
+])(
+  'a sheet of height $viewportHeight scrolls $expectedCount times to a focused field at 400',
+  ({ viewportHeight, expectedCount }) => {
+    renderSheet();
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce({
+      measureLayout: (_ancestor, onMeasured) => onMeasured(0, 400, 358, 46),
+    });
+    const scrollView = screen.UNSAFE_getByType(ScrollView);
+    fireEvent(scrollView, 'layout', { nativeEvent: { layout: { height: viewportHeight } } });
+
+    expect(scrollView.instance.scrollTo).toHaveBeenCalledTimes(expectedCount);
+  },
+);

@@ -25,7 +25,6 @@ function setPermission(granted: boolean) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   setPermission(true);
   location.getCurrentPositionAsync.mockResolvedValue(POSITION);
   location.watchPositionAsync.mockImplementation(async (_options, onPosition) => {

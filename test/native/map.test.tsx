@@ -6,13 +6,6 @@ import { fireEvent, render, screen, waitFor } from '@testing-library/react-nativ
 import { isRunningInExpoGo } from 'expo';
 import type { ReactElement } from 'react';
 
-jest.mock('expo', () => ({ ...jest.requireActual<object>('expo'), isRunningInExpoGo: jest.fn() }));
-jest.mock('@maplibre/maplibre-react-native', () => ({
-  Map: 'Map',
-  Camera: 'Camera',
-  Marker: 'Marker',
-}));
-
 const HOME = { lat: 41.9088, lng: -87.6775 };
 const COURIER_POSITION = { lat: 41.9105, lng: -87.665 };
 
@@ -26,7 +19,6 @@ async function moveAddressMap(userInteraction: boolean) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.mocked(isRunningInExpoGo).mockReturnValue(false);
   queryClient.setQueryData(['get', '/api/config'], {
     mapStyleUrl: 'https://server.invalid/style.json',

@@ -1,13 +1,16 @@
 // Imported first, because the mock factories use `jest` while the other imports load.
 import { beforeEach, expect, jest, test } from '@jest/globals';
+import { SECOND_MS } from '@chef-hire/core/common/durations';
 import { queryClient } from '@chef-hire/kit/data';
-import { PhotoPicker } from '@chef-hire/kit/photos';
+import { SubmitButton, useAppForm } from '@chef-hire/kit/forms';
+import { FormPhotoListField } from '@chef-hire/kit/photos';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
+import * as z from 'zod';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
@@ -17,6 +20,7 @@ jest.mock('expo-image-manipulator', () => ({
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => new Blob(['jpeg'])) }));
 
 const picker = jest.mocked(ImagePicker);
+const savePhotoIds = jest.fn();
 const resizeImage = jest.fn();
 const fetchMock = jest.fn<typeof fetch>();
 
@@ -25,25 +29,29 @@ function createPickerResult(...sizes: [width: number, height: number][]) {
   return { canceled: false as const, assets };
 }
 
-/** Resolves once picking and uploading have ended. Returns the `onChange` mock. */
-async function pressSourceButton(name: RegExp) {
-  const onChange = jest.fn();
-  const onUploadingChange = jest.fn();
-  render(
+function PhotoForm() {
+  const form = useAppForm({
+    schema: z.object({ photoIds: z.array(z.string()) }),
+    defaultValues: { photoIds: ['saved'] },
+    onSubmit: ({ photoIds }) => savePhotoIds(photoIds),
+  });
+  return (
     <QueryClientProvider client={queryClient}>
-      <PhotoPicker
-        label="Photos"
-        value={['saved']}
-        maxCount={3}
-        onChange={onChange}
-        onUploadingChange={onUploadingChange}
-      />
-    </QueryClientProvider>,
+      <FormPhotoListField form={form} name="photoIds" label="Photos" maxCount={3} />
+      <SubmitButton form={form} label="Save" />
+    </QueryClientProvider>
   );
+}
+
+/** Resolves once every mock that the press calls has answered. */
+async function pressButton(name: RegExp) {
   fireEvent.press(screen.getByRole('button', { name }));
-  await waitFor(() => expect(onUploadingChange).toHaveBeenLastCalledWith(false));
-  await screen.findByRole('button', { name, busy: false });
-  return onChange;
+  await act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
+}
+
+async function submitPhotoIds() {
+  await pressButton(/Save/);
+  return savePhotoIds.mock.lastCall?.[0];
 }
 
 beforeEach(() => {
@@ -56,29 +64,32 @@ beforeEach(() => {
       saveAsync: async () => ({ uri: 'file:///resized.jpg' }),
     }),
   });
+  render(<PhotoForm />);
 });
 
 test('the resized file of a library photo is uploaded and added', async () => {
   picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult([4032, 3024]));
 
-  const onChange = await pressSourceButton(/Add photo/);
+  await pressButton(/Add photo/);
 
   expect(File).toHaveBeenCalledWith('file:///resized.jpg');
-  expect(onChange).toHaveBeenLastCalledWith(['saved', 'uploaded']);
+  expect(await submitPhotoIds()).toEqual(['saved', 'uploaded']);
 });
 
 test('only a photo over 1,600 pixels is resized, along its longest edge', async () => {
+  fetchMock.mockResolvedValueOnce(Response.json({ id: 'first' }));
   picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult([1600, 1200], [1200, 1601]));
 
-  await pressSourceButton(/Add photo/);
+  await pressButton(/Add photo/);
 
   expect(resizeImage.mock.calls).toEqual([[{ height: 1600 }]]);
 });
 
 test('photos beyond the limit are not uploaded', async () => {
+  fetchMock.mockResolvedValueOnce(Response.json({ id: 'first' }));
   picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult([9, 9], [9, 9], [9, 9]));
 
-  await pressSourceButton(/Add photo/);
+  await pressButton(/Add photo/);
 
   expect(fetchMock).toHaveBeenCalledTimes(2);
 });
@@ -86,19 +97,21 @@ test('photos beyond the limit are not uploaded', async () => {
 test('cancelling the picker changes nothing', async () => {
   picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await pressSourceButton(/Add photo/)).not.toHaveBeenCalled();
+  await pressButton(/Add photo/);
+  expect(await submitPhotoIds()).toEqual(['saved']);
 });
 
 test('a photo is taken once the camera is allowed', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   picker.launchCameraAsync.mockResolvedValue(createPickerResult([4032, 3024]));
 
-  expect(await pressSourceButton(/Take photo/)).toHaveBeenLastCalledWith(['saved', 'uploaded']);
+  await pressButton(/Take photo/);
+  expect(await submitPhotoIds()).toEqual(['saved', 'uploaded']);
 });
 
 test('a denied camera permission leads to Settings', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-  await pressSourceButton(/Take photo/);
+  await pressButton(/Take photo/);
 
   fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
 
@@ -113,8 +126,17 @@ test("a refused upload shows the server's reason and keeps the earlier photos", 
     .mockResolvedValueOnce(Response.json({ id: 'first' }))
     .mockResolvedValueOnce(Response.json(refusal, { status: 400 }));
 
-  const onChange = await pressSourceButton(/Add photo/);
+  await pressButton(/Add photo/);
 
   expect(await screen.findByText(refusal.message)).toBeTruthy();
-  expect(onChange).toHaveBeenLastCalledWith(['saved', 'first']);
+  expect(await submitPhotoIds()).toEqual(['saved', 'first']);
+});
+
+test('the form cannot be saved while a photo is uploading', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValue(createPickerResult([9, 9]));
+  fetchMock.mockReturnValueOnce(new Promise(() => {}));
+  await pressButton(/Add photo/);
+
+  expect(await submitPhotoIds()).toBeUndefined();
+  expect(screen.queryByText('A photo is still uploading.')).not.toBeNull();
 });

@@ -43,7 +43,6 @@ function respondWith(status: number) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers();
   mockKeychain.clear();
   fetchMock.mockRejectedValue(new TypeError('Network request failed'));
 });

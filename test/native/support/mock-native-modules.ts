@@ -1,4 +1,4 @@
-// The mocks that these libraries publish. jest-expo already mocks Expo's own native modules.
+// jest-expo mocks most of Expo's native modules. The first four mocks here are the libraries' own.
 import { jest } from '@jest/globals';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -14,3 +14,32 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+// FlashList mounts no row until it has a size. Its own jestSetup names an export that 2.0.2 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'Map',
+  Camera: 'Camera',
+  Marker: 'Marker',
+}));
+
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(),
+  createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
+}));
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+
+jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
+
+// jest-expo reports Expo Go, which has no map.
+jest.mock('expo', () => ({
+  ...jest.requireActual<object>('expo'),
+  isRunningInExpoGo: jest.fn(() => false),
+}));

@@ -1,0 +1,53 @@
+// The native half of Expo's fetch, on Node's HTTP client. The JavaScript half is the one that phones run.
+import { once } from 'node:events';
+import { request, type IncomingMessage } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { jest } from '@jest/globals';
+import { WebSocket } from 'ws';
+
+class NativeResponse extends globalThis.expo.SharedObject {
+  received = { status: 0, headers: {}, text: '' };
+
+  get status() {
+    return this.received.status;
+  }
+
+  get _rawHeaders() {
+    return Object.entries(this.received.headers);
+  }
+
+  async text() {
+    return this.received.text;
+  }
+}
+
+class NativeRequest {
+  private isCancelled = false;
+
+  constructor(private readonly response: NativeResponse) {}
+
+  async start(url: string, init: { method: string; headers: string[][] }, body: Uint8Array | null) {
+    const options = {
+      method: init.method,
+      headers: Object.fromEntries(init.headers),
+      agent: false,
+    };
+    const [message]: IncomingMessage[] = await once(request(url, options).end(body), 'response');
+    this.response.received = {
+      status: message.statusCode ?? 0,
+      headers: message.headers,
+      text: await text(message),
+    };
+    if (this.isCancelled) throw new Error('The request was cancelled');
+  }
+
+  cancel() {
+    this.isCancelled = true;
+  }
+}
+
+Object.assign(globalThis.expo.modules.ExpoFetchModule, { NativeRequest, NativeResponse });
+
+// React Native's own classes. Loading them also loads Expo's fetch, so they come after its native half.
+const { Headers, Request } = jest.requireActual<typeof globalThis>('whatwg-fetch');
+Object.assign(globalThis, { Headers, Request, WebSocket });
