@@ -21,7 +21,9 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState, type ReactNode } from 'react';
 import { playChime, useIsSoundBlocked } from '../alerts/chime';
 import { ClosedNotice } from '../kitchen/closed-notice';
+import { useKitchen } from '../kitchen/kitchen-queries';
 import { PauseButton } from '../kitchen/pause-button';
+import { useMenu } from '../menu/menu-queries';
 import { InboxCard } from './inbox-card';
 
 const SCREEN_PROPS = { title: 'Orders', header: 'large', width: 'wide' } as const;
@@ -130,6 +132,11 @@ function InboxList({ engagements }: { engagements: Engagement[] }): ReactNode {
 }
 
 export function InboxScreen(): ReactNode {
+  // These load in parallel with the inbox, although only its header reads them.
+  useKitchen();
+  useMenu();
+  useUnreadCounts('partner');
+
   return (
     <QueryScreen query={useInbox('chef')} {...SCREEN_PROPS}>
       {(engagements) => (
