@@ -97,7 +97,7 @@ export const engagementSummarySchema = engagementBaseSchema
 export type EngagementSummary = z.infer<typeof engagementSummarySchema>;
 
 export const engagementListQuerySchema = pageQuerySchema.extend({
-  role: roleSchema.exclude(['operator']).default('customer'),
+  role: roleSchema.extract(['customer', 'chef']).default('customer'),
   state: z.enum(['active', 'past']),
 });
 export type EngagementListQuery = z.infer<typeof engagementListQuerySchema>;

@@ -50,7 +50,6 @@ export type Message = z.infer<typeof messageSchema>;
 export const conversationPageSchema = createPageSchema(messageSchema).extend({
   sendRefusal: z.string().nullable().describe('Why the viewer cannot write. Null if they can'),
 });
-export type ConversationPage = z.infer<typeof conversationPageSchema>;
 
 export const unreadCountQuerySchema = z.object({ app: appNameSchema.default('customer') });
 

@@ -1,6 +1,6 @@
 import type { Point } from '@chef-hire/core/places/geometry';
 
-export interface RoadRoute {
+interface RoadRoute {
   distanceMeters: number;
   durationSeconds: number;
 }
