@@ -46,8 +46,16 @@ class NativeRequest {
   }
 }
 
+/** `ws` throws an error that has no listener, such as a close while connecting. A phone does not. */
+class NativeWebSocket extends WebSocket {
+  constructor(url: string) {
+    super(url);
+    this.on('error', () => {});
+  }
+}
+
 Object.assign(globalThis.expo.modules.ExpoFetchModule, { NativeRequest, NativeResponse });
 
 // React Native's own classes. Loading them also loads Expo's fetch, so they come after its native half.
 const { Headers, Request } = jest.requireActual<typeof globalThis>('whatwg-fetch');
-Object.assign(globalThis, { Headers, Request, WebSocket });
+Object.assign(globalThis, { Headers, Request, WebSocket: NativeWebSocket });
