@@ -12,6 +12,7 @@ const HERMES_MESSAGE = 'Hermes, the engine on phones, lacks this API.';
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.cache/', '**/*.gen.ts']),
   js.configs.recommended,
+  { rules: { curly: ['error', 'multi-line'] } },
   { files: APP_SOURCES, extends: [expoConfig] },
   { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.recommended] },
   {
