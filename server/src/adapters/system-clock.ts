@@ -1,3 +1,3 @@
-import type { Clock } from '../platform/context';
+import type { Clock } from '../ports/clock';
 
 export const systemClock: Clock = { now: () => new Date() };

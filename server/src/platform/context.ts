@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { Clock } from '../ports/clock';
 import type { MailSender } from '../ports/mail-sender';
 import type { PaymentProvider } from '../ports/payment-provider';
 import type { PushSender } from '../ports/push-sender';
@@ -8,10 +9,6 @@ import type { Database } from './database/connection';
 import type { LivePublisher } from './live/broadcaster';
 import type { RateLimiter } from './rate-limiter';
 import type { Settings } from './settings';
-
-export interface Clock {
-  now(): Date;
-}
 
 /** The outside world, which an entry point hands in. Null means that the deployment has none. */
 export interface Ports {

@@ -1,6 +1,6 @@
 import { UNAUTHORIZED_CLOSE_CODE, type LiveEvent } from '@chef-hire/core/common/live-events';
 import type { WebSocket } from '@fastify/websocket';
-import type { Clock } from '../context';
+import type { Clock } from '../../ports/clock';
 import type { Viewer } from '../viewer';
 
 const MAX_SOCKETS_PER_USER = 20;
