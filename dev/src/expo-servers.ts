@@ -52,8 +52,9 @@ export async function startExpoServer({
   );
   const exit = metro.then(({ exitCode }) => {
     // Ctrl-C reaches Metro too, which then exits with 0.
-    if (exitCode && !stopSignal.aborted)
+    if (exitCode && !stopSignal.aborted) {
       throw new Error(`Expo exited with code ${exitCode} in ${projectDirectory}`);
+    }
   });
   await Promise.race([warmUpBundle(url, stopSignal), exit]);
 }

@@ -25,8 +25,9 @@ try {
         { projectDirectory: 'partner', url: addresses.partnerUrl },
       ];
 
-  for (const url of [addresses.serverUrl, ...apps.map((app) => app.url)])
+  for (const url of [addresses.serverUrl, ...apps.map((app) => app.url)]) {
     await assertPortFree(addresses.listenHost, Number(new URL(url).port));
+  }
   await prepareDatabase(DEV_DATABASE_URL);
 
   const server = await startDevServer(addresses);

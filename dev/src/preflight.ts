@@ -16,8 +16,9 @@ export function isSetupError(error: unknown): error is Error {
 }
 
 function describeDatabaseError(error: unknown, databaseUrl: string): string {
-  if (!URL.canParse(databaseUrl))
+  if (!URL.canParse(databaseUrl)) {
     return `DATABASE_URL is not a valid address, so write it like ${EXAMPLE_URL} with any special characters percent-encoded.`;
+  }
 
   const { host, pathname } = new URL(databaseUrl);
   const code = error instanceof pg.DatabaseError ? error.code : undefined;
@@ -28,8 +29,9 @@ function describeDatabaseError(error: unknown, databaseUrl: string): string {
   if (code?.startsWith(INVALID_AUTHORIZATION_CLASS) || String(error).includes('password')) {
     return `PostgreSQL at ${host} refused the user or password, so set DATABASE_URL to working ones, like ${EXAMPLE_URL}.`;
   }
-  if (code)
+  if (code) {
     return `PostgreSQL at ${host} answered "${String(error)}", so fix that or set DATABASE_URL to another server.`;
+  }
   return `No PostgreSQL server answers at ${host}, so start one or set DATABASE_URL to its address, like ${EXAMPLE_URL}.`;
 }
 

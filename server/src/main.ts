@@ -18,8 +18,9 @@ function exitWithMessage(message: string): never {
 try {
   const settings = parseSettings(process.env);
   const ports = await createPorts(settings);
-  if (!Object.values(WEB_APP_DIRECTORIES).every(existsSync))
+  if (!Object.values(WEB_APP_DIRECTORIES).every(existsSync)) {
     exitWithMessage('The web apps are not built. Run `npm run build`.');
+  }
 
   const server = await startServer({
     settings,

@@ -53,8 +53,9 @@ async function registerApi(
   await registerSocketRoute(api, context, sockets, authenticateToken);
   registerAccessControl(api, context, authenticateToken);
   registerSystemRoutes(api, context);
-  for (const registerRoutes of features.flatMap((feature) => feature.routes ?? []))
+  for (const registerRoutes of features.flatMap((feature) => feature.routes ?? [])) {
     registerRoutes(api, context);
+  }
 }
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {

@@ -19,8 +19,9 @@ const sender = createExpoPushSender({ accessToken: 'test-access-token' });
 
 function respondWithTickets({ body }: MockRequest) {
   const messages: { to: string }[] = JSON.parse(body);
-  if (messages.length > MAX_MESSAGES_PER_REQUEST)
+  if (messages.length > MAX_MESSAGES_PER_REQUEST) {
     return { status: 400, body: { errors: [{ code: 'PUSH_TOO_MANY_NOTIFICATIONS' }] } };
+  }
   const tickets = messages.map(({ to }) =>
     to === DEAD_TOKEN ? DEAD_TOKEN_ERROR : { status: 'ok', id: `receipt-${to}` },
   );

@@ -32,8 +32,9 @@ export async function startFaultyProvider({ chooseFault, killCaller }: FaultyPro
   /** A gateway gives one key one answer, so only a new key can be declined, and it stays declined. */
   function executeCall(method: string, args, shouldDecline: boolean) {
     const { idempotencyKey } = args.at(-1);
-    if (shouldDecline && !provider.ledger.entries.has(idempotencyKey))
+    if (shouldDecline && !provider.ledger.entries.has(idempotencyKey)) {
       declinedKeys.add(idempotencyKey);
+    }
     return declinedKeys.has(idempotencyKey)
       ? { status: 'declined', reason: 'Injected failure.' }
       : provider[method](...args);
@@ -45,10 +46,12 @@ export async function startFaultyProvider({ chooseFault, killCaller }: FaultyPro
     const fault = chooseFault(method);
 
     if (fault === 'kill_before') await killCaller(serverName);
-    if (fault === 'late_request')
+    if (fault === 'late_request') {
       void sleep(LATE_DELAY_MS).then(() => executeCall(method, args, false));
-    if (fault === 'lose_request' || fault === 'late_request' || fault === 'kill_before')
+    }
+    if (fault === 'lose_request' || fault === 'late_request' || fault === 'kill_before') {
       return reply.status(504).send();
+    }
 
     const result = await executeCall(method, args, fault === 'decline');
     if (fault === 'kill_after') await killCaller(serverName);

@@ -83,8 +83,9 @@ function findUnsettledMoney({ status, total, refundTotal, returnedTotal, skipped
   const expectedAmount = isFree ? 0 : total - refundTotal;
   const capture = payments.find((payment) => payment.status === 'captured');
   const keptAmount = capture ? capture.amount - capture.refundedAmount : 0;
-  if (keptAmount !== expectedAmount)
+  if (keptAmount !== expectedAmount) {
     return `provider keeps ${keptAmount}, expected ${expectedAmount} while ${status}`;
+  }
   if (refundTotal < skippedPrice) return 'skipped visit not refunded';
   return returnedTotal === refundTotal ? null : 'refund still shown as pending';
 }

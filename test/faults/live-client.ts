@@ -12,8 +12,9 @@ export function startLiveClient(cluster: Cluster, token: string) {
   let isStopped = false;
 
   function showStatus(id: string, { status, sequence }) {
-    if (sequence > (shownEngagements.get(id)?.sequence ?? -1))
+    if (sequence > (shownEngagements.get(id)?.sequence ?? -1)) {
       shownEngagements.set(id, { status, sequence });
+    }
   }
 
   async function refetchEngagements() {

@@ -45,8 +45,9 @@ async function runFaultPhase(cluster, workload) {
     await sleep(TICK_INTERVAL_MS);
     const progress = workload.getEngagementCount() / target.engagementCount;
     if (random.bool(0.02)) await cluster.cutConnections(random.pick(['%', 'listen%']));
-    else if (cluster.counts.kills < progress * target.killCount && random.bool(0.2))
+    else if (cluster.counts.kills < progress * target.killCount && random.bool(0.2)) {
       cluster.armKill();
+    }
   }
 
   async function checkSafety() {

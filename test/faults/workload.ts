@@ -129,10 +129,11 @@ export async function createWorkload(cluster: Cluster, random: Random) {
   }
 
   function chooseOperations({ status, isLeaving }) {
-    if (status === 'draft')
+    if (status === 'draft') {
       return isLeaving
         ? ['pay', 'deleteAccount']
         : random.pick([['pay'], ['pay'], ['pay', 'pay'], ['pay', 'cancel']]);
+    }
     if (random.bool(0.6)) return ['advance'];
     return random.sample(
       ['advance', 'advance', 'cancel', 'decline', 'skip', 'skip', 'refund', 'refund'],
@@ -150,23 +151,26 @@ export async function createWorkload(cluster: Cluster, random: Random) {
       engagement.customer.liveClient?.shownEngagements.get(engagement.id)?.status ??
       engagement.status;
 
-    if (++engagement.stepCount < MAX_STEPS_PER_ENGAGEMENT && !isFinalStatus(engagement.status))
+    if (++engagement.stepCount < MAX_STEPS_PER_ENGAGEMENT && !isFinalStatus(engagement.status)) {
       return;
+    }
     const wasOpen = openEngagements.delete(engagement);
-    if (wasOpen && engagement.status === 'confirmed')
+    if (wasOpen && engagement.status === 'confirmed') {
       dormantBookings.push({ ...engagement, stepCount: 0 });
+    }
   }
 
   return {
     liveClients: customers.map(({ liveClient }) => liveClient),
     getEngagementCount: () => engagementCount,
     async runStep() {
-      if (openEngagements.size >= OPEN_ENGAGEMENT_TARGET)
+      if (openEngagements.size >= OPEN_ENGAGEMENT_TARGET) {
         await advanceEngagement(random.pick([...openEngagements]));
+      }
       // A booking is taken up again later, when the clock may have reached its visit.
-      else if (dormantBookings.length > 0 && random.bool(0.05))
+      else if (dormantBookings.length > 0 && random.bool(0.05)) {
         openEngagements.add(dormantBookings.shift());
-      else await createEngagement();
+      } else await createEngagement();
     },
     /** Gives every open engagement a last status change. */
     async closeOpenEngagements() {

@@ -139,8 +139,9 @@ test('the booking form names each thing that it refuses', async ({ server, openC
   await test.step('hours, guests and weeks out of range', async () => {
     await selectOption(page, 'Meal prep');
     await setStepper(page, 'Guests', 1);
-    for (const name of ['Increase Hours', 'Decrease Guests', 'Decrease Weeks'])
+    for (const name of ['Increase Hours', 'Decrease Guests', 'Decrease Weeks']) {
       await expect(page.getByRole('button', { name })).toBeDisabled();
+    }
   });
 
   await test.step('a time that is taken', async () => {

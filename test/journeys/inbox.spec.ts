@@ -109,8 +109,9 @@ test('the printed ticket holds notes and allergens, and shows markup as text', a
 
 test('the calendar leads to the cook list of a day', async ({ server, openPartnerApp }) => {
   const parties = await createParties(server);
-  for (const windowStartAt of ['2027-02-15T18:00:00.000Z', '2027-02-15T19:00:00.000Z'])
+  for (const windowStartAt of ['2027-02-15T18:00:00.000Z', '2027-02-15T19:00:00.000Z']) {
     await placeOrder(parties, { windowStartAt });
+  }
   const page = await openPartnerApp(parties.chef, '/calendar');
 
   await selectOption(page, 'Monday, February 15, 2 scheduled');

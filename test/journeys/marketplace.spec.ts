@@ -80,8 +80,9 @@ test('marketplace: from an empty database to a settled complaint, with earnings 
 
   await test.step('the operator compares the photos, admits and verifies', async () => {
     await deskPage.reload();
-    for (const name of ['Photo ID', 'Selfie', 'Portrait'])
+    for (const name of ['Photo ID', 'Selfie', 'Portrait']) {
       await expect(deskPage.getByRole('img', { name })).toBeVisible();
+    }
     await takeAction(deskPage, 'Admit and verify', 'The photos match.');
     await returnToDesk(deskPage);
   });

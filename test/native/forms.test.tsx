@@ -22,8 +22,9 @@ async function submitText(text: string, pressCount = 1) {
   render(<RadiusForm />);
   fireEvent.changeText(screen.getByLabelText('Radius'), text);
   await act(async () => {
-    for (let index = 0; index < pressCount; index++)
+    for (let index = 0; index < pressCount; index++) {
       fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    }
   });
 }
 

@@ -25,10 +25,11 @@ export function createApiClient(baseUrl: string, token?: string) {
 
   async function sendExpectingSuccess(method: string, path: string, body?: unknown) {
     const response = await send(method, path, body);
-    if (response.status >= 400)
+    if (response.status >= 400) {
       throw new Error(
         `${method} ${path} returned ${response.status}: ${JSON.stringify(response.body)}`,
       );
+    }
     return response.body;
   }
 

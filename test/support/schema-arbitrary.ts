@@ -46,12 +46,15 @@ const malformedValue = fc.oneof(
  */
 export function createSchemaArbitrary(rootSchema, namedSchemas, knownIds: string[]) {
   function createStringArbitrary({ format }) {
-    if (format === 'uuid')
+    if (format === 'uuid') {
       return fc.oneof({ arbitrary: fc.constantFrom(...knownIds), weight: 5 }, fc.uuid());
-    if (format === 'date')
+    }
+    if (format === 'date') {
       return fc.constantFrom('2027-02-21', '2027-03-14', '2000-01-01', '2999-12-31');
-    if (format === 'date-time')
+    }
+    if (format === 'date-time') {
       return fc.constantFrom('2027-02-13T02:00:00.000Z', '2999-12-31T23:59:59Z');
+    }
     return fc.oneof(
       fc.constantFrom(...PLAUSIBLE_STRINGS),
       fc.constantFrom(...AWKWARD_STRINGS),

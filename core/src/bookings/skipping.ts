@@ -12,8 +12,9 @@ export function findSkipRefusal(
   now: Date,
 ): string | null {
   if (visit.status !== 'planned') return `This visit is already ${visit.status}.`;
-  if (!CONFIRMED_STATUSES.includes(bookingStatus))
+  if (!CONFIRMED_STATUSES.includes(bookingStatus)) {
     return 'Visits can be skipped once the chef has confirmed the booking.';
+  }
   if (role === 'customer' && !canCustomerSkip(visit.startAt, now)) {
     return `A visit can't be skipped in the last ${FREE_CANCELLATION_HOURS} hours before it starts.`;
   }

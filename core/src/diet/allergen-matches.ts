@@ -19,10 +19,11 @@ export function findAllergenMatches(
 ): AllergenMatch[] {
   const matches: AllergenMatch[] = [];
   for (const allergen of customerAllergens) {
-    if (meal.containsAllergens.includes(allergen))
+    if (meal.containsAllergens.includes(allergen)) {
       matches.push({ allergen, certainty: 'contains' });
-    else if (meal.mayContainAllergens.includes(allergen))
+    } else if (meal.mayContainAllergens.includes(allergen)) {
       matches.push({ allergen, certainty: 'may_contain' });
+    }
   }
   return matches;
 }
@@ -44,10 +45,12 @@ export function formatAllergenDeclaration({
   mayContainAllergens,
 }: AllergenDeclaration): string {
   const sentences: string[] = [];
-  if (containsAllergens.length > 0)
+  if (containsAllergens.length > 0) {
     sentences.push(`Contains ${formatAllergens(containsAllergens)}.`);
-  if (mayContainAllergens.length > 0)
+  }
+  if (mayContainAllergens.length > 0) {
     sentences.push(`May contain ${formatAllergens(mayContainAllergens)}.`);
+  }
   return sentences.join(' ') || `The chef declares none of the ${ALLERGENS.length} main allergens.`;
 }
 

@@ -51,7 +51,8 @@ export function groupInbox(
   now: Date,
 ): Record<InboxSection, Engagement[]> {
   const sections: Record<InboxSection, Engagement[]> = { new: [], cooking: [], later: [] };
-  for (const engagement of sortByUrgency(engagements))
+  for (const engagement of sortByUrgency(engagements)) {
     sections[getInboxSection(engagement, now)].push(engagement);
+  }
   return sections;
 }

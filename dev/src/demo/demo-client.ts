@@ -34,10 +34,11 @@ export async function createDemoClient(
   });
   client.use({
     async onResponse({ request, response, schemaPath }) {
-      if (!response.ok)
+      if (!response.ok) {
         throw new Error(
           `${request.method} ${schemaPath} returned ${response.status}: ${await response.text()}`,
         );
+      }
     },
   });
   return client;

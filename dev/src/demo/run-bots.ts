@@ -53,8 +53,9 @@ async function advanceEngagement(
     params,
     body: { action: nextMove.action, allergiesConfirmed: true },
   });
-  if (nextMove.action === 'deliver')
+  if (nextMove.action === 'deliver') {
     await chef.POST('/api/engagements/{id}/review', { params, body: { stars: 5 } });
+  }
 }
 
 /** Answers and advances the demo kitchens' engagements through the partner API, until the server stops. */
@@ -71,8 +72,9 @@ export async function runBots(server: RunningServer): Promise<void> {
       const { items } = await readBody(
         chef.GET('/api/engagements/inbox', { params: { query: { role: 'chef' } } }),
       );
-      for (const engagement of items)
+      for (const engagement of items) {
         await advanceEngagement(chef, courier, engagement).catch(logFailure);
+      }
     }
   }
 

@@ -53,8 +53,9 @@ export async function seedDeliveredOrder(request: DemoRequest): Promise<string> 
     customer.PUT('/api/orders/{id}', { params, body: { chefId, addressId, lines, tip: 300 } }),
   );
   await payAndAccept(request, chef, draft);
-  for (const action of ['prepare', 'pick_up', 'deliver'] as const)
+  for (const action of ['prepare', 'pick_up', 'deliver'] as const) {
     await chef.POST('/api/engagements/{id}/moves', { params, body: { action } });
+  }
   return draft.id;
 }
 

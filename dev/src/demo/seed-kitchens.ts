@@ -23,8 +23,9 @@ async function storeKitchenPhotos(
   const photoIds: PhotoIdsByPath = new Map();
   for (const path of new Set([kitchen.portrait, ...kitchen.photos, ...dishPaths])) {
     const fileUrl = new URL(`${path}.webp`, PHOTOS_DIRECTORY);
-    if (existsSync(fileUrl))
+    if (existsSync(fileUrl)) {
       photoIds.set(path, await storePhoto(context, userId, await readFile(fileUrl)));
+    }
   }
   return photoIds;
 }

@@ -54,18 +54,21 @@ export class FakePaymentProvider implements PaymentProvider {
 
   confirm(paymentId: string, options: WriteOptions & { card: Card }): Promise<PaymentOutcome> {
     return this.updatePayment(paymentId, options, (payment) => {
-      if (payment.status !== 'created')
+      if (payment.status !== 'created') {
         return declineWrite(payment, `The payment is already ${payment.status}.`);
-      if (options.card.number === DECLINED_CARD_NUMBER)
+      }
+      if (options.card.number === DECLINED_CARD_NUMBER) {
         return declineWrite({ ...payment, status: 'declined' }, 'Your card was declined.');
+      }
       return approveWrite({ ...payment, status: 'held' });
     });
   }
 
   capture(paymentId: string, options: WriteOptions): Promise<PaymentOutcome> {
     return this.updatePayment(paymentId, options, (payment) => {
-      if (payment.status !== 'held')
+      if (payment.status !== 'held') {
         return declineWrite(payment, `A ${payment.status} payment cannot be captured.`);
+      }
       return approveWrite({ ...payment, status: 'captured' });
     });
   }
@@ -73,13 +76,15 @@ export class FakePaymentProvider implements PaymentProvider {
   refund(paymentId: string, options: WriteOptions & { amount?: number }): Promise<PaymentOutcome> {
     return this.updatePayment(paymentId, options, (payment) => {
       if (payment.status === 'held') return approveWrite({ ...payment, status: 'released' });
-      if (payment.status !== 'captured')
+      if (payment.status !== 'captured') {
         return declineWrite(payment, `A ${payment.status} payment cannot be refunded.`);
+      }
 
       const refundedAmount =
         options.amount === undefined ? payment.amount : payment.refundedAmount + options.amount;
-      if (refundedAmount > payment.amount)
+      if (refundedAmount > payment.amount) {
         return declineWrite(payment, 'The refund exceeds what remains of the capture.');
+      }
       return approveWrite({ ...payment, refundedAmount });
     });
   }

@@ -11,8 +11,9 @@ export async function startSmtpServer(inbox: Inbox): Promise<string> {
     disableReverseLookup: true,
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject, text = '' }) => {
-        for (const { address } of envelope.rcptTo)
+        for (const { address } of envelope.rcptTo) {
           inbox.addMessage({ to: address, subject, text: text.trim() });
+        }
         done();
       }, done);
     },

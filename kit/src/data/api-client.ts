@@ -34,8 +34,9 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
 
 async function sendRequest(request: Request): Promise<Response> {
   const { authorization } = getAuthorizationHeaders();
-  if (authorization && !request.headers.has('authorization'))
+  if (authorization && !request.headers.has('authorization')) {
     request.headers.set('authorization', authorization);
+  }
 
   const response = await fetchWithTimeout(request);
   if (response.ok) return response;

@@ -20,8 +20,9 @@ async function invalidateQuery({ queryKey, state, promise }: Query): Promise<voi
 
 export function invalidateTopics(topics: LiveTopic[]): void {
   for (const query of queryClient.getQueryCache().getAll()) {
-    if (query.meta?.liveTopics?.some((topic) => topics.includes(topic)))
+    if (query.meta?.liveTopics?.some((topic) => topics.includes(topic))) {
       void invalidateQuery(query);
+    }
   }
 }
 

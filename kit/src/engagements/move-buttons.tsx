@@ -47,8 +47,9 @@ function MoveButton({
 
   async function startMove(): Promise<void> {
     if (move.needsReason || action === 'decline') setIsAskingReason(true);
-    else if (action !== 'cancel' || (await confirmCancellation()))
+    else if (action !== 'cancel' || (await confirmCancellation())) {
       mutation.mutate({ action, allergiesConfirmed, reason: '' });
+    }
   }
 
   return (
@@ -86,8 +87,9 @@ export function MoveButtons({
   if (moves.length === 0) return null;
 
   function getDisabledReason(move: AllowedMove): string | undefined {
-    if (move.needsAllergyConfirmation && !allergiesConfirmed)
+    if (move.needsAllergyConfirmation && !allergiesConfirmed) {
       return 'Confirm the allergy to accept.';
+    }
     return move.disabledReason ?? offlineReason;
   }
   const disabledReason = moves.map(getDisabledReason).find((reason) => reason !== undefined);

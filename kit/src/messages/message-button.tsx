@@ -11,8 +11,9 @@ export function MessageButton({ engagement }: { engagement: Engagement }): React
   const unreadCount = useUnreadCounts(isCustomer ? 'customer' : 'partner').get(engagement.id);
   const buttonProps = { icon: MessageCircle, href: `/orders/${engagement.id}/messages` };
 
-  if (unreadCount !== undefined)
+  if (unreadCount !== undefined) {
     return <Button {...buttonProps} label={formatCount(unreadCount, 'new message')} />;
+  }
   return (
     <Button
       {...buttonProps}

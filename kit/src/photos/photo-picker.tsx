@@ -37,8 +37,9 @@ const SOURCE_BUTTONS = {
 
 function describePickError(error: Error): string {
   if (error instanceof UserFacingError) return error.message;
-  if (error instanceof CameraPermissionError)
+  if (error instanceof CameraPermissionError) {
     return 'Allow the camera in Settings, or add a photo from your library.';
+  }
   return "We couldn't open this photo. Try another one.";
 }
 

@@ -16,8 +16,9 @@ export function SignInScreen(greeting: Greeting): ReactNode {
     if (isSignedIn) router.dismissTo(returnHref);
   }, [isSignedIn, returnHref]);
 
-  if (!challenge)
+  if (!challenge) {
     return <ContactStep {...greeting} initialContact={previousContact} onCodeSent={setChallenge} />;
+  }
   return (
     <CodeStep
       key={challenge.id}

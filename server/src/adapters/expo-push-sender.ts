@@ -53,8 +53,9 @@ export function createExpoPushSender({
   return {
     async sendMessages(messages) {
       const tickets: ExpoPushTicket[] = [];
-      for (const chunk of expo.chunkPushNotifications(messages.map(convertMessage)))
+      for (const chunk of expo.chunkPushNotifications(messages.map(convertMessage))) {
         tickets.push(...(await pTimeout(expo.sendPushNotificationsAsync(chunk), timeout)));
+      }
       return tickets.map(convertTicket);
     },
 
@@ -62,8 +63,9 @@ export function createExpoPushSender({
       const receipts = new Map<string, PushReceipt>();
       for (const chunk of expo.chunkPushNotificationReceiptIds(receiptIds)) {
         const receiptsById = await pTimeout(expo.getPushNotificationReceiptsAsync(chunk), timeout);
-        for (const [receiptId, receipt] of Object.entries(receiptsById))
+        for (const [receiptId, receipt] of Object.entries(receiptsById)) {
           receipts.set(receiptId, convertReceipt(receipt));
+        }
       }
       return receipts;
     },

@@ -17,12 +17,14 @@ export async function loadPaymentProvider(modulePath: string): Promise<PaymentPr
   const providerModule = (await import(pathToFileURL(modulePath).href).catch((error: unknown) => {
     throw createModuleError(`cannot load ${modulePath} (${String(error)})`);
   })) as ProviderModule;
-  if (typeof providerModule.createPaymentProvider !== 'function')
+  if (typeof providerModule.createPaymentProvider !== 'function') {
     throw createModuleError(`${modulePath} must export createPaymentProvider`);
+  }
 
   const provider = await providerModule.createPaymentProvider();
   const missingNames = METHOD_NAMES.filter((name) => typeof provider[name] !== 'function');
-  if (missingNames.length > 0)
+  if (missingNames.length > 0) {
     throw createModuleError(`the provider lacks ${missingNames.join(', ')}`);
+  }
   return provider as PaymentProvider;
 }

@@ -36,8 +36,9 @@ export function createOsrmRouter({ baseUrl, timeoutMs = 1500 }: OsrmOptions): Ro
       const response = await fetch(`${baseUrl}/route/v1/driving/${coordinates}?${query}`, {
         signal: AbortSignal.timeout(timeoutMs),
       });
-      if (!response.ok && response.status !== 400)
+      if (!response.ok && response.status !== 400) {
         throw new Error(`OSRM responded with HTTP ${response.status}`);
+      }
 
       const { code, routes } = responseSchema.parse(await response.json());
       if (NO_ROUTE_CODES.includes(code)) return null;

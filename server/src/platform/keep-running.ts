@@ -13,8 +13,9 @@ export function keepRunning(
   const { signal } = stopController;
 
   function logFailure(error: unknown): void {
-    if (!signal.aborted)
+    if (!signal.aborted) {
       logger.warn({ err: error, taskName }, 'Background task failed and will restart');
+    }
   }
 
   async function runUntilStopped(): Promise<void> {

@@ -77,8 +77,9 @@ test('the ninth card in an hour is refused after eight declines', async ({ serve
   const { customer, draft } = await createDraft(server);
   const statuses = [];
 
-  for (let attempt = 0; attempt < 9; attempt++)
+  for (let attempt = 0; attempt < 9; attempt++) {
     statuses.push((await sendPayment(customer, draft, { card: DECLINED_CARD })).status);
+  }
 
   expect(statuses).toEqual([...Array(8).fill(402), 429]);
 });

@@ -286,8 +286,9 @@ describe('blocks', () => {
   }) => {
     const { customer, chef, orderId } = await createPaidOrder(server);
 
-    for (const blocker of [customer, customer, chef])
+    for (const blocker of [customer, customer, chef]) {
       await blocker.put(`/api/engagements/${orderId}/block`);
+    }
 
     expect((await customer.get('/api/me/blocks')).items).toMatchObject([{ name: 'Test Kitchen' }]);
     expect((await chef.get('/api/me/blocks')).items).toMatchObject([{ name: 'Test' }]);

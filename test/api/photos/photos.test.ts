@@ -47,8 +47,9 @@ describe('processing', () => {
 
     const metadata = await (await uploadAndDownload(server, original)).metadata();
 
-    for (const property of ['exif', 'xmp', 'iptc', 'icc', 'orientation'])
+    for (const property of ['exif', 'xmp', 'iptc', 'icc', 'orientation']) {
       expect(metadata).not.toHaveProperty(property);
+    }
   });
 
   test.for([
@@ -172,10 +173,11 @@ describe('access', () => {
       const { id, url } = await uploadPhoto(owner);
       if (audience !== 'owner') await attachPhoto(server, owner.id, id, audience);
 
-      for (const [name, client] of Object.entries(clients))
+      for (const [name, client] of Object.entries(clients)) {
         expect((await client.send('GET', url)).status, name).toBe(
           expectedReaders.includes(name) ? 200 : 404,
         );
+      }
     },
   );
 

@@ -94,8 +94,9 @@ describe('autocomplete', () => {
   test('a saved address is offered only to its owner', async ({ server }) => {
     await createCustomer(server);
 
-    for (const client of [server.anonymous, await createUser(server)])
+    for (const client of [server.anonymous, await createUser(server)]) {
       expect(await searchPlaces(client, '1500 N Dam')).toEqual([]);
+    }
   });
 });
 

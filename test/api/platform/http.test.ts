@@ -106,8 +106,9 @@ test('logs hold no token, allergy or card number, even when the provider quotes 
 
   const log = logLines.join('');
   expect(log).toContain('Payment attempt failed');
-  for (const secret of [APPROVED_CARD.number, parties.customer.token, 'kiwifruit'])
+  for (const secret of [APPROVED_CARD.number, parties.customer.token, 'kiwifruit']) {
     expect(log).not.toContain(secret);
+  }
 });
 
 describe('live events', () => {

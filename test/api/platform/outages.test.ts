@@ -52,8 +52,9 @@ test('an order goes through while mail, push and the road router are down', asyn
   const order = await placeDeliveredOrder(server, parties);
 
   expect(order.status).toBe('delivered');
-  for (const failingCall of [sendMail, sendMessages, findRoute])
+  for (const failingCall of [sendMail, sendMessages, findRoute]) {
     expect(failingCall).toHaveBeenCalled();
+  }
 });
 
 test('two servers that start at once on an empty database both come up', async () => {

@@ -16,8 +16,9 @@ export function getMealRow(page: Page, mealName: string) {
 /** Starts on a chef's profile. */
 export async function addMeal(page: Page, mealName: string, quantity = 1) {
   await page.getByRole('button', { name: `Add ${mealName}`, exact: true }).click();
-  for (let portionCount = 1; portionCount < quantity; portionCount += 1)
+  for (let portionCount = 1; portionCount < quantity; portionCount += 1) {
     await page.getByRole('button', { name: `Increase ${mealName}`, exact: true }).click();
+  }
 }
 
 export async function openCart(page: Page) {

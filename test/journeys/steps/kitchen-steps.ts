@@ -79,8 +79,9 @@ export async function addMeal(page: Page, { name, price, newCategory, allergens 
   }
 
   const containsGroup = page.getByRole('group', { name: 'Contains', exact: true });
-  for (const allergen of allergens)
+  for (const allergen of allergens) {
     await containsGroup.getByRole('checkbox', { name: allergen }).click();
+  }
   if (allergens.length === 0) await page.getByRole('checkbox', { name: 'None of these' }).click();
   await submitForm(page, 'Save meal');
 }

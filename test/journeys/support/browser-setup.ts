@@ -17,8 +17,9 @@ export function findChromium() {
       .split(path.delimiter)
       .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
       .find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
 

@@ -104,8 +104,9 @@ export const test = baseTest.extend<JourneyFixtures>({
   advanceClock: ({ browser, server }, use) =>
     use(async (durationMs) => {
       server.clock.advanceBy(durationMs);
-      for (const context of browser.contexts())
+      for (const context of browser.contexts()) {
         await context.clock.setSystemTime(server.clock.now());
+      }
       await server.runSweeps();
     }),
 });

@@ -22,8 +22,9 @@ function hashSources(sources: string[]) {
   for (const file of globSync(sources, {
     cwd: REPOSITORY_DIRECTORY,
     ignore: UNBUNDLED_FILES,
-  }).sort())
+  }).sort()) {
     hash.update(file).update(readFileSync(path.join(REPOSITORY_DIRECTORY, file)));
+  }
   return hash.digest('hex');
 }
 

@@ -30,8 +30,9 @@ function getDefaultDate(
   timeZone: string,
 ): string {
   const day = { timeZone, billedHours: chef.minHours };
-  if (preferredDate && hasFreeSlot(calendar, { ...day, date: preferredDate }, now))
+  if (preferredDate && hasFreeSlot(calendar, { ...day, date: preferredDate }, now)) {
     return preferredDate;
+  }
   // Most of tomorrow's times can be too soon, which would open the form on a day of refusals.
   const dayAfterTomorrow = addDays(getLocalDate(now, timeZone), 2);
   return findFirstFreeDate(calendar, { ...day, date: dayAfterTomorrow }, now) ?? dayAfterTomorrow;

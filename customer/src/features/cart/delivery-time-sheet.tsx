@@ -24,8 +24,9 @@ function WindowChoices({
 
   const days = groupItems(quote.windowStarts, formatDay);
   const shownDay = days.find(([label]) => label === chosenDayLabel) ?? days[0];
-  if (!shownDay)
+  if (!shownDay) {
     return <Text color="muted">There is no later time for this cart in the next 7 days.</Text>;
+  }
 
   const [dayLabel, windowStarts] = shownDay;
   return (

@@ -18,8 +18,9 @@ interface NextWindowOfferProps {
 /** `windowLabel` is null for an order that is due as soon as possible. */
 function describeTimeProblem(quote: OrderQuote, windowLabel: string | null): string | undefined {
   const timeProblem = findProblem(quote, 'windowStartAt');
-  if (timeProblem)
+  if (timeProblem) {
     return windowLabel ? `${windowLabel} is no longer available.` : timeProblem.message;
+  }
   if (!quote.problems.some(({ code }) => code === 'not_enough_portions')) return undefined;
   return windowLabel
     ? `${windowLabel} has filled up.`

@@ -42,8 +42,9 @@ export function PaymentFailureView({
   draft,
   onDismiss,
 }: PaymentFailureViewProps): ReactNode {
-  if (error.code === 'draft_changed')
+  if (error.code === 'draft_changed') {
     return <DraftChangesSheet error={error} onClose={onDismiss} />;
+  }
   // The Pay button itself reports a pending payment, for as long as it is pending.
   if (error.code === 'payment_pending' || revision !== draft.revision) return null;
   return (

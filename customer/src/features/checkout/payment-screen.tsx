@@ -27,8 +27,9 @@ function getDisabledReason(
   needsConfirmation: boolean,
 ): string | undefined {
   if (!isPaymentEnabled) return "Payments are not set up yet, so you can't pay here.";
-  if (draft.payment?.state === 'pending')
+  if (draft.payment?.state === 'pending') {
     return 'Your payment is still being processed. This takes two minutes at most.';
+  }
   return needsConfirmation ? 'Confirm the allergy warning above to pay.' : undefined;
 }
 

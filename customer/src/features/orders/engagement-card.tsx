@@ -14,8 +14,9 @@ function describeSchedule(
   now: Date,
 ): string {
   const addressTimeZone = timeZone ?? undefined;
-  if (scheduledAt === null || isFinalStatus(status))
+  if (scheduledAt === null || isFinalStatus(status)) {
     return formatDateWithYear(scheduledAt ?? paidAt, addressTimeZone);
+  }
   return kind === 'order'
     ? `Expected ${formatTimestamp(scheduledAt, now, addressTimeZone)}`
     : formatDateTime(scheduledAt, addressTimeZone);

@@ -15,8 +15,9 @@ function getMinutesLeft(dueAt: string, now: Date): number {
 
 function describeArrival({ status, order, address }: Engagement, dueAt: string, now: Date): string {
   if (getMinutesLeft(dueAt, now) < 0) return 'Taking a little longer';
-  if (order?.windowStartAt && order.delayMinutes === 0 && status !== 'out_for_delivery')
+  if (order?.windowStartAt && order.delayMinutes === 0 && status !== 'out_for_delivery') {
     return formatDeliveryWindow(order.windowStartAt, now, address?.timeZone);
+  }
   return `Arriving ${formatTimestamp(dueAt, now, address?.timeZone)}`;
 }
 

@@ -61,8 +61,9 @@ export function CourierMap({
   const markers: MapMarker[] = [
     { id: 'destination', point: destination, element: <DestinationPin /> },
   ];
-  if (courierPosition)
+  if (courierPosition) {
     markers.push({ id: 'courier', point: courierPosition, element: <CourierPin /> });
+  }
 
   return (
     <View style={styles.frame}>

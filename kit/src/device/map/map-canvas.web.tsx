@@ -82,9 +82,9 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
 
   useEffect(() => {
     const duration = CAMERA_ANIMATION_MS;
-    if ('bounds' in camera)
+    if ('bounds' in camera) {
       loadedMap?.fitBounds(camera.bounds, { padding: BOUNDS_PADDING, duration, linear: true });
-    else loadedMap?.easeTo({ center: camera.center, duration });
+    } else loadedMap?.easeTo({ center: camera.center, duration });
   }, [loadedMap, camera]);
 
   return (

@@ -26,8 +26,9 @@ async function launchPicker(
 async function shrinkPhoto({ uri, width, height }: ImagePicker.ImagePickerAsset): Promise<Blob> {
   const context = ImageManipulator.manipulate(uri);
   const edgePixels = PHOTO_EDGE_PIXELS.full;
-  if (Math.max(width, height) > edgePixels)
+  if (Math.max(width, height) > edgePixels) {
     context.resize(width > height ? { width: edgePixels } : { height: edgePixels });
+  }
 
   const image = await context.renderAsync();
   try {

@@ -15,12 +15,13 @@ interface RatingProps {
 
 /** An average, such as "★ 4.9 (212)". */
 export function Rating({ average, count, emptyLabel = 'No ratings yet' }: RatingProps): ReactNode {
-  if (average === null || count === 0)
+  if (average === null || count === 0) {
     return (
       <Text size="small" color="muted">
         {emptyLabel}
       </Text>
     );
+  }
   return (
     <Row gap={4} accessible>
       <Row role="img" aria-label="Rated">

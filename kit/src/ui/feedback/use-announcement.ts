@@ -5,8 +5,9 @@ import { announceMessage } from './announce-message';
 export function useAnnouncement(message: string | undefined): void {
   const previousMessage = useRef(message);
   useEffect(() => {
-    if (message && previousMessage.current && message !== previousMessage.current)
+    if (message && previousMessage.current && message !== previousMessage.current) {
       announceMessage(message);
+    }
     previousMessage.current = message;
   }, [message]);
 }

@@ -16,7 +16,8 @@ export function ChefStatusBadge({ chef }: { chef: ChefListing }): ReactNode {
   const isAdmitted = chef.status === 'admitted';
   if (chef.contact === null) return <Badge label="Account deleted" />;
   if (isAdmitted && chef.submittedAt) return <Badge label="Portrait to check" tone="caution" />;
-  if (isAdmitted && chef.verifiedAt)
+  if (isAdmitted && chef.verifiedAt) {
     return <Badge label="Verified" tone="good" icon={BadgeCheck} />;
+  }
   return <Badge {...STATUS_BADGES[chef.status]} />;
 }

@@ -86,8 +86,9 @@ function Parties({ engagement: { chef, address, order }, customer }: EngagementC
 }
 
 function Progress({ engagement }: EngagementCase): ReactNode {
-  if (engagement.status === 'draft')
+  if (engagement.status === 'draft') {
     return <Notice message="This was never placed. Only the hold on the card must be released." />;
+  }
 
   const etaAt = engagement.order?.etaAt;
   return (

@@ -91,8 +91,9 @@ function useOpenSection(
   const chooseSection = (section: InboxSection): void =>
     setChoice({ section, seenRequestIds: requestIds });
 
-  if (choice && requestIds.every((id) => choice.seenRequestIds.includes(id)))
+  if (choice && requestIds.every((id) => choice.seenRequestIds.includes(id))) {
     return [choice.section, chooseSection];
+  }
   return [INBOX_SECTIONS.find((name) => sections[name].length > 0) ?? 'new', chooseSection];
 }
 

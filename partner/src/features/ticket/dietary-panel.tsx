@@ -18,12 +18,13 @@ export function DietaryPanel({
 }: DietaryPanelProps): ReactNode {
   const { dietary, allowedMoves } = engagement;
   if (!dietary) return null;
-  if (!hasAllergies(dietary))
+  if (!hasAllergies(dietary)) {
     return (
       dietary.note !== '' && (
         <Notice tone="caution" title="Customer's note" message={dietary.note} />
       )
     );
+  }
 
   return (
     <Notice tone="danger" title={`Allergy: ${formatAllergies(dietary)}`}>

@@ -39,8 +39,9 @@ function renderDietaryNeeds(engagement: Engagement): string[] {
 }
 
 function renderFood({ order, booking }: Engagement): string[] {
-  if (booking)
+  if (booking) {
     return [renderElement('h2', describeOccasion(booking)), renderElement('p', booking.menuWish)];
+  }
   return (order?.lines ?? []).flatMap((line) => [
     renderElement('h2', formatLine(line)),
     renderElement('p', line.note),

@@ -128,10 +128,11 @@ export async function deleteAddress(
   await tx.db.deleteFrom('addresses').where('id', '=', addressId).execute();
 
   const successor = addresses.find(({ id }) => id !== addressId);
-  if (isDefault && successor)
+  if (isDefault && successor) {
     await tx.db
       .updateTable('addresses')
       .set({ isDefault: true })
       .where('id', '=', successor.id)
       .execute();
+  }
 }

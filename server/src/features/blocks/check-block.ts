@@ -30,6 +30,7 @@ export async function assertNotBlocked(
   firstUserId: string,
   secondUserId: string,
 ): Promise<void> {
-  if (await isBlocked(db, firstUserId, secondUserId))
+  if (await isBlocked(db, firstUserId, secondUserId)) {
     throw new ForbiddenError("You can't order from or book this chef.", 'blocked');
+  }
 }

@@ -37,8 +37,9 @@ export async function quoteBooking(
   now: Date,
 ): Promise<BookingQuote> {
   const { chef, venue } = request;
-  if (!chef.offersBooking)
+  if (!chef.offersBooking) {
     throw new ConflictError('bookings_not_offered', "This chef doesn't take bookings.");
+  }
 
   const { hourlyRate, minHours, guestFee, includesIngredients } = chef;
   const { billedHours, visitPrice, total } = estimateBooking(chef, request);

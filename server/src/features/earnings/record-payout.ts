@@ -19,8 +19,9 @@ export async function recordPayout(
     .where('sourceId', '=', id)
     .executeTakeFirst();
   if (existingPayout) {
-    if (existingPayout.chefId === chefId && existingPayout.amount === amount)
+    if (existingPayout.chefId === chefId && existingPayout.amount === amount) {
       return { isNew: false };
+    }
     throw new ConflictError(
       'payout_mismatch',
       'This payout was already recorded with other details.',

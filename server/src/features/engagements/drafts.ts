@@ -67,14 +67,16 @@ export function assertNoProblems(problems: DraftProblem[]): void {
   if (!firstProblem) return;
 
   const fields: Record<string, string> = {};
-  for (const { field, message } of problems)
+  for (const { field, message } of problems) {
     fields[field] = [fields[field], message].join(' ').trim();
+  }
   throw new ConflictError(firstProblem.code, firstProblem.message, fields);
 }
 
 function assertPayableTotal(total: number): void {
-  if (total > MAX_TOTAL)
+  if (total > MAX_TOTAL) {
     throw new InvalidFieldError('total', 'The total is too large for one payment.');
+  }
 }
 
 export async function assertCanRequest(
@@ -83,8 +85,9 @@ export async function assertCanRequest(
   chef: Chef,
 ): Promise<void> {
   if (!chef.active) throw new ConflictError('chef_unavailable', "This chef isn't taking requests.");
-  if (chef.userId === customerId)
+  if (chef.userId === customerId) {
     throw new ForbiddenError("You can't order from your own kitchen.", 'own_kitchen');
+  }
   await assertNotBlocked(db, customerId, chef.userId);
 }
 
@@ -104,8 +107,9 @@ export async function getDraftParties(
 
 async function explainUneditableDraft(db: Database, draft: DraftFields): Promise<ApiError> {
   const engagement = await getEngagement(db, draft.id);
-  if (engagement.customerId !== draft.customerId || engagement.kind !== draft.kind)
+  if (engagement.customerId !== draft.customerId || engagement.kind !== draft.kind) {
     return createEngagementNotFoundError();
+  }
   if (engagement.status === 'draft') return createPaymentPendingError();
   return new ConflictError('already_paid', `This ${draft.kind} has already been paid.`);
 }

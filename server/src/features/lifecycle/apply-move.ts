@@ -35,11 +35,12 @@ export function assertReasonGiven(reason: string | undefined): void {
 function authorizeMove(engagement: EngagementRecord, command: MoveCommand, facts: MoveFacts): Move {
   const { kind, status } = engagement;
   const move = findMove(engagement, command.actor, command.action);
-  if (!move)
+  if (!move) {
     throw new ConflictError(
       'move_not_allowed',
       `You can't do that now. The status of this ${kind} is “${STATUS_LABELS[status]}”.`,
     );
+  }
 
   const { disabledReason, needsReason, needsAllergyConfirmation } = describeMove(
     move,
@@ -93,12 +94,13 @@ export async function applyMove(
   await operations.followMove(tx, engagementId, action);
   notifyOfMove(tx, movedEngagement, action, actor);
 
-  if (deadlineAt)
+  if (deadlineAt) {
     tx.enqueueJob(
       EXPIRE_JOB,
       { engagementId },
       { delayMs: deadlineAt.getTime() - tx.now.getTime() },
     );
+  }
   if (action === 'accept') await requestSettlement(tx, engagementId);
   if (!isEarlyEnd(action)) return movedEngagement;
   return refundUnserved(

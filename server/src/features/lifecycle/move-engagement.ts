@@ -31,9 +31,10 @@ export async function moveEngagement(
     return false;
   });
   // Thrown after the commit, so that the decline is kept.
-  if (wasOverdue)
+  if (wasOverdue) {
     throw new ConflictError(
       'deadline_passed',
       'The time to answer has run out, so this request was declined and refunded.',
     );
+  }
 }

@@ -45,11 +45,12 @@ async function collectPayment(
     );
   }
   await abandonAttempt(context, payment.attempt, { isDeclined: hold.status === 'declined' });
-  if (hold.status === 'declined')
+  if (hold.status === 'declined') {
     throw new PaymentError(
       'card_declined',
       `${hold.reason} Nothing was charged. Try another card.`,
     );
+  }
   throw new PaymentError(
     'payment_failed',
     "Your payment didn't go through. You won't be charged. Try again.",

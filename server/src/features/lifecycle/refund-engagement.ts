@@ -22,11 +22,12 @@ export async function refundCaptured(
   engagement: EngagementRecord,
   refund: Refund,
 ): Promise<EngagementRecord> {
-  if (!engagement.capturedAt)
+  if (!engagement.capturedAt) {
     throw new ConflictError(
       'not_captured',
       'No money has been taken, so there is nothing to refund.',
     );
+  }
 
   await requestSettlement(tx, engagement.id);
   return recordRefund(tx, engagement, refund);

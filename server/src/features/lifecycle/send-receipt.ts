@@ -35,8 +35,9 @@ function listMoneyLines({ priceLines, total, refunds, currency }: Engagement): s
 function listCardLines({ payment, total, refundTotal, currency }: Engagement): string[] {
   if (!payment) return [];
   const card = `${payment.cardBrand} ending in ${payment.cardLastDigits}`;
-  if (payment.state === 'released')
+  if (payment.state === 'released') {
     return [`The hold on your ${card} was released. No money was taken.`];
+  }
   return [
     `Charged to your ${card}${refundTotal > 0 ? ', after refunds' : ''}: ${formatMoney(total - refundTotal, currency)}`,
   ];

@@ -62,8 +62,9 @@ async function settlePayment(
       shouldCapture,
       refundTotal: engagement.refundTotal,
     });
-    if (shouldCapture && payment.status !== 'captured')
+    if (shouldCapture && payment.status !== 'captured') {
       throw new DeclinedWriteError('capture', `The payment is ${payment.status}.`);
+    }
     await runTransaction(context, (tx) => recordProviderState(tx, engagementId, payment));
   } catch (error) {
     const isFailedCapture = error instanceof DeclinedWriteError && error.kind === 'capture';

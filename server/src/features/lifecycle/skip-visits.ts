@@ -27,10 +27,11 @@ function selectVisitsToSkip(
   const visitsToSkip = requestedVisits.filter(({ status }) => status !== 'skipped');
   for (const visit of visitsToSkip) {
     const refusal = findSkipRefusal(engagement.status, visit, role, now);
-    if (refusal)
+    if (refusal) {
       throw new ConflictError('skip_not_allowed', refusal, {
         weekNumbers: `${formatDate(visit)}: ${refusal}`,
       });
+    }
   }
   return visitsToSkip;
 }
@@ -85,12 +86,13 @@ export async function skipVisits(
   }
 
   const wasUnderWay = engagement.status !== 'confirmed' && visitsToSkip[0] === plannedVisits[0];
-  if (wasUnderWay)
+  if (wasUnderWay) {
     engagement = await applyMove(tx, engagement, {
       action: 'abort_visit',
       actor: 'system',
       onBehalfOf: access.role,
       reason: reason || 'The visit was skipped.',
     });
+  }
   notifyOfSkip(tx, { ...access, engagement }, visitsToSkip);
 }

@@ -19,8 +19,9 @@ export async function findSendRefusal(
   { engagement, role }: EngagementAccess,
 ): Promise<string | null> {
   const { status, customerId, chefUserId } = engagement;
-  if (role !== 'customer' && role !== 'chef')
+  if (role !== 'customer' && role !== 'chef') {
     return 'Only the customer and the chef can write here.';
+  }
   if (status === 'draft') return 'You can message the chef once you have paid.';
   if (await isBlocked(db, customerId, chefUserId)) return "You can't send messages here any more.";
 

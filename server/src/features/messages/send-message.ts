@@ -106,8 +106,9 @@ export async function sendCourierNotice(
   { id, notice }: CourierNoticeInput,
 ): Promise<Message> {
   const { engagement, role } = await lockConversation(tx, viewer, engagementId);
-  if (!getOrderPermissions(engagement.status, role).canSharePosition)
+  if (!getOrderPermissions(engagement.status, role).canSharePosition) {
     throw new ForbiddenError('You can send a notice while you are delivering this order.');
+  }
 
   return insertMessage(tx, engagement, viewer.userId, {
     id,

@@ -47,8 +47,9 @@ export async function sendPush(context: Context, notice: AddressedNotice): Promi
   const acceptedTickets: ReceiptCheck['tickets'] = [];
   for (const [index, { id: tokenId }] of tokens.entries()) {
     const ticket = tickets[index];
-    if (ticket?.status === 'accepted')
+    if (ticket?.status === 'accepted') {
       acceptedTickets.push({ receiptId: ticket.receiptId, tokenId });
+    }
     if (ticket?.status === 'failed') await handlePushFailure(context, tokenId, ticket);
   }
   if (acceptedTickets.length === 0) return;
@@ -69,6 +70,7 @@ export async function checkPushReceipts(
     const receipt = receipts.get(receiptId);
     if (receipt?.status === 'failed') await handlePushFailure(context, tokenId, receipt);
   }
-  if (receipts.size < tickets.length)
+  if (receipts.size < tickets.length) {
     throw new Error(`Only ${receipts.size} of ${tickets.length} push receipts are ready`);
+  }
 }

@@ -39,8 +39,9 @@ function verifyPortrait(
   chefId: string,
   portraitPhotoId: string | null,
 ): Promise<Chef> {
-  if (!portraitPhotoId)
+  if (!portraitPhotoId) {
     throw new InvalidFieldError('portraitPhotoId', 'Name the portrait that you compared.');
+  }
   return verifyChef(tx, chefId, portraitPhotoId);
 }
 

@@ -12,6 +12,7 @@ export async function recordChefPayout(
   { id, amount, reference }: Omit<PayoutInput, 'chefId'>,
 ): Promise<void> {
   const { isNew } = await recordPayout(tx, { id, chefId, amount, reference });
-  if (isNew)
+  if (isNew) {
     await logAction(tx, operator, { kind: 'record_payout', chefId, amount, reason: reference });
+  }
 }

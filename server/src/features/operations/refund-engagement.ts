@@ -50,8 +50,9 @@ function getLine(basis: RefundBasis, { lineId }: LineTarget): RefundBasis['lines
 }
 
 function assertRefundable(basis: RefundBasis, target: RefundTarget, currency: string): void {
-  if (basis.keptAmount === 0)
+  if (basis.keptAmount === 0) {
     throw new ConflictError('fully_refunded', 'Everything has been refunded already.');
+  }
 
   if (target.scope === 'amount' && target.amount > basis.keptAmount) {
     throw new InvalidFieldError(
@@ -83,8 +84,12 @@ export async function refundEngagement(
 
   const savedRefund = await findRefund(tx.db, id);
   if (savedRefund) {
-    if (savedRefund.engagementId === engagementId && isTargetFulfilled(target, savedRefund, basis))
+    if (
+      savedRefund.engagementId === engagementId &&
+      isTargetFulfilled(target, savedRefund, basis)
+    ) {
       return;
+    }
     throw new ConflictError(
       'refund_mismatch',
       'This refund was already made with other details. Check it before you refund more.',

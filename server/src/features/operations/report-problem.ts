@@ -29,10 +29,12 @@ export async function reportProblem(
   const reporterId = viewer.userId;
   await lockUser(tx, reporterId);
   const { engagement, role } = await getEngagementForViewer(tx.db, engagementId, viewer);
-  if (role !== 'customer' && role !== 'chef')
+  if (role !== 'customer' && role !== 'chef') {
     throw new ForbiddenError('Only the customer or the chef can report a problem.');
-  if (engagement.status === 'draft')
+  }
+  if (engagement.status === 'draft') {
     throw new ConflictError('not_placed', `This ${engagement.kind} hasn't been placed yet.`);
+  }
 
   const earlierReports = await listProblemReports(tx.db, { engagementId, reporterId });
   if (earlierReports.some((report) => isSameReport(report, input))) return;

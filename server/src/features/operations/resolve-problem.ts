@@ -19,8 +19,9 @@ export async function resolveProblem(
     .where('id', '=', reportId)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new NotFoundError('report'));
-  if (report.resolvedAt)
+  if (report.resolvedAt) {
     throw new ConflictError('already_resolved', 'This report has already been resolved.');
+  }
   const engagement = await getEngagementForOperator(tx.db, report.engagementId, operator);
 
   await tx.db

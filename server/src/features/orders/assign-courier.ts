@@ -25,8 +25,9 @@ async function getCourierUserId(
     .executeTakeFirstOrThrow(
       () => new InvalidFieldError('courierId', 'Choose one of your couriers.'),
     );
-  if (courier.userId === engagement.customerId)
+  if (courier.userId === engagement.customerId) {
     throw new InvalidFieldError('courierId', "A courier can't deliver their own order.");
+  }
   return courier.userId;
 }
 

@@ -21,12 +21,13 @@ function findAddressProblem({ chef, destination }: PricedCart): DraftProblem | n
 function findLineProblem(cart: PricedCart, mealId: string, lineIndex: number): DraftProblem | null {
   const field = `lines.${lineIndex}`;
   const meal = cart.meals.find(({ id }) => id === mealId);
-  if (!meal)
+  if (!meal) {
     return {
       code: 'meal_unavailable',
       field,
       message: 'This meal is no longer available. Remove it to continue.',
     };
+  }
 
   const portionsLeft = countPortionsLeft(meal, cart.serviceDate);
   if (meal.cartQuantity <= portionsLeft) return null;
@@ -54,8 +55,9 @@ function findTimeProblem(
   }
   if (
     listWindowStarts(chef, timing, now).some((start) => start.getTime() === windowStartAt.getTime())
-  )
+  ) {
     return null;
+  }
   return {
     code: 'window_unavailable',
     field,

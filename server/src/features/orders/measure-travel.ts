@@ -10,11 +10,12 @@ export async function measureTravel(
 ): Promise<Travel> {
   try {
     const route = await roads?.findRoute(origin, destination);
-    if (route)
+    if (route) {
       return {
         roadDistanceMeters: Math.round(route.distanceMeters),
         travelMinutes: Math.ceil(route.durationSeconds / 60),
       };
+    }
   } catch (error) {
     logger.warn({ err: error }, 'Road router failed');
   }

@@ -13,6 +13,7 @@ export function assertOrderPermission(
   permission: keyof OrderPermissions,
 ): void {
   if (engagement.kind !== 'order') throw new NotFoundError('order');
-  if (!getOrderPermissions(engagement.status, role)[permission])
+  if (!getOrderPermissions(engagement.status, role)[permission]) {
     throw new ConflictError('not_allowed', REFUSALS[permission]);
+  }
 }

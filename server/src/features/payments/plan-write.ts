@@ -16,8 +16,9 @@ export interface PlannedWrite {
 /** The next call that brings `payment` closer to `target`. A partial refund always follows a full capture. */
 export function planWrite(payment: Payment, target: PaymentTarget): PlannedWrite | null {
   const { status, amount, refundedAmount: refundedBefore } = payment;
-  if (status === 'held' && target.refundTotal >= amount)
+  if (status === 'held' && target.refundTotal >= amount) {
     return { kind: 'release', amount, refundedBefore };
+  }
   if (status === 'held' && target.shouldCapture) return { kind: 'capture', amount, refundedBefore };
 
   const missingRefund = Math.min(target.refundTotal, amount) - refundedBefore;

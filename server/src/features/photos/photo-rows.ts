@@ -49,8 +49,9 @@ export async function attachPhotos(
     .where('audience', 'in', ['owner', audience])
     .returning('id')
     .execute();
-  if (attachedPhotos.length < new Set(photoIds).size)
+  if (attachedPhotos.length < new Set(photoIds).size) {
     throw new InvalidFieldError(fieldName, "One photo can't be used. Remove it and add it again.");
+  }
 }
 
 export async function deletePhotos(tx: Transaction, photoIds: readonly string[]): Promise<void> {

@@ -12,10 +12,11 @@ export async function readUpload(request: FastifyRequest): Promise<Buffer> {
     const content = await part?.toBuffer();
     if (content && part?.fieldname === 'file') return content;
   } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError)
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw new ApiError(413, 'too_large', PHOTO_TOO_LARGE_MESSAGE, {
         file: PHOTO_TOO_LARGE_MESSAGE,
       });
+    }
     request.log.debug({ err: error }, 'Malformed multipart body');
   }
   throw new InvalidFieldError('file', MISSING_FILE_MESSAGE);

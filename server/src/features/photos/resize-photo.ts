@@ -50,7 +50,8 @@ export async function resizePhoto(bytes: Uint8Array): Promise<PhotoFile[]> {
     throw new RateLimitError("We're handling a lot of photos. Try again in a minute.", MINUTE_MS);
   }
   const result = await runWorker(bytes);
-  if (typeof result === 'string')
+  if (typeof result === 'string') {
     throw new InvalidFieldError('file', REFUSAL_MESSAGES[result], result);
+  }
   return result;
 }

@@ -39,8 +39,9 @@ async function* readPostalFile(path: string, countries: string[]): AsyncGenerato
         lat: Number.parseFloat(columns[LATITUDE_COLUMN_INDEX] ?? ''),
         lng: Number.parseFloat(columns[LONGITUDE_COLUMN_INDEX] ?? ''),
       });
-      if (point && countries.includes(country))
+      if (point && countries.includes(country)) {
         yield { country, postcode, cityName, regionName, ...point };
+      }
     }
   } finally {
     await file.close();

@@ -15,8 +15,9 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
 
   function getStatementName(text: string, parameterCount: number): string | undefined {
     if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return undefined;
-    if (!namesByText.has(text) && namesByText.size < MAX_STATEMENT_COUNT)
+    if (!namesByText.has(text) && namesByText.size < MAX_STATEMENT_COUNT) {
       namesByText.set(text, `statement_${issuedNameCount++}`);
+    }
     return namesByText.get(text);
   }
 
@@ -28,8 +29,9 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     try {
       return await client.query({ name: getStatementName(text, values.length), text, values });
     } catch (error) {
-      if (error instanceof pg.DatabaseError && error.code === CHANGED_RESULT_TYPE_CODE)
+      if (error instanceof pg.DatabaseError && error.code === CHANGED_RESULT_TYPE_CODE) {
         namesByText.clear();
+      }
       throw error;
     }
   }

@@ -56,7 +56,8 @@ export function registerAccessControl(
 
     request.viewer = token === undefined ? null : await authenticateToken(token);
     if (!request.viewer) throw new UnauthorizedError();
-    if (access === 'operator' && !request.viewer.isOperator)
+    if (access === 'operator' && !request.viewer.isOperator) {
       throw new ForbiddenError('Only an operator can do this.');
+    }
   });
 }

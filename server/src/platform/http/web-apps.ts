@@ -35,8 +35,9 @@ async function registerWebApp(scope: Api, root: string): Promise<void> {
   // Every screen has an address, which the app's router resolves.
   scope.setNotFoundHandler((request, reply) => {
     const [path = ''] = request.url.split('?');
-    if (!['GET', 'HEAD'].includes(request.method) || FILE_OR_API_PATH_PATTERN.test(path))
+    if (!['GET', 'HEAD'].includes(request.method) || FILE_OR_API_PATH_PATTERN.test(path)) {
       throw new NotFoundError('page');
+    }
     return reply.status(200).sendFile('index.html');
   });
 }

@@ -35,8 +35,9 @@ export function startWorker(
   handlers: JobHandler[],
 ): () => Promise<void> {
   const taskList: TaskList = {};
-  for (const handler of handlers)
+  for (const handler of handlers) {
     taskList[handler.name] = (payload) => handler.runJob(context, payload);
+  }
 
   return keepRunning('job worker', context.logger, async (stopSignal) => {
     // graphile-worker caches a failure of its first query for good, so a failed poll replaces the runner.

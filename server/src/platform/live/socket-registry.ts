@@ -44,8 +44,9 @@ export class SocketRegistry {
   /** Closes the sockets of one session, or of all the user's sessions when `sessionId` is omitted. */
   closeSockets(userId: string, sessionId?: string): void {
     for (const [socket, viewer] of this.socketsByUserId.get(userId) ?? []) {
-      if (sessionId === undefined || viewer.sessionId === sessionId)
+      if (sessionId === undefined || viewer.sessionId === sessionId) {
         socket.close(UNAUTHORIZED_CLOSE_CODE, 'Session revoked');
+      }
     }
   }
 
