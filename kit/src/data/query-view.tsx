@@ -31,7 +31,9 @@ interface QueryViewProps<Data> extends QueryFallbackProps<Data> {
 }
 
 function isInaccessibleError(error: unknown): error is ApiError {
-  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+  if (!(error instanceof ApiError)) return false;
+  // A truncated link has an invalid id.
+  return error.status === 403 || error.status === 404 || 'id' in error.fields;
 }
 
 /** Cached data outlives a failed refetch, unless the server says that the record is gone or forbidden. */
