@@ -68,6 +68,18 @@ test('a hold that expired at the gateway cancels the order at acceptance', async
   expect(acceptedOrder).toMatchObject({ status: 'cancelled', payment: { state: 'released' } });
 });
 
+test('the hold is released when an unfinished capture is declined after the order has ended', async ({
+  server,
+}) => {
+  const captureSpy = vi.spyOn(server.payments, 'capture').mockRejectedValue(new Error('timeout'));
+  const { chef, order } = await createOrder(server, ['accept']);
+  captureSpy.mockResolvedValue(DECLINED);
+
+  await makeMoves(server, chef, order.id, ['decline']);
+
+  expect(await listProviderPayments(server, order.id)).toMatchObject([{ status: 'released' }]);
+});
+
 test('a declined refund is retried', async ({ server }) => {
   vi.spyOn(server.payments, 'refund').mockResolvedValueOnce(DECLINED);
   const { order } = await createOrder(server, ['accept', 'decline']);

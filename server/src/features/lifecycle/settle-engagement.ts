@@ -16,7 +16,7 @@ import {
   UnknownOutcomeError,
 } from '../payments';
 import { applyMove } from './apply-move';
-import { RECEIPT_JOB, type EngagementJobPayload } from './jobs';
+import { RECEIPT_JOB, requestSettlement, type EngagementJobPayload } from './jobs';
 
 async function recordProviderState(
   tx: Transaction,
@@ -47,6 +47,8 @@ async function cancelAfterFailedCapture(tx: Transaction, engagementId: string): 
       reason: "The card couldn't be charged.",
     });
   }
+  // The hold still has to be released, also when the engagement ended before the capture failed.
+  await requestSettlement(tx, engagementId);
   return true;
 }
 

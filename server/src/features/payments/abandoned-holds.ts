@@ -5,7 +5,7 @@ import type { PaymentTarget } from './plan-write';
 import { reconcilePayment } from './reconcile-payment';
 
 /** How long a lost `confirm` request is assumed to be able to reach the provider. */
-const LATE_HOLD_WINDOW_MS = DAY_MS;
+const LATE_HOLD_WINDOW_MS = 7 * DAY_MS;
 
 const KEEP_NOTHING: PaymentTarget = { shouldCapture: false, refundTotal: Infinity };
 

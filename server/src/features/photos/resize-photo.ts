@@ -31,6 +31,8 @@ const workerPool = new Tinypool({
   maxThreads: 2,
   idleTimeout: 10 * SECOND_MS,
 });
+// An idle worker that a signal ends has lost no work, but its error would end the server.
+workerPool.on('error', () => undefined);
 
 async function runWorker(bytes: Uint8Array): Promise<PhotoFile[] | RefusalCode> {
   // Tinypool kills the worker on abort even after the task has ended, so the timer must be cleared.
