@@ -1,6 +1,5 @@
 export { api, fetchClient, getAuthorizationHeaders, PAGING_OPTIONS, readData } from './api-client';
 export { ApiError } from './api-error';
-export type { operations } from './api.gen';
 export { useConfig, useMoneyFormatter } from './config-queries';
 export { randomUUID as createId } from 'expo-crypto';
 export { DataProvider } from './data-provider';

@@ -11,4 +11,4 @@ export { FormSheet } from './form-sheet';
 export { SubmitButton } from './submit-button';
 export { FormNumberField, FormTextField } from './text-fields';
 export { useAppForm, type AppForm } from './use-app-form';
-export { useDiscardGuard, useUnsavedChangesGuard } from './use-unsaved-changes-guard';
+export { useDiscardGuard } from './use-unsaved-changes-guard';
