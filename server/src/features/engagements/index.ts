@@ -1,5 +1,6 @@
 import type { Feature } from '../../platform/feature';
 import { deleteExpiredDrafts } from './drafts';
+import { registerInboxRoutes } from './inbox-routes';
 import { registerEngagementRoutes } from './routes';
 
 export {
@@ -32,6 +33,6 @@ export { recordStatus } from './record-status';
 export { viewEngagement, viewEngagementAs } from './view-engagement';
 
 export const engagementsFeature: Feature = {
-  routes: [registerEngagementRoutes],
+  routes: [registerEngagementRoutes, registerInboxRoutes],
   sweeps: [deleteExpiredDrafts],
 };

@@ -1,16 +1,15 @@
-import { createListSchema, createPageSchema } from '@chef-hire/core/common/pagination';
+import { createPageSchema } from '@chef-hire/core/common/pagination';
 import { idParamsSchema } from '@chef-hire/core/common/scalars';
 import {
   engagementListQuerySchema,
   engagementSchema,
   engagementSummarySchema,
-  inboxQuerySchema,
 } from '@chef-hire/core/engagements/schemas';
 import type { Context } from '../../platform/context';
 import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
 import { listEngagements } from './list-engagements';
-import { viewEngagement, viewInbox } from './view-engagement';
+import { viewEngagement } from './view-engagement';
 
 const tags = ['Engagements'];
 
@@ -27,22 +26,6 @@ export function registerEngagementRoutes(api: Api, context: Context): void {
       },
     },
     (request) => listEngagements(context.db, getViewer(request), request.query),
-  );
-
-  api.get(
-    '/api/engagements/inbox',
-    {
-      schema: {
-        operationId: 'getInbox',
-        summary: "Get a chef's or courier's active engagements in full",
-        tags,
-        querystring: inboxQuerySchema,
-        response: { 200: createListSchema(engagementSchema) },
-      },
-    },
-    async (request) => ({
-      items: await viewInbox(context, getViewer(request), request.query.role),
-    }),
   );
 
   api.get(

@@ -6,7 +6,6 @@ import { precompileQuery, type Placeholders } from '../../platform/database/prec
 import type { Viewer } from '../../platform/viewer';
 import { selectEngagementDetails, type EngagementDetailRow } from './detail-query';
 import { createEngagementNotFoundError, getViewerRole } from './engagement-record';
-import { IS_ACTIVE_ENGAGEMENT, matchParty } from './filters';
 import { presentEngagement } from './present-engagement';
 
 const selectDetailsById = precompileQuery(
@@ -39,20 +38,4 @@ export async function viewEngagementAs(
   engagementId: string,
 ): Promise<Engagement> {
   return presentEngagement(await getEngagementDetails(db, engagementId), role, clock.now());
-}
-
-/** All of a chef's or courier's active engagements, unanswered ones first. Not paged, so that none can be overlooked. */
-export async function viewInbox(
-  { db, clock }: Context,
-  viewer: Viewer,
-  role: 'chef' | 'courier',
-): Promise<Engagement[]> {
-  const rows = await selectEngagementDetails(db)
-    .where(matchParty(viewer.userId, role))
-    .where(IS_ACTIVE_ENGAGEMENT)
-    .orderBy('engagements.deadlineAt')
-    .orderBy('engagements.paidAt')
-    .execute();
-  const now = clock.now();
-  return rows.map((row) => presentEngagement(row, role, now));
 }
