@@ -29,6 +29,8 @@ interface MonthCalendarProps {
   /** A date with a marker has a dot, and screen readers read the marker after the date. */
   getMarker?: (date: string) => string | undefined;
   onSelect: (date: string) => void;
+  /** Receives the month that is now shown, such as `2027-03`. */
+  onMonthChange?: (month: string) => void;
 }
 
 function DayCell({
@@ -78,11 +80,16 @@ function DayCell({
 
 /** One month at a time, from `minDate` to `maxDate`. Dates are ISO strings, such as `2027-02-21`. */
 export function MonthCalendar(props: MonthCalendarProps): ReactNode {
-  const { minDate, maxDate, selectedDates, dayRole } = props;
+  const { minDate, maxDate, selectedDates, dayRole, onMonthChange } = props;
   const styles = useStyles();
   const [month, setMonth] = useState(getMonth(selectedDates[0] ?? minDate));
   const title = formatCalendarDate(`${month}-01`, 'monthAndYear');
   const weeks = listGridWeeks(month, getFirstIsoWeekday());
+
+  function showMonth(nextMonth: string): void {
+    setMonth(nextMonth);
+    onMonthChange?.(nextMonth);
+  }
 
   return (
     <Stack gap={4} style={styles.calendar}>
@@ -91,7 +98,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
           icon={ChevronLeft}
           label="Previous month"
           isDisabled={month <= getMonth(minDate)}
-          onPress={() => setMonth(addMonths(month, -1))}
+          onPress={() => showMonth(addMonths(month, -1))}
         />
         <Text role="status" size="large" bold grow align="center">
           {title}
@@ -100,7 +107,7 @@ export function MonthCalendar(props: MonthCalendarProps): ReactNode {
           icon={ChevronRight}
           label="Next month"
           isDisabled={month >= getMonth(maxDate)}
-          onPress={() => setMonth(addMonths(month, 1))}
+          onPress={() => showMonth(addMonths(month, 1))}
         />
       </Row>
       <Row gap={0} aria-hidden>
