@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import { describe, expect, onTestFinished } from 'vitest';
+import type { ApiClient } from '../../support/api-client';
 import { test } from '../../support/api-test';
 import { createParties, makeMoves, placeOrder } from '../../support/engagements';
 import { createCourier, createKitchen, KITCHEN_ADDRESS } from '../../support/kitchens';
@@ -128,6 +129,34 @@ describe('assigning a courier', () => {
     const { body } = await chef.send('PUT', `/api/orders/${id}/courier`, { courierId });
 
     expect(body.code).toBe('not_allowed');
+  });
+});
+
+describe("a chef who assigns a guess at the customer's contact as the courier", () => {
+  async function assignContact(chef: ApiClient, orderId: string, contact: string) {
+    const { id: courierId } = await chef.post('/api/kitchen/couriers', { name: 'Cory', contact });
+    const { status, body } = await chef.send('PUT', `/api/orders/${orderId}/courier`, {
+      courierId,
+    });
+    return { status, text: JSON.stringify(body).replace(courierId, '') };
+  }
+
+  test('gets the same reply for a right guess as for a contact without an account', async ({
+    server,
+  }) => {
+    const { id, chef, customer } = await createOrder(server, ['accept']);
+
+    const wrongGuessReply = await assignContact(chef, id, 'nobody@test.example');
+
+    expect(await assignContact(chef, id, customer.contact)).toEqual(wrongGuessReply);
+  });
+
+  test('does not give the customer a delivery', async ({ server }) => {
+    const { id, chef, customer } = await createOrder(server, ['accept']);
+
+    await assignContact(chef, id, customer.contact);
+
+    expect((await customer.get('/api/engagements/inbox?role=courier')).items).toEqual([]);
   });
 });
 

@@ -35,6 +35,7 @@ export function selectEngagementRecords(
         .innerJoin('users', 'users.authId', 'couriers.authId')
         .select('users.id')
         .whereRef('orders.engagementId', '=', 'engagements.id')
+        .whereRef('users.id', '<>', 'engagements.customerId')
         .as('courierUserId'),
     ]);
 }

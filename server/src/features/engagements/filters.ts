@@ -20,7 +20,7 @@ export function matchParty(
     case 'chef':
       return sql`engagements.chef_id = (select id from chefs where user_id = ${userId})`;
     case 'courier':
-      return sql`engagements.id in (
+      return sql`engagements.customer_id <> ${userId} and engagements.id in (
         select engagement_id from orders join couriers on couriers.id = orders.courier_id
         where couriers.auth_id = (select auth_id from users where id = ${userId})
       )`;

@@ -9,7 +9,10 @@ import {
 } from '../engagements';
 import { assertOrderPermission } from './order-permission';
 
-/** Null for a courier who has not signed in yet. */
+/**
+ * Null for a courier who has not signed in yet, and for the order's own customer. Neither is refused,
+ * because a refusal would confirm a chef's guess at a contact.
+ */
 async function getCourierUserId(
   tx: Transaction,
   engagement: EngagementRecord,
@@ -25,10 +28,7 @@ async function getCourierUserId(
     .executeTakeFirstOrThrow(
       () => new InvalidFieldError('courierId', 'Choose one of your couriers.'),
     );
-  if (courier.userId === engagement.customerId) {
-    throw new InvalidFieldError('courierId', "A courier can't deliver their own order.");
-  }
-  return courier.userId;
+  return courier.userId === engagement.customerId ? null : courier.userId;
 }
 
 export async function assignCourier(
