@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { checkConnection } from '@chef-hire/server/platform/database/check-connection';
 import { createClient } from '@chef-hire/server/platform/database/connection';
 import pg from 'pg';
 
@@ -16,8 +17,8 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
   return url.href;
 }
 
-async function runStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = createClient(databaseUrl);
+async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
+  const client = createClient(replaceDatabaseName(databaseUrl, 'postgres'));
   try {
     await client.connect();
     await client.query(statement);
@@ -26,13 +27,9 @@ async function runStatement(databaseUrl: string, statement: string): Promise<voi
   }
 }
 
-function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
-  return runStatement(replaceDatabaseName(databaseUrl, 'postgres'), statement);
-}
-
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   try {
-    await runStatement(databaseUrl, 'select 1');
+    await checkConnection(databaseUrl);
   } catch (error) {
     if (!(error instanceof pg.DatabaseError) || error.code !== UNDEFINED_DATABASE_CODE) throw error;
     await runMaintenanceStatement(

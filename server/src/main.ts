@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { SECOND_MS } from '@chef-hire/core/common/durations';
 import closeWithGrace from 'close-with-grace';
 import { createPorts } from './adapters/create-ports';
+import { checkConnection, describeConnectionError } from './platform/database/check-connection';
 import { createWebAppsFeature } from './platform/http/web-apps';
 import { parseSettings, SettingsError } from './platform/settings';
 import { startServer } from './server';
@@ -18,6 +19,9 @@ function exitWithMessage(message: string): never {
 try {
   const settings = parseSettings(process.env);
   const ports = await createPorts(settings);
+  await checkConnection(settings.databaseUrl).catch((error: unknown) =>
+    exitWithMessage(describeConnectionError(error, settings.databaseUrl)),
+  );
   if (!Object.values(WEB_APP_DIRECTORIES).every(existsSync)) {
     exitWithMessage('The web apps are not built. Run `npm run build`.');
   }

@@ -16,6 +16,12 @@ test('every missing setting is listed at once', () => {
   );
 });
 
+test.for(Object.keys(REQUIRED_VARIABLES))('a missing %s is reported as required', (name) => {
+  expect(() => parseSettings({ ...REQUIRED_VARIABLES, [name]: undefined })).toThrow(
+    `${name}: is required`,
+  );
+});
+
 test('a secret key of 31 characters is refused', () => {
   expect(() => parseSettings({ ...REQUIRED_VARIABLES, SECRET_KEY: 'k'.repeat(31) })).toThrow(
     'SECRET_KEY: must have at least 32 characters',

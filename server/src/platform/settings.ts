@@ -2,7 +2,6 @@ import { isCurrencyCode } from '@chef-hire/core/money/amounts';
 import type { DeliveryRates } from '@chef-hire/core/orders/totals';
 import * as z from 'zod';
 
-const requiredTextSchema = z.string('is required');
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 const baseUrlSchema = httpUrlSchema.transform((url) => url.replace(/\/+$/, ''));
 const portSchema = z.coerce.number('must be a port number').int().min(0).max(65_535);
@@ -23,9 +22,9 @@ const settingsSchema = z.object({
   host: z.string().default('127.0.0.1'),
   port: portSchema.default(3000),
   publicUrl: baseUrlSchema,
-  databaseUrl: requiredTextSchema.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  databaseUrl: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   databasePoolSize: z.coerce.number('must be a number').int().min(2).default(10),
-  secretKey: requiredTextSchema.min(32, 'must have at least 32 characters'),
+  secretKey: z.string().min(32, 'must have at least 32 characters'),
   operatorEmails: createCommaListSchema(
     z.email('must list e-mail addresses').toLowerCase(),
   ).default([]),
@@ -48,7 +47,7 @@ const settingsSchema = z.object({
   privacyUrl: httpUrlSchema.optional(),
 
   smtpUrl: z.url({ protocol: /^smtps?$/, error: 'must be an smtp or smtps address' }),
-  mailFrom: requiredTextSchema.includes('@', 'must hold an e-mail address'),
+  mailFrom: z.string().includes('@', 'must hold an e-mail address'),
   twilioAccountSid: z.string().optional(),
   twilioAuthToken: z.string().optional(),
   twilioFrom: z.string().optional(),
@@ -99,9 +98,10 @@ export function parseSettings(environment: Record<string, string | undefined>): 
 
   const result = settingsSchema.safeParse(values);
   const problems = [
-    ...(result.error?.issues ?? []).map(
-      (issue) => `${getVariableName(String(issue.path[0]))}: ${issue.message}`,
-    ),
+    ...(result.error?.issues ?? []).map(({ path, message }) => {
+      const key = String(path[0]);
+      return `${getVariableName(key)}: ${key in values ? message : 'is required'}`;
+    }),
     ...findTwilioProblems(values),
   ];
   if (!result.success || problems.length > 0) throw new SettingsError(problems);
