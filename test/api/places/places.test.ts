@@ -56,6 +56,9 @@ describe('autocomplete', () => {
     ['Washington State', 'Washington'],
     ['san fran ca', 'San Francisco, California'],
     ['Wicker Park, Chicago', 'Chicago, Illinois'],
+    ['wicker park chicago', 'Chicago, Illinois'],
+    ['wicker park chicago il', 'Chicago, Illinois'],
+    ['Wicker Park, Chic', 'Chicago, Illinois'],
   ])('"%s" finds %s first', async ([query, expected], { server }) => {
     expect((await searchLabels(server.anonymous, query))[0]).toBe(expected);
   });
@@ -69,6 +72,15 @@ describe('autocomplete', () => {
         lng: expect.closeTo(-74.01),
       },
       { kind: 'region', region: 'US-NY' },
+    ]);
+  });
+
+  test('a known neighbourhood comes before its city, without its namesakes elsewhere', async ({
+    server,
+  }) => {
+    expect(await searchLabels(server.anonymous, 'Hyde Park, Chicago')).toEqual([
+      'Hyde Park, Illinois',
+      'Chicago, Illinois',
     ]);
   });
 
