@@ -206,6 +206,18 @@ describe('data download', () => {
     expect(values.filter((value) => !download.includes(value))).toEqual([]);
   });
 
+  test("a chef's download holds their menu, couriers and earnings", async ({ server }) => {
+    const parties = await createParties(server);
+    const courier = await createCourier(server, parties.kitchen.id);
+    const order = await placeDeliveredOrder(server, parties);
+
+    expect(await parties.chef.get('/api/me/data')).toMatchObject({
+      menu: [{ name: 'Mapo tofu' }, { name: 'Garlic water spinach' }],
+      partner: { couriers: [{ contact: courier.contact }] },
+      earnings: [{ reference: order.shortCode }],
+    });
+  });
+
   test.for([
     { role: 'customer', otherRole: 'chef', otherStreet: KITCHEN_ADDRESS.line1 },
     { role: 'chef', otherRole: 'customer', otherStreet: HOME_ADDRESS.line1 },

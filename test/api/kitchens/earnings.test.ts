@@ -182,3 +182,21 @@ test('a CSV cell that starts like a formula is escaped', async ({ server }) => {
   await payChef(server, kitchen.id, 1000, { reference: '=1+1' });
   expect(String(await chef.get('/api/kitchen/earnings.csv'))).toContain(`,"'=1+1",`);
 });
+
+test('a long CSV has each entry once, in order', async ({ server }) => {
+  const { chef, kitchen } = await createParties(server);
+  const references = Array.from({ length: 450 }, (_, index) => `Transfer ${index}`);
+  const payouts = references.map((reference, index) => ({
+    chefId: kitchen.id,
+    kind: 'payout' as const,
+    sourceId: randomUUID(),
+    reference,
+    at: new Date(server.clock.now().getTime() + index),
+    paid: 100,
+  }));
+  await server.db.insertInto('ledgerEntries').values(payouts).execute();
+
+  const csv = String(await chef.get('/api/kitchen/earnings.csv'));
+
+  expect(csv.match(/Transfer \d+/g)).toEqual(references);
+});

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context';
 import { exportAccountData } from '../accounts';
 import { exportAuthData } from '../auth';
@@ -12,23 +14,33 @@ import { exportOperationsData } from '../operations';
 import { exportPhotoData } from '../photos';
 import { exportReviewData } from '../reviews';
 
-export async function exportPersonalData(
-  { db, clock }: Context,
-  userId: string,
-): Promise<Record<string, unknown>> {
-  return {
-    exportedAt: clock.now(),
-    profile: await exportAccountData(db, userId),
-    sessions: await exportAuthData(db, userId),
-    ordersAndBookings: await exportEngagementData(db, userId),
-    messages: await exportMessageData(db, userId),
-    reviews: await exportReviewData(db, userId),
-    reports: await exportOperationsData(db, userId),
-    favourites: await exportDiscoveryData(db, userId),
-    blocks: await exportBlockData(db, userId),
-    photos: await exportPhotoData(db, userId),
-    partner: await exportChefData(db, userId),
-    menu: await exportMenuData(db, userId),
-    earnings: await exportEarningsData(db, userId),
-  };
+/**
+ * Returns JSON text. Each feature contributes a SQL expression, and PostgreSQL builds the document in
+ * one statement, so that it is one snapshot and a long history does not block the event loop.
+ */
+export async function exportPersonalData({ db, clock }: Context, userId: string): Promise<string> {
+  const sections = db.selectNoFrom([
+    sql`${clock.now()}::timestamptz`.as('exportedAt'),
+    exportAccountData(db, userId).as('profile'),
+    exportAuthData(db, userId).as('sessions'),
+    exportEngagementData(db, userId).as('ordersAndBookings'),
+    exportMessageData(db, userId).as('messages'),
+    exportReviewData(db, userId).as('reviews'),
+    exportOperationsData(db, userId).as('reports'),
+    exportDiscoveryData(db, userId).as('favourites'),
+    exportBlockData(db, userId).as('blocks'),
+    exportPhotoData(db, userId).as('photos'),
+    exportChefData(db, userId).as('partner'),
+    exportMenuData(db, userId).as('menu'),
+    exportEarningsData(db, userId).as('earnings'),
+  ]);
+
+  return db.transaction().execute(async (transaction) => {
+    // With thousands of orders, JIT compilation takes twice as long as the statement itself.
+    await sql`set local jit = off`.execute(transaction);
+    const { json } = await transaction
+      .selectNoFrom(sql<string>`${jsonObjectFrom(sections)}::text`.as('json'))
+      .executeTakeFirstOrThrow();
+    return json;
+  });
 }

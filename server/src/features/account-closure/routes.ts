@@ -17,6 +17,9 @@ const DOWNLOAD_LIMIT: RateLimit = {
   message: "You've downloaded your data several times. Try again in an hour.",
 };
 
+/** For the API description only: the route sends JSON text, which Fastify does not serialize again. */
+const personalDataSchema = z.unknown().meta({ type: 'object', additionalProperties: {} });
+
 export function registerAccountClosureRoutes(api: Api, context: Context): void {
   api.get(
     '/api/me/data',
@@ -25,13 +28,14 @@ export function registerAccountClosureRoutes(api: Api, context: Context): void {
         operationId: 'downloadPersonalData',
         summary: 'Get everything that is stored about you',
         tags,
-        response: { 200: z.record(z.string(), z.unknown()) },
+        response: { 200: personalDataSchema },
       },
     },
-    async (request) => {
+    async (request, reply) => {
       const { userId } = getViewer(request);
       await context.rateLimiter.consumeQuota(DOWNLOAD_LIMIT, userId);
-      return exportPersonalData(context, userId);
+      const json = await exportPersonalData(context, userId);
+      return reply.type('application/json').send(json);
     },
   );
 

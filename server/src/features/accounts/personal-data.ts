@@ -1,6 +1,7 @@
+import type { RawBuilder } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
-import { listAddresses } from './addresses';
 import { PROFILE_COLUMNS } from './profile';
 
 /** The emptied `users` row stays, because money records refer to it. */
@@ -25,11 +26,13 @@ export async function eraseAccountData(tx: Transaction, userId: string): Promise
     .execute();
 }
 
-export async function exportAccountData(db: Database, userId: string): Promise<object> {
-  const user = await db
-    .selectFrom('users')
-    .select([...PROFILE_COLUMNS, 'authId'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return { ...user, addresses: await listAddresses(db, userId) };
+export function exportAccountData(db: Database, userId: string): RawBuilder<unknown> {
+  const addresses = db.selectFrom('addresses').selectAll().where('userId', '=', userId);
+  return jsonObjectFrom(
+    db
+      .selectFrom('users')
+      .select([...PROFILE_COLUMNS, 'authId'])
+      .select(jsonArrayFrom(addresses).as('addresses'))
+      .where('id', '=', userId),
+  );
 }

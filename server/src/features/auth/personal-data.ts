@@ -1,3 +1,5 @@
+import type { RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 
@@ -14,11 +16,8 @@ export async function eraseAuthData({ db }: Transaction, userId: string): Promis
     .execute();
 }
 
-export function exportAuthData(db: Database, userId: string): Promise<object[]> {
-  return db
-    .selectFrom('sessions')
-    .select('expiresAt')
-    .where('userId', '=', userId)
-    .orderBy('expiresAt')
-    .execute();
+export function exportAuthData(db: Database, userId: string): RawBuilder<unknown> {
+  return jsonArrayFrom(
+    db.selectFrom('sessions').select('expiresAt').where('userId', '=', userId).orderBy('expiresAt'),
+  );
 }

@@ -1,3 +1,5 @@
+import type { RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 
@@ -9,11 +11,12 @@ export async function eraseBlockData(tx: Transaction, userId: string): Promise<v
 }
 
 /** Only the blocks that the user made. */
-export function exportBlockData(db: Database, userId: string): Promise<object[]> {
-  return db
-    .selectFrom('blocks')
-    .select(['id', 'blockedRole', 'createdAt'])
-    .where('blockerId', '=', userId)
-    .orderBy('createdAt')
-    .execute();
+export function exportBlockData(db: Database, userId: string): RawBuilder<unknown> {
+  return jsonArrayFrom(
+    db
+      .selectFrom('blocks')
+      .select(['id', 'blockedRole', 'createdAt'])
+      .where('blockerId', '=', userId)
+      .orderBy('createdAt'),
+  );
 }

@@ -1,8 +1,8 @@
-import type { Courier } from '@chef-hire/core/chefs/couriers';
+import type { RawBuilder } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
-import { findOwnChef, updateChef, type Chef, type ChefChanges } from './chef-rows';
-import { listCouriers } from './manage-couriers';
+import { findOwnChef, updateChef, type ChefChanges } from './chef-rows';
 
 /** The row itself stays, because money records refer to it. The photos feature erases the images. */
 const ERASED_COLUMNS: ChefChanges = {
@@ -27,12 +27,6 @@ const ERASED_COLUMNS: ChefChanges = {
   verifiedAt: null,
 };
 
-interface ChefData {
-  kitchen: Chef | null;
-  couriers: Courier[];
-  courierRoles: { kitchenName: string; courierName: string }[];
-}
-
 /** Must run before the user's `authId` is erased, because courier roles are keyed by it. */
 export async function eraseChefData(tx: Transaction, userId: string): Promise<void> {
   const authIdQuery = tx.db.selectFrom('users').select('authId').where('id', '=', userId);
@@ -44,18 +38,24 @@ export async function eraseChefData(tx: Transaction, userId: string): Promise<vo
   await tx.db.deleteFrom('couriers').where('chefId', '=', chef.id).execute();
 }
 
-export async function exportChefData(db: Database, userId: string): Promise<ChefData> {
-  const chef = await findOwnChef(db, userId);
-  const courierRoles = await db
+export function exportChefData(db: Database, userId: string): RawBuilder<unknown> {
+  const kitchen = db.selectFrom('chefs').where('userId', '=', userId);
+  const couriers = db
+    .selectFrom('couriers')
+    .select(['name', 'authId as contact'])
+    .where('chefId', '=', kitchen.select('id'))
+    .orderBy('name');
+  const courierRoles = db
     .selectFrom('users')
     .innerJoin('couriers', 'couriers.authId', 'users.authId')
     .innerJoin('chefs', 'chefs.id', 'couriers.chefId')
     .select(['chefs.displayName as kitchenName', 'couriers.name as courierName'])
-    .where('users.id', '=', userId)
-    .execute();
-  return {
-    kitchen: chef ?? null,
-    couriers: chef ? await listCouriers(db, chef.id) : [],
-    courierRoles,
-  };
+    .where('users.id', '=', userId);
+  return jsonObjectFrom(
+    db.selectNoFrom([
+      jsonObjectFrom(kitchen.selectAll()).as('kitchen'),
+      jsonArrayFrom(couriers).as('couriers'),
+      jsonArrayFrom(courierRoles).as('courierRoles'),
+    ]),
+  );
 }

@@ -1,3 +1,5 @@
+import type { RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 import { findOwnChef } from '../chefs';
@@ -9,12 +11,13 @@ export async function eraseDiscoveryData(tx: Transaction, userId: string): Promi
   if (await findOwnChef(tx.db, userId)) tx.enqueueJob(PRUNE_VOCABULARY_JOB, {});
 }
 
-export function exportDiscoveryData(db: Database, userId: string): Promise<object[]> {
-  return db
-    .selectFrom('favourites')
-    .innerJoin('chefs', 'chefs.id', 'favourites.chefId')
-    .select(['favourites.chefId', 'chefs.displayName', 'favourites.createdAt'])
-    .where('favourites.userId', '=', userId)
-    .orderBy('favourites.createdAt')
-    .execute();
+export function exportDiscoveryData(db: Database, userId: string): RawBuilder<unknown> {
+  return jsonArrayFrom(
+    db
+      .selectFrom('favourites')
+      .innerJoin('chefs', 'chefs.id', 'favourites.chefId')
+      .select(['favourites.chefId', 'chefs.displayName', 'favourites.createdAt'])
+      .where('favourites.userId', '=', userId)
+      .orderBy('favourites.createdAt'),
+  );
 }

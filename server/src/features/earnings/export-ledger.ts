@@ -1,23 +1,17 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { formatDecimalAmount } from '@chef-hire/core/money/parse-money';
-import { stringify } from 'csv-stringify/sync';
-import { sql, type Selectable } from 'kysely';
+import { stringify, type Options } from 'csv-stringify/sync';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
-import type { LedgerEntries } from '../../platform/database/tables.gen';
-import { findOwnChef, type Chef } from '../chefs';
+import type { Chef } from '../chefs';
 
-interface ExportedEntry extends Selectable<LedgerEntries> {
-  /** In the chef's zone. */
-  date: string;
-  meals: string | null;
-}
-
-const CSV_HEADERS = {
+const HEADERS_BY_COLUMN = {
   date: 'Date',
   kind: 'Type',
   reference: 'Reference',
   meals: 'Meals',
   sales: 'Sales',
-  deliveryFee: 'Delivery fee',
+  delivery_fee: 'Delivery fee',
   tip: 'Tip',
   refund: 'Refunded',
   earned: 'Earned',
@@ -25,42 +19,36 @@ const CSV_HEADERS = {
   currency: 'Currency',
 };
 
-async function listExportedEntries(db: Database, chef: Chef): Promise<ExportedEntry[]> {
-  const { rows } = await sql<ExportedEntry>`
-    select *, timezone(${chef.timeZone}::text, at)::date as date, (
-      select string_agg(quantity || ' × ' || name, ', ' order by sort)
-      from order_lines where engagement_id = source_id and kind = 'order'
-    ) as meals
+/** A batch blocks the event loop for about 2 ms. */
+const BATCH_SIZE = 200;
+
+async function listLedgerRows(db: Database, chef: Chef, currency: string): Promise<unknown[]> {
+  // The camel-case plugin would copy every row in one synchronous pass.
+  const { rows } = await sql`
+    select timezone(${chef.timeZone}::text, at)::date as date, kind, reference,
+      case when kind = 'order' then (select description from engagements where id = source_id) end as meals,
+      sales, delivery_fee, tip, refund, earned, paid, ${currency}::text as currency
     from ledger_entries where chef_id = ${chef.id}
     order by at, paid, refund
-  `.execute(db);
+  `.execute(db.withoutPlugins());
   return rows;
 }
 
 export async function exportLedgerCsv(db: Database, chef: Chef, currency: string): Promise<string> {
-  const entries = await listExportedEntries(db, chef);
-  return stringify(
-    entries.map((entry) => ({ ...entry, currency })),
-    {
-      header: true,
-      columns: CSV_HEADERS,
-      // Without the byte order mark, Excel does not read the file as UTF-8.
-      bom: true,
-      quoted_string: true,
-      escape_formulas: true,
-      // Every number is an amount. A negative one starts like a formula, but must stay numeric.
-      cast: {
-        number(amount) {
-          const value = formatDecimalAmount(amount, currency);
-          return amount < 0 ? { value, escape_formulas: false } : value;
-        },
-      },
-    },
-  );
-}
+  const rows = await listLedgerRows(db, chef, currency);
+  const options: Options = {
+    columns: HEADERS_BY_COLUMN,
+    quoted_string: true,
+    escape_formulas: true,
+    // Every number is an amount.
+    cast: { number: (amount) => formatDecimalAmount(amount, currency) },
+  };
 
-/** There is no matching erase function: money records outlive the account. */
-export async function exportEarningsData(db: Database, userId: string): Promise<ExportedEntry[]> {
-  const chef = await findOwnChef(db, userId);
-  return chef ? listExportedEntries(db, chef) : [];
+  // Without the byte order mark, Excel does not read the file as UTF-8.
+  let csv = stringify([], { ...options, header: true, bom: true });
+  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+    await yieldToEventLoop();
+    csv += stringify(rows.slice(start, start + BATCH_SIZE), options);
+  }
+  return csv;
 }

@@ -1,6 +1,6 @@
-import type { Selectable } from 'kysely';
+import type { RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
-import type { Meals } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import { findOwnChef } from '../chefs';
 
@@ -11,18 +11,16 @@ export async function eraseMenuData(tx: Transaction, userId: string): Promise<vo
   await tx.db.deleteFrom('categories').where('chefId', '=', chef.id).execute();
 }
 
-export function exportMenuData(
-  db: Database,
-  userId: string,
-): Promise<(Selectable<Meals> & { categoryName: string })[]> {
-  return db
-    .selectFrom('chefs')
-    .innerJoin('categories', 'categories.chefId', 'chefs.id')
-    .innerJoin('meals', 'meals.categoryId', 'categories.id')
-    .selectAll('meals')
-    .select('categories.name as categoryName')
-    .where('chefs.userId', '=', userId)
-    .orderBy('categories.sort')
-    .orderBy('meals.sort')
-    .execute();
+export function exportMenuData(db: Database, userId: string): RawBuilder<unknown> {
+  return jsonArrayFrom(
+    db
+      .selectFrom('chefs')
+      .innerJoin('categories', 'categories.chefId', 'chefs.id')
+      .innerJoin('meals', 'meals.categoryId', 'categories.id')
+      .selectAll('meals')
+      .select('categories.name as categoryName')
+      .where('chefs.userId', '=', userId)
+      .orderBy('categories.sort')
+      .orderBy('meals.sort'),
+  );
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@chef-hire/core/common/pagination';
 import { messageSequenceSchema, type Message } from '@chef-hire/core/messages/schemas';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
 import type { Messages } from '../../platform/database/tables.gen';
@@ -46,7 +46,7 @@ export async function listMessages(
     .selectAll()
     .where('engagementId', '=', engagement.id)
     .orderBy('sequence', 'desc')
-    .limit(PAGE_QUERY_LIMIT);
+    .limit(sql.lit(PAGE_QUERY_LIMIT));
   if (role === 'courier' && !viewer.isOperator) query = query.where('authorId', '=', viewer.userId);
   if (cursor) query = query.where('sequence', '<', decodeCursor(cursor, messageSequenceSchema));
 

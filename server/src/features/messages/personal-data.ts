@@ -1,3 +1,5 @@
+import type { RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 
@@ -9,12 +11,13 @@ export async function eraseMessageData(tx: Transaction, userId: string): Promise
     .execute();
 }
 
-export function exportMessageData(db: Database, userId: string): Promise<object[]> {
-  return db
-    .selectFrom('messages')
-    .select(['engagementId', 'authorRole', 'text', 'createdAt'])
-    .where((builder) => builder.or({ authorId: userId, recipientId: userId }))
-    .orderBy('createdAt')
-    .orderBy('sequence')
-    .execute();
+export function exportMessageData(db: Database, userId: string): RawBuilder<unknown> {
+  return jsonArrayFrom(
+    db
+      .selectFrom('messages')
+      .select(['engagementId', 'authorRole', 'text', 'createdAt'])
+      .where((builder) => builder.or({ authorId: userId, recipientId: userId }))
+      .orderBy('createdAt')
+      .orderBy('sequence'),
+  );
 }

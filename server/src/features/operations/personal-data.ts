@@ -1,4 +1,5 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 import { deletePhotos } from '../photos';
@@ -59,19 +60,21 @@ export async function eraseOperationsData(tx: Transaction, userId: string): Prom
   await eraseReviewReports(tx, userId);
 }
 
-export async function exportOperationsData(db: Database, userId: string): Promise<object> {
-  return {
-    problemReports: await db
-      .selectFrom('problemReports')
-      .select(['engagementId', 'category', 'text', 'photoIds', 'outcome', 'createdAt'])
-      .where('reporterId', '=', userId)
-      .orderBy('createdAt')
-      .execute(),
-    reviewReports: await db
-      .selectFrom('reviewReports')
-      .select(['reviewId', 'reason', 'createdAt'])
-      .where('reporterId', '=', userId)
-      .orderBy('createdAt')
-      .execute(),
-  };
+export function exportOperationsData(db: Database, userId: string): RawBuilder<unknown> {
+  const problemReports = db
+    .selectFrom('problemReports')
+    .select(['engagementId', 'category', 'text', 'photoIds', 'outcome', 'createdAt'])
+    .where('reporterId', '=', userId)
+    .orderBy('createdAt');
+  const reviewReports = db
+    .selectFrom('reviewReports')
+    .select(['reviewId', 'reason', 'createdAt'])
+    .where('reporterId', '=', userId)
+    .orderBy('createdAt');
+  return jsonObjectFrom(
+    db.selectNoFrom([
+      jsonArrayFrom(problemReports).as('problemReports'),
+      jsonArrayFrom(reviewReports).as('reviewReports'),
+    ]),
+  );
 }

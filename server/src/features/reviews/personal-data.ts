@@ -1,4 +1,5 @@
-import type { SelectQueryBuilder } from 'kysely';
+import type { RawBuilder, SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { DB } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
@@ -28,22 +29,23 @@ export async function eraseReviewData({ db }: Transaction, userId: string): Prom
 }
 
 /** What the user wrote. The single ratings that chefs gave them stay private. */
-export async function exportReviewData(db: Database, userId: string): Promise<object> {
+export function exportReviewData(db: Database, userId: string): RawBuilder<unknown> {
   const reviews = db.selectFrom('reviews').select('engagementId').orderBy('createdAt');
   const kitchenReviews = reviews.where('chefId', '=', selectOwnChefId(db, userId));
-  return {
-    reviewsOfChefs: await reviews
-      .select(['stars', 'text', 'photoIds', 'createdAt', 'editedAt'])
-      .where('authorRole', '=', 'customer')
-      .where('customerId', '=', userId)
-      .execute(),
-    ratingsOfCustomers: await kitchenReviews
-      .select(['stars', 'createdAt', 'editedAt'])
-      .where('authorRole', '=', 'chef')
-      .execute(),
-    replies: await kitchenReviews
-      .select(['reply', 'repliedAt'])
-      .where('reply', 'is not', null)
-      .execute(),
-  };
+
+  const reviewsOfChefs = reviews
+    .select(['stars', 'text', 'photoIds', 'createdAt', 'editedAt'])
+    .where('authorRole', '=', 'customer')
+    .where('customerId', '=', userId);
+  const ratingsOfCustomers = kitchenReviews
+    .select(['stars', 'createdAt', 'editedAt'])
+    .where('authorRole', '=', 'chef');
+  const replies = kitchenReviews.select(['reply', 'repliedAt']).where('reply', 'is not', null);
+  return jsonObjectFrom(
+    db.selectNoFrom([
+      jsonArrayFrom(reviewsOfChefs).as('reviewsOfChefs'),
+      jsonArrayFrom(ratingsOfCustomers).as('ratingsOfCustomers'),
+      jsonArrayFrom(replies).as('replies'),
+    ]),
+  );
 }
