@@ -101,5 +101,3 @@ export const engagementListQuerySchema = pageQuerySchema.extend({
   state: z.enum(['active', 'past']),
 });
 export type EngagementListQuery = z.infer<typeof engagementListQuerySchema>;
-
-export const inboxQuerySchema = z.object({ role: roleSchema.extract(['chef', 'courier']) });

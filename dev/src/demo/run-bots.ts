@@ -69,10 +69,11 @@ export async function runBots(server: RunningServer): Promise<void> {
   async function advanceAllKitchens(): Promise<void> {
     for (const email of await listBusyBotEmails(db)) {
       const [chef, courier] = await Promise.all([getClient(email), getClient(BOT_COURIER_EMAIL)]);
-      const { items } = await readBody(
-        chef.GET('/api/engagements/inbox', { params: { query: { role: 'chef' } } }),
-      );
-      for (const engagement of items) {
+      const { items } = await readBody(chef.GET('/api/engagements/inbox/entries'));
+      for (const { id } of items) {
+        const engagement = await readBody(
+          chef.GET('/api/engagements/{id}', { params: { path: { id } } }),
+        );
         await advanceEngagement(chef, courier, engagement).catch(logFailure);
       }
     }

@@ -71,19 +71,6 @@ export function useEngagementList({
   );
 }
 
-/** Every active engagement of a chef or courier, in full. */
-export function useInbox(
-  role: 'chef' | 'courier',
-  { enabled = true } = {},
-): UseQueryResult<Engagement[], ErrorBody> {
-  return api.useQuery(
-    'get',
-    '/api/engagements/inbox',
-    { params: { query: { role } } },
-    { meta, enabled, select: (inbox) => inbox.items },
-  );
-}
-
 /** Shows a mutation's response at once. It also refetches, because a job may already have changed the engagement again. */
 export function cacheEngagement(engagement: Engagement): Promise<void> {
   queryClient.setQueryData(getEngagementKey(engagement.id), engagement);

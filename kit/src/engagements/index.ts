@@ -1,5 +1,5 @@
 export { EngagementPriceLines } from './engagement-price-lines';
-export { cacheEngagement, useEngagement, useEngagementList, useInbox } from './engagement-queries';
+export { cacheEngagement, useEngagement, useEngagementList } from './engagement-queries';
 export {
   formatDeliveryWindow,
   formatEngagementTitle,

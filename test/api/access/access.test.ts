@@ -186,13 +186,12 @@ describe("an operator's operation is forbidden to everyone else, the parties inc
   );
 });
 
-test.for([
-  { operationId: 'listEngagements', role: 'chef' },
-  { operationId: 'getInbox', role: 'chef' },
+test.for<SampleRequest & { operationId: string }>([
+  { operationId: 'listEngagements', query: { role: 'chef', state: 'active' } },
+  { operationId: 'listInboxSection', query: { section: 'new' } },
 ])(
-  "$operationId as a $role lists nobody else's work",
-  async ({ operationId, role }, { operations, owners, outsiders }) => {
-    const request = { query: { role, state: 'active' } };
+  "$operationId as a chef lists nobody else's work",
+  async ({ operationId, ...request }, { operations, owners, outsiders }) => {
     const expectStatus = createStatusAssertion(
       owners,
       getOperation(operations, operationId),

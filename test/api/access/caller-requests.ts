@@ -21,7 +21,9 @@ export const CALLER_REQUESTS: RequestTable = {
   getAvailability: ({ kitchen }) => ({ id: kitchen.id }),
   reportReview: ({ review }) => ({ id: review.id, body: { reason: 'It is spam.' } }),
   listEngagements: () => ({ query: { state: 'active' } }),
-  getInbox: () => ({ query: { role: 'courier' } }),
+  listInboxEntries: () => ({}),
+  listInboxSection: () => ({ query: { section: 'deliveries' } }),
+  listAgenda: () => ({ query: { month: '2027-02' } }),
   uploadPhoto: async () => ({ body: createUploadForm(await createImage().jpeg().toBuffer()) }),
 
   getKitchen: () => ({}),

@@ -89,7 +89,7 @@ describe('the demo', () => {
   test('the kitchen that a person runs has a visit for which the chef can set out', async () => {
     const chef = await signIn(CHEF_EMAIL);
 
-    const { items } = await chef.get('/api/engagements/inbox?role=chef');
+    const { items } = await chef.get('/api/engagements/inbox?section=cooking');
 
     expect(items[0].allowedMoves[0]).toMatchObject({ action: 'set_out', disabledReason: null });
   });

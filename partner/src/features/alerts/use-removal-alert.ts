@@ -1,12 +1,12 @@
+import type { InboxEntry } from '@chef-hire/core/engagements/inbox';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isServedStatus } from '@chef-hire/core/engagements/statuses';
-import { sortByUrgency } from '@chef-hire/core/tracking/schedule';
 import { formatEngagementTitle } from '@chef-hire/kit/engagements';
 import { useConfirm } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { findEngagement } from '../inbox/inbox-queries';
+import { findEngagement, useInboxEntries } from '../inbox/inbox-queries';
 import { playChime } from './chime';
 import { openTab } from './open-tab';
 
@@ -20,11 +20,11 @@ interface RemovalAlert {
 
 /** Returns undefined if the engagement was served, or if the viewer ended it. */
 function describeRemoval(
-  previous: Engagement,
+  entry: InboxEntry,
   current: Engagement | undefined,
 ): RemovalAlert | undefined {
-  const subject = formatEngagementTitle(previous);
-  if (current?.viewerRole !== previous.viewerRole) {
+  const subject = formatEngagementTitle(current ?? { kind: 'order', shortCode: entry.shortCode });
+  if (current?.viewerRole !== 'chef' && current?.viewerRole !== 'courier') {
     const message = 'The chef gave this delivery to someone else.';
     return {
       title: `${subject} was reassigned`,
@@ -50,20 +50,21 @@ function describeRemoval(
 }
 
 /**
- * Opens a dialog for each engagement that unexpectedly leaves `activeEngagements`. It compares
+ * Opens a dialog for each engagement that unexpectedly leaves the inbox. It compares
  * lists, because a live event is lost while the socket is down or the app is closed.
  */
-export function useRemovalAlert(activeEngagements: Engagement[]): void {
+export function useRemovalAlert(): void {
   const confirm = useConfirm();
-  const previousEngagements = useRef(activeEngagements);
+  const entries = useInboxEntries().data;
+  const previousEntries = useRef(entries ?? []);
 
   const { mutate: enqueueAlert } = useMutation({
     // Mutations of one scope run in sequence, so no dialog replaces another.
     scope: { id: 'removal-alert' },
     networkMode: 'online',
     retry: MAX_RETRY_COUNT,
-    async mutationFn(engagement: Engagement) {
-      const alert = describeRemoval(engagement, await findEngagement(engagement.id));
+    async mutationFn(entry: InboxEntry) {
+      const alert = describeRemoval(entry, await findEngagement(entry.id));
       if (!alert) return;
       void playChime();
       const shouldOpen = await confirm({ ...alert, confirmLabel: 'View', cancelLabel: 'OK' });
@@ -72,9 +73,11 @@ export function useRemovalAlert(activeEngagements: Engagement[]): void {
   });
 
   useEffect(() => {
-    const activeIds = new Set(activeEngagements.map(({ id }) => id));
-    const removedEngagements = previousEngagements.current.filter(({ id }) => !activeIds.has(id));
-    for (const engagement of sortByUrgency(removedEngagements)) enqueueAlert(engagement);
-    previousEngagements.current = activeEngagements;
-  }, [activeEngagements, enqueueAlert]);
+    if (!entries) return;
+    const activeIds = new Set(entries.map(({ id }) => id));
+    for (const entry of previousEntries.current) {
+      if (!activeIds.has(entry.id)) enqueueAlert(entry);
+    }
+    previousEntries.current = entries;
+  }, [entries, enqueueAlert]);
 }

@@ -4,7 +4,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { usePositionSharing } from '../deliveries/position-sharing';
-import { useActiveEngagements } from '../inbox/inbox-queries';
 import { useNewRequestAlert } from './use-new-request-alert';
 import { useRemovalAlert } from './use-removal-alert';
 
@@ -15,10 +14,9 @@ function KeepAwake(): ReactNode {
 
 /** What must keep running on every screen while a chef or courier is signed in. */
 export function WorkAlerts(): ReactNode {
-  const engagements = useActiveEngagements();
   useNewRequestAlert();
-  useRemovalAlert(engagements);
-  usePositionSharing(engagements);
+  useRemovalAlert();
+  usePositionSharing();
   useEffect(() => void requestPushPermission(), []);
 
   // A browser releases the wake lock of a hidden tab, so KeepAwake mounts again on return.

@@ -1,7 +1,6 @@
 import type { AgendaEntry } from '@chef-hire/core/bookings/agenda';
 import { describeOccasion } from '@chef-hire/core/bookings/descriptions';
-import { isUnanswered } from '@chef-hire/core/tracking/schedule';
-import { formatEngagementTitle, formatItemCount } from '@chef-hire/kit/engagements';
+import { formatEngagementTitle } from '@chef-hire/kit/engagements';
 import { formatCalendarDate, formatTimeRange, joinFacts } from '@chef-hire/kit/format';
 import { Badge, ListGroup, ListRow, Section, Text, TextLink } from '@chef-hire/kit/ui';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
@@ -17,25 +16,22 @@ interface AgendaDayProps {
   isDayOff: boolean;
 }
 
-function describeEntry({ engagement, visit }: AgendaEntry): string {
-  const { booking, order, customer } = engagement;
-  if (booking && visit) {
-    const week =
-      booking.repeatWeeks > 1 ? ` · week ${visit.weekNumber} of ${booking.repeatWeeks}` : '';
-    return `${describeOccasion(booking)}${week}\n${customer.firstName} · ${customer.area}`;
-  }
-  return joinFacts([formatEngagementTitle(engagement), order && formatItemCount(order)]);
+function describeEntry(entry: AgendaEntry): string {
+  const { visit, description, customerFirstName, city } = entry;
+  if (!visit) return joinFacts([formatEngagementTitle(entry), description]);
+  const week = visit.repeatWeeks > 1 && `week ${visit.weekNumber} of ${visit.repeatWeeks}`;
+  return `${joinFacts([describeOccasion(visit), week])}\n${joinFacts([customerFirstName, city])}`;
 }
 
 function AgendaRow({ entry, timeZone }: { entry: AgendaEntry; timeZone: string }): ReactNode {
-  const { engagement, visit, startMs, endMs } = entry;
+  const { engagementId, visit, startAt, endAt, isUnanswered } = entry;
   return (
     <ListRow
       icon={visit ? ChefHat : ShoppingBag}
-      title={formatTimeRange(startMs, endMs, engagement.booking?.timeZone ?? timeZone)}
+      title={formatTimeRange(startAt, endAt, visit?.timeZone ?? timeZone)}
       subtitle={describeEntry(entry)}
-      trailing={isUnanswered(engagement) && <Badge label="New" tone="caution" />}
-      href={`/orders/${engagement.id}`}
+      trailing={isUnanswered && <Badge label="New" tone="caution" />}
+      href={`/orders/${engagementId}`}
     />
   );
 }
@@ -48,7 +44,7 @@ export function AgendaDay({
   isDayOff,
 }: AgendaDayProps): ReactNode {
   const title = isToday ? 'Today' : formatCalendarDate(date, 'fullDate');
-  const hasOrders = entries.some(({ engagement }) => engagement.kind === 'order');
+  const hasOrders = entries.some(({ kind }) => kind === 'order');
 
   return (
     <Section
@@ -70,7 +66,7 @@ export function AgendaDay({
       ) : (
         <ListGroup>
           {entries.map((entry) => (
-            <AgendaRow key={entry.engagement.id} entry={entry} timeZone={timeZone} />
+            <AgendaRow key={entry.engagementId} entry={entry} timeZone={timeZone} />
           ))}
         </ListGroup>
       )}

@@ -1,24 +1,19 @@
-import { createAgenda } from '@chef-hire/core/bookings/agenda';
+import { getMonth } from '@chef-hire/core/bookings/month-grid';
 import { MAX_ADVANCE_DAYS } from '@chef-hire/core/bookings/time-limits';
 import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
-import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import { groupItems } from '@chef-hire/core/common/group-items';
 import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { QueryView } from '@chef-hire/kit/data';
-import { useInbox } from '@chef-hire/kit/engagements';
 import { useNow } from '@chef-hire/kit/format';
 import { Button, Columns, MonthCalendar, Notice, Screen } from '@chef-hire/kit/ui';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useState, type ReactNode } from 'react';
 import { useKitchen } from '../kitchen/kitchen-queries';
 import { AgendaDay } from './agenda-day';
+import { useAgenda } from './calendar-queries';
 
 /** How many days with work are listed after the selected one. */
 const LATER_DAY_COUNT = 7;
-
-interface ScheduleProps {
-  kitchen: Kitchen;
-  engagements: Engagement[];
-}
 
 function EmptyAgendaNotice({ offersBooking }: { offersBooking: boolean }): ReactNode {
   return offersBooking ? (
@@ -34,16 +29,26 @@ function EmptyAgendaNotice({ offersBooking }: { offersBooking: boolean }): React
   );
 }
 
-function Schedule({ kitchen, engagements }: ScheduleProps): ReactNode {
+function Schedule({ kitchen }: { kitchen: Kitchen }): ReactNode {
   const { timeZone, daysOff } = kitchen;
   const today = getLocalDate(useNow(), timeZone);
   const [selectedDate, setSelectedDate] = useState(today);
+  const agendaQuery = useAgenda(getMonth(selectedDate));
 
-  const agenda = createAgenda(engagements, timeZone);
+  const agenda = new Map(
+    groupItems(agendaQuery.data?.items ?? [], ({ startAt }) =>
+      getLocalDate(new Date(startAt), timeZone),
+    ),
+  );
   const workDates = [...agenda.keys()];
   const laterDates = workDates.filter((date) => date > selectedDate).slice(0, LATER_DAY_COUNT);
   // An unfinished visit can be in the past, and a series can run past the booking horizon.
-  const boundaryDates = [today, addDays(today, MAX_ADVANCE_DAYS), ...workDates].sort();
+  const boundaryDates = [
+    today,
+    selectedDate,
+    addDays(today, MAX_ADVANCE_DAYS),
+    ...workDates,
+  ].sort();
 
   function getMarker(date: string): string | undefined {
     const entries = agenda.get(date);
@@ -60,30 +65,35 @@ function Schedule({ kitchen, engagements }: ScheduleProps): ReactNode {
           isUnavailable={(date) => daysOff.includes(date)}
           getMarker={getMarker}
           onSelect={setSelectedDate}
+          onMonthChange={(month) =>
+            setSelectedDate(month === getMonth(today) ? today : `${month}-01`)
+          }
         />
       }
       right={
-        <>
-          {[selectedDate, ...laterDates].map((date) => (
-            <AgendaDay
-              key={date}
-              date={date}
-              entries={agenda.get(date) ?? []}
-              timeZone={timeZone}
-              isToday={date === today}
-              isDayOff={daysOff.includes(date)}
-            />
-          ))}
-          {agenda.size === 0 && <EmptyAgendaNotice offersBooking={kitchen.offersBooking} />}
-        </>
+        <QueryView query={agendaQuery}>
+          {() => (
+            <>
+              {[selectedDate, ...laterDates].map((date) => (
+                <AgendaDay
+                  key={date}
+                  date={date}
+                  entries={agenda.get(date) ?? []}
+                  timeZone={timeZone}
+                  isToday={date === today}
+                  isDayOff={daysOff.includes(date)}
+                />
+              ))}
+              {agenda.size === 0 && <EmptyAgendaNotice offersBooking={kitchen.offersBooking} />}
+            </>
+          )}
+        </QueryView>
       }
     />
   );
 }
 
 export function CalendarScreen(): ReactNode {
-  const kitchenQuery = useKitchen();
-  const inboxQuery = useInbox('chef');
   return (
     <Screen
       title="Calendar"
@@ -100,13 +110,7 @@ export function CalendarScreen(): ReactNode {
         />
       }
     >
-      <QueryView query={kitchenQuery}>
-        {(kitchen) => (
-          <QueryView query={inboxQuery}>
-            {(engagements) => <Schedule kitchen={kitchen} engagements={engagements} />}
-          </QueryView>
-        )}
-      </QueryView>
+      <QueryView query={useKitchen()}>{(kitchen) => <Schedule kitchen={kitchen} />}</QueryView>
     </Screen>
   );
 }

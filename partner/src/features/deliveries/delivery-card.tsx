@@ -8,14 +8,15 @@ import {
 import { useNow } from '@chef-hire/kit/format';
 import { Card, Divider, Heading, Row, Stack, Text } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
+import { useCarriedOrderIds } from '../inbox/inbox-queries';
 import { describeSchedule } from '../ticket/ticket-texts';
 import { AddressBlock } from './address-block';
 import { DeliveryControls } from './delivery-controls';
-import { isViewerDelivering } from './position-sharing';
 
 export function DeliveryCard({ engagement }: { engagement: Engagement }): ReactNode {
-  const { shortCode, status, chef, customer, address, order } = engagement;
+  const { id, shortCode, status, chef, customer, address, order } = engagement;
   const now = useNow();
+  const isPickedUp = useCarriedOrderIds().includes(id);
   if (!order) return null;
 
   return (
@@ -27,7 +28,7 @@ export function DeliveryCard({ engagement }: { engagement: Engagement }): ReactN
         </Row>
         <Text bold>{describeSchedule(engagement, now)}</Text>
       </Stack>
-      {order.pickupAddress && !isViewerDelivering(engagement) && (
+      {order.pickupAddress && !isPickedUp && (
         <>
           <Divider />
           <AddressBlock label={`Pickup from ${chef.displayName}`} address={order.pickupAddress} />

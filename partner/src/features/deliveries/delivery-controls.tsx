@@ -17,8 +17,9 @@ import {
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
+import { useCarriedOrderIds } from '../inbox/inbox-queries';
 import { sendCourierNotice } from './delivery-queries';
-import { isViewerDelivering, usePositionSharingStore } from './position-sharing';
+import { usePositionSharingStore } from './position-sharing';
 
 function NoticeChip({ orderId, notice }: { orderId: string; notice: CourierNotice }): ReactNode {
   // The id changes only after a success, so that a retry or a double tap sends one notice.
@@ -61,7 +62,7 @@ function PositionSwitch(): ReactNode {
 
 /** Renders nothing unless the viewer is on the way with this order. */
 export function DeliveryControls({ engagement }: { engagement: Engagement }): ReactNode {
-  if (!isViewerDelivering(engagement)) return null;
+  if (!useCarriedOrderIds().includes(engagement.id)) return null;
   return (
     <>
       <Divider />

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@chef-hire/core/common/durations';
-import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { Point } from '@chef-hire/core/places/geometry';
 import { createPersistedStore } from '@chef-hire/kit/data';
 import { watchPosition } from '@chef-hire/kit/device/location';
 import { useEffect, useEffectEvent } from 'react';
+import { useCarriedOrderIds } from '../inbox/inbox-queries';
 import { sendPosition } from './delivery-queries';
 
 const SEND_INTERVAL_MS = 4 * SECOND_MS;
@@ -13,21 +13,14 @@ export const usePositionSharingStore = createPersistedStore('position-sharing', 
   isUnavailable: false,
 });
 
-/** A chef who has assigned a courier stays in the kitchen. */
-export function isViewerDelivering({ order, viewerRole }: Engagement): boolean {
-  return (
-    order !== null && order.canSharePosition && (viewerRole === 'courier' || order.courier === null)
-  );
-}
-
-/** Sends the device's position for each of `engagements` that the user is delivering. */
-export function usePositionSharing(engagements: Engagement[]): void {
-  const deliveries = engagements.filter(isViewerDelivering);
-  const isSharing = usePositionSharingStore((state) => state.isEnabled) && deliveries.length > 0;
+/** Sends the device's position for each order that the user is on the way with. */
+export function usePositionSharing(): void {
+  const orderIds = useCarriedOrderIds();
+  const isSharing = usePositionSharingStore((state) => state.isEnabled) && orderIds.length > 0;
 
   // A failed request is not retried, because the next position replaces it.
   const sharePosition = useEffectEvent((position: Point) => {
-    void Promise.allSettled(deliveries.map(({ id }) => sendPosition(id, position)));
+    void Promise.allSettled(orderIds.map((id) => sendPosition(id, position)));
   });
 
   useEffect(() => {

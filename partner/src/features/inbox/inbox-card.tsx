@@ -7,18 +7,18 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { AddressBlock } from '../deliveries/address-block';
 import { DeliveryControls } from '../deliveries/delivery-controls';
-import { isViewerDelivering } from '../deliveries/position-sharing';
 import { DietaryPanel } from '../ticket/dietary-panel';
 import { OrderControls } from '../ticket/order-controls';
 import { OrderLines } from '../ticket/order-lines';
 import { ProgressBadge } from '../ticket/progress-badge';
 import { describeCustomer, describeSchedule } from '../ticket/ticket-texts';
+import { useCarriedOrderIds } from './inbox-queries';
 
 export function InboxCard({ engagement }: { engagement: Engagement }): ReactNode {
   const { id, shortCode, status, total, currency, order, address } = engagement;
   const [allergiesConfirmed, setAllergiesConfirmed] = useState(false);
   const now = useNow();
-  const isTravelling = status === 'chef_en_route' || isViewerDelivering(engagement);
+  const isTravelling = useCarriedOrderIds().includes(id) || status === 'chef_en_route';
 
   return (
     <Card role="article" aria-label={formatEngagementTitle(engagement)}>

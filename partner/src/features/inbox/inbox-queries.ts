@@ -1,25 +1,57 @@
+import type { ErrorBody } from '@chef-hire/core/common/errors';
+import type { Page } from '@chef-hire/core/common/pagination';
+import type { InboxEntry, InboxSection } from '@chef-hire/core/engagements/inbox';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { isUnanswered } from '@chef-hire/core/tracking/schedule';
-import { ApiError, fetchClient, readData, useMe } from '@chef-hire/kit/data';
-import { useInbox } from '@chef-hire/kit/engagements';
+import {
+  api,
+  ApiError,
+  fetchClient,
+  PAGING_OPTIONS,
+  queryClient,
+  readData,
+} from '@chef-hire/kit/data';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
-/** A disabled query keeps its data, which must not outlive the role. */
-function useRoleInbox(role: 'chef' | 'courier', hasRole = false): Engagement[] {
-  const { data: engagements = [] } = useInbox(role, { enabled: hasRole });
-  return hasRole ? engagements : [];
+type SectionPages = InfiniteData<Page<Engagement>>;
+export type SectionQuery = UseInfiniteQueryResult<SectionPages, ErrorBody>;
+
+const SECTION_PATH = '/api/engagements/inbox';
+const meta = { isPersisted: true, liveTopics: ['engagements'] } as const;
+
+/** Covers all of the user's active work, so counts and alerts read this and never a section's pages. */
+export function useInboxEntries(): UseQueryResult<InboxEntry[], ErrorBody> {
+  return api.useQuery('get', '/api/engagements/inbox/entries', undefined, {
+    meta,
+    select: ({ items }) => items,
+  });
 }
 
-/** The user's active engagements as a chef and as a courier. */
-export function useActiveEngagements(): Engagement[] {
-  const roles = useMe().data?.roles;
-  return [
-    ...useRoleInbox('chef', roles?.isAdmittedChef),
-    ...useRoleInbox('courier', roles?.isCourier),
-  ];
+export function useInboxSection(section: InboxSection): SectionQuery {
+  const params = { query: { section } };
+  return api.useInfiniteQuery('get', SECTION_PATH, { params }, { ...PAGING_OPTIONS, meta });
+}
+
+export function listSectionIds(entries: InboxEntry[], section: InboxSection): string[] {
+  return entries.filter((entry) => entry.section === section).map(({ id }) => id);
 }
 
 export function useUnansweredCount(): number {
-  return useActiveEngagements().filter(isUnanswered).length;
+  return listSectionIds(useInboxEntries().data ?? [], 'new').length;
+}
+
+/** The orders that the user is on the way with. */
+export function useCarriedOrderIds(): string[] {
+  const { data: entries = [] } = useInboxEntries();
+  return entries.filter((entry) => entry.isViewerDelivering).map(({ id }) => id);
+}
+
+/** The copies of an engagement in the cached sections. Two can hold it while it moves between them. */
+export function listInboxCopies(id: string): Engagement[] {
+  return queryClient
+    .getQueriesData<SectionPages>({ queryKey: ['get', SECTION_PATH] })
+    .flatMap(([, section]) => section?.pages ?? [])
+    .flatMap((page) => page.items)
+    .filter((engagement) => engagement.id === id);
 }
 
 /** Returns undefined if the user can no longer see the engagement. */

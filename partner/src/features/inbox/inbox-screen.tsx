@@ -1,34 +1,33 @@
-import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { groupInbox, INBOX_SECTIONS, type InboxSection } from '@chef-hire/core/tracking/schedule';
-import { QueryScreen } from '@chef-hire/kit/data';
-import { useInbox, useUnreadCounts } from '@chef-hire/kit/engagements';
-import { joinFacts, useNow } from '@chef-hire/kit/format';
 import {
-  Button,
-  EmptyState,
-  IconButton,
-  List,
-  Row,
-  Screen,
-  SegmentedControl,
-} from '@chef-hire/kit/ui';
+  CHEF_SECTIONS,
+  type ChefSection,
+  type InboxEntry,
+} from '@chef-hire/core/engagements/inbox';
+import { PagedList, QueryScreen } from '@chef-hire/kit/data';
+import { useUnreadCounts } from '@chef-hire/kit/engagements';
+import { joinFacts } from '@chef-hire/kit/format';
+import { EmptyState, IconButton, Row, Screen, SegmentedControl } from '@chef-hire/kit/ui';
 import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Inbox from 'lucide-react-native/icons/inbox';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useState, type ReactNode } from 'react';
-import { playChime, useIsSoundBlocked } from '../alerts/chime';
-import { ClosedNotice } from '../kitchen/closed-notice';
+import type { ReactNode } from 'react';
 import { useKitchen } from '../kitchen/kitchen-queries';
 import { PauseButton } from '../kitchen/pause-button';
 import { useMenu } from '../menu/menu-queries';
 import { InboxCard } from './inbox-card';
+import { InboxNotices } from './inbox-notices';
+import {
+  listSectionIds,
+  useInboxEntries,
+  useInboxSection,
+  type SectionQuery,
+} from './inbox-queries';
+import { useOpenSection } from './use-open-section';
 
 const SCREEN_PROPS = { title: 'Orders', header: 'large', width: 'wide' } as const;
 
-const SECTION_LABELS: Record<InboxSection, string> = {
+const SECTION_LABELS: Record<ChefSection, string> = {
   new: 'New',
   cooking: 'Cooking',
   later: 'Later',
@@ -52,65 +51,29 @@ const EMPTY_STATES = {
   },
 };
 
-function SoundButton(): ReactNode {
-  if (!useIsSoundBlocked()) return null;
-  return (
-    <Button
-      variant="outline"
-      size="small"
-      icon={Volume2}
-      label="Turn on sound"
-      onPress={() => void playChime()}
-    />
-  );
+interface InboxListProps {
+  entries: InboxEntry[];
+  sectionQueries: Record<ChefSection, SectionQuery>;
 }
 
-/** An engagement that has ended has no card here to carry its unread mark. */
-function PastMessageLink({ activeEngagements }: { activeEngagements: Engagement[] }): ReactNode {
-  const engagementId = [...useUnreadCounts('partner').keys()].find(
-    (unreadId) => !activeEngagements.some(({ id }) => id === unreadId),
-  );
-  if (!engagementId) return null;
-  return (
-    <Button
-      variant="outline"
-      size="small"
-      icon={MessageCircle}
-      label="New message about a past order"
-      href={`/orders/${engagementId}/messages`}
-    />
-  );
-}
-
-/** The first section that has work. The chef's own choice holds until another request arrives. */
-function useOpenSection(
-  sections: Record<InboxSection, Engagement[]>,
-): [InboxSection, (section: InboxSection) => void] {
-  const [choice, setChoice] = useState<{ section: InboxSection; seenRequestIds: string[] }>();
-  const requestIds = sections.new.map(({ id }) => id);
-  const chooseSection = (section: InboxSection): void =>
-    setChoice({ section, seenRequestIds: requestIds });
-
-  if (choice && requestIds.every((id) => choice.seenRequestIds.includes(id))) {
-    return [choice.section, chooseSection];
-  }
-  return [INBOX_SECTIONS.find((name) => sections[name].length > 0) ?? 'new', chooseSection];
-}
-
-function InboxList({ engagements }: { engagements: Engagement[] }): ReactNode {
-  const sections = groupInbox(engagements, useNow());
-  const [section, chooseSection] = useOpenSection(sections);
-  const options = INBOX_SECTIONS.map((value) => ({
+function InboxList({ entries, sectionQueries }: InboxListProps): ReactNode {
+  const [section, chooseSection] = useOpenSection(entries);
+  const countEntries = (name: ChefSection): number => listSectionIds(entries, name).length;
+  const options = CHEF_SECTIONS.map((value) => ({
     value,
     label: joinFacts([
       SECTION_LABELS[value],
-      sections[value].length > 0 && String(sections[value].length),
+      countEntries(value) > 0 && String(countEntries(value)),
     ]),
   }));
 
+  // The entries can be newer than the pages. A section that has work must not look empty meanwhile.
+  const query = sectionQueries[section];
+  const isOutdated = countEntries(section) > 0 && query.data?.pages[0]?.items.length === 0;
+
   return (
-    <List
-      items={sections[section]}
+    <PagedList
+      query={isOutdated ? { ...query, data: undefined } : query}
       getKey={(engagement) => engagement.id}
       renderItem={(engagement) => <InboxCard key={engagement.id} engagement={engagement} />}
       desktopColumnCount={2}
@@ -122,9 +85,7 @@ function InboxList({ engagements }: { engagements: Engagement[] }): ReactNode {
             value={section}
             onChange={chooseSection}
           />
-          <SoundButton />
-          <ClosedNotice />
-          <PastMessageLink activeEngagements={engagements} />
+          <InboxNotices entries={entries} />
         </>
       }
       empty={<EmptyState {...EMPTY_STATES[section]} />}
@@ -133,14 +94,20 @@ function InboxList({ engagements }: { engagements: Engagement[] }): ReactNode {
 }
 
 export function InboxScreen(): ReactNode {
-  // These load in parallel with the inbox, although only its header reads them.
+  // Every section's first page stays loaded, so that it opens at once and offline.
+  const sectionQueries = {
+    new: useInboxSection('new'),
+    cooking: useInboxSection('cooking'),
+    later: useInboxSection('later'),
+  };
+  // These load in parallel with the inbox, although only its notices read them.
   useKitchen();
   useMenu();
   useUnreadCounts('partner');
 
   return (
-    <QueryScreen query={useInbox('chef')} {...SCREEN_PROPS}>
-      {(engagements) => (
+    <QueryScreen query={useInboxEntries()} {...SCREEN_PROPS}>
+      {(entries) => (
         <Screen
           {...SCREEN_PROPS}
           isScrollable={false}
@@ -157,7 +124,7 @@ export function InboxScreen(): ReactNode {
             </Row>
           }
         >
-          <InboxList engagements={engagements} />
+          <InboxList entries={entries} sectionQueries={sectionQueries} />
         </Screen>
       )}
     </QueryScreen>

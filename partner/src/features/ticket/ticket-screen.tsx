@@ -5,7 +5,7 @@ import { Screen } from '@chef-hire/kit/ui';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { DeliveryCard } from '../deliveries/delivery-card';
-import { useActiveEngagements } from '../inbox/inbox-queries';
+import { listInboxCopies } from '../inbox/inbox-queries';
 import { ChefTicket } from './chef-ticket';
 
 function renderForRole(engagement: Engagement): ReactNode {
@@ -26,18 +26,17 @@ function renderForRole(engagement: Engagement): ReactNode {
 }
 
 /** The inbox's copy lets a ticket open at once, and offline, where its own cached copy may be older. */
-function selectNewerCopy(ownCopy?: Engagement, inboxCopy?: Engagement): Engagement | undefined {
-  if (!ownCopy || !inboxCopy) return ownCopy ?? inboxCopy;
-  return inboxCopy.sequence > ownCopy.sequence ? inboxCopy : ownCopy;
+function selectNewestCopy(id: string, ownCopy: Engagement | undefined): Engagement | undefined {
+  const copies = ownCopy ? [ownCopy, ...listInboxCopies(id)] : listInboxCopies(id);
+  return copies.sort((first, second) => second.sequence - first.sequence)[0];
 }
 
 export function TicketScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useEngagement(id);
-  const inboxCopy = useActiveEngagements().find((engagement) => engagement.id === id);
   return (
     <QueryScreen
-      query={{ ...query, data: selectNewerCopy(query.data, inboxCopy) }}
+      query={{ ...query, data: selectNewestCopy(id, query.data) }}
       title="Ticket"
       width="wide"
     >

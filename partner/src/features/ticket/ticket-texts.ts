@@ -2,20 +2,20 @@ import { formatAllergenMatch } from '@chef-hire/core/diet/allergen-matches';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
-import { getDueAt, isUnanswered } from '@chef-hire/core/tracking/schedule';
+import { getDueAt } from '@chef-hire/core/tracking/schedule';
 import { formatDeliveryWindow, formatTimestamp } from '@chef-hire/kit/engagements';
 import { formatNumber, joinFacts } from '@chef-hire/kit/format';
 
 /** "As soon as possible", "Due 7:05 PM" or "Tomorrow, 6:00 PM – 6:30 PM". */
 export function describeSchedule(engagement: Engagement, now: Date): string {
-  const { status, timeline, order, booking } = engagement;
+  const { status, deadlineAt, timeline, order, booking } = engagement;
   const timeZone = booking?.timeZone ?? order?.pickupAddress?.timeZone;
   const latestEvent = timeline.at(-1);
   if (isFinalStatus(status) && latestEvent) return `Ended ${formatTimestamp(latestEvent.at, now)}`;
   if (order?.windowStartAt) return formatDeliveryWindow(order.windowStartAt, now, timeZone);
 
   const dueAt = getDueAt(engagement);
-  if (!dueAt || (order && isUnanswered(engagement))) return 'As soon as possible';
+  if (!dueAt || (order && deadlineAt)) return 'As soon as possible';
   return `Due ${formatTimestamp(dueAt, now, timeZone)}`;
 }
 

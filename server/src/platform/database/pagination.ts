@@ -6,10 +6,14 @@ import { InvalidFieldError } from '../errors';
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
 /** `getSortKey` returns what the next query needs in order to continue after a row. */
-export function createPage<Row>(rows: Row[], getSortKey: (row: Row) => unknown): Page<Row> {
-  const items = rows.slice(0, PAGE_SIZE);
+export function createPage<Row>(
+  rows: Row[],
+  getSortKey: (row: Row) => unknown,
+  pageSize = PAGE_SIZE,
+): Page<Row> {
+  const items = rows.slice(0, pageSize);
   const lastItem = items.at(-1);
-  if (rows.length <= PAGE_SIZE || lastItem === undefined) return { items, nextCursor: null };
+  if (rows.length <= pageSize || lastItem === undefined) return { items, nextCursor: null };
   return {
     items,
     nextCursor: Buffer.from(JSON.stringify(getSortKey(lastItem))).toString('base64url'),
