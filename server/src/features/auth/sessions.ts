@@ -31,14 +31,21 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
 
 type SessionRow = Nullable<Omit<Viewer, 'isOperator'>>;
 
-/** Returns one row for each hash, in order. Its columns are null unless the session is live. */
+/**
+ * Returns one row for each hash, in order. Its columns are null unless the session is live.
+ * The limit keeps the planner from choosing a hash join, which would read the whole table.
+ */
 const selectSessions = precompileQuery(
   (_db, { tokenHashes, now }: Placeholders<{ tokenHashes: Buffer[]; now: Date }>) =>
     sql<SessionRow>`
-      select sessions.id as session_id, expires_at as session_expires_at, user_id, auth_id
+      select session.*
       from unnest((select ${tokenHashes}::bytea[])) with ordinality as tokens (hash, position)
-      left join sessions on token_hash = hash and expires_at > ${now}
-      left join users on users.id = user_id
+      left join lateral (
+        select sessions.id as session_id, expires_at as session_expires_at, user_id, auth_id
+        from sessions join users on users.id = user_id
+        where token_hash = hash and expires_at > ${now}
+        limit 1
+      ) as session on true
       order by position
     `,
 );

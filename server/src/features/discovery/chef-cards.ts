@@ -1,13 +1,8 @@
 // The casts in this file type the JSON that the SQL function refresh_chef_search writes.
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import { memoize } from '@chef-hire/core/common/memoize';
-import type { Allergen, MealTag } from '@chef-hire/core/diet/vocabulary';
 import { previewDeliveryFee } from '@chef-hire/core/discovery/delivery-preview';
-import {
-  isMealFitting,
-  type DeclaredMeal,
-  type DietaryProfile,
-} from '@chef-hire/core/discovery/meal-suitability';
+import type { DietaryProfile } from '@chef-hire/core/discovery/meal-suitability';
 import type { ChefCard, DestinationQuery } from '@chef-hire/core/discovery/schemas';
 import { getOpenState, type KitchenSchedule } from '@chef-hire/core/hours/opening';
 import { getPublicPoint } from '@chef-hire/core/orders/delivery-area';
@@ -15,6 +10,7 @@ import { computeDistanceMeters } from '@chef-hire/core/places/geometry';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
 import { getDeliveryRates } from '../../platform/settings';
+import { createFittingMealCounter } from './count-fitting-meals';
 
 export interface CardRow {
   summary: string;
@@ -36,20 +32,7 @@ interface ChefSummary extends Omit<ChefCard, DerivedField> {
   pausedUntilMs: number;
 }
 
-// These functions are keyed by the content that they read, so a result cannot go stale.
-const parseComposition = memoize((compositionJson: string): DeclaredMeal => {
-  const composition = JSON.parse(compositionJson) as [MealTag[], Allergen[], Allergen[]];
-  const [dietaryTags, containsAllergens, mayContainAllergens] = composition;
-  return { dietaryTags, containsAllergens, mayContainAllergens };
-});
-
-const parseCompositions = memoize((lines: string) =>
-  lines
-    .split('\n')
-    .filter(Boolean)
-    .map((line) => parseComposition(line)),
-);
-
+/** It is keyed by the content that it reads, so a result cannot go stale. */
 const getOpenStateOfMinute = memoize(
   (epochMinute: number, pausedUntilMs: number, scheduleJson: string) => {
     const schedule = JSON.parse(scheduleJson) as Omit<KitchenSchedule, 'pausedUntil'>;
@@ -57,14 +40,6 @@ const getOpenStateOfMinute = memoize(
     return getOpenState({ ...schedule, pausedUntil }, new Date(epochMinute * MINUTE_MS));
   },
 );
-
-function countFittingMeals(
-  mealCompositions: string,
-  profile: DietaryProfile | null,
-): number | null {
-  if (!profile) return null;
-  return parseCompositions(mealCompositions).filter((meal) => isMealFitting(meal, profile)).length;
-}
 
 /** The `chef_search` columns of a `CardRow`. The viewer's profile comes along to save a round trip. */
 export function selectCardColumns(
@@ -89,6 +64,7 @@ export function presentChefCards(
   const rates = getDeliveryRates(settings);
   const destination = lat === undefined || lng === undefined ? null : { lat, lng };
   const profile = JSON.parse(rows[0]?.viewerProfile ?? 'null') as DietaryProfile | null;
+  const countFittingMeals = profile && createFittingMealCounter(profile);
 
   return rows.map((row) => {
     const chef = JSON.parse(row.summary) as ChefSummary;
@@ -98,7 +74,7 @@ export function presentChefCards(
       distanceMeters:
         destination && Math.round(computeDistanceMeters(getPublicPoint(chef), destination)),
       deliveryFee: destination && previewDeliveryFee(chef, destination, rates),
-      fittingMealCount: countFittingMeals(row.mealCompositions, profile),
+      fittingMealCount: countFittingMeals?.(row.mealCompositions) ?? null,
       matchingDishes: row.matchingDishes?.split('\n') ?? [],
     });
   });

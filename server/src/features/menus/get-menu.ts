@@ -9,6 +9,7 @@ import type {
 } from '@chef-hire/core/menus/menu';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import { NotFoundError } from '../../platform/errors';
 
 interface MenuRow extends KitchenSchedule {
@@ -25,13 +26,8 @@ const MAX_SERVICE_DATE_LAG_DAYS = 2;
  * Reads the whole menu in one round trip. The service date depends on the chef's hours, which this
  * same query reads, so it returns the reservations of every date from `firstDate` on.
  */
-async function findMenuRow(
-  db: Database,
-  chefId: string,
-  firstDate: string,
-): Promise<MenuRow | undefined> {
-  // The query names its own keys, because CamelCasePlugin would copy every meal in order to rename them.
-  const { rows } = await sql<MenuRow>`
+const selectMenu = precompileQuery(
+  (_db, { chefId, firstDate }: Placeholders<{ chefId: string; firstDate: string }>) => sql<MenuRow>`
     select active, time_zone as "timeZone", opening_hours as "openingHours",
       days_off as "daysOff", paused_until as "pausedUntil",
       to_json(array(
@@ -57,8 +53,17 @@ async function findMenuRow(
         where chef_id = chefs.id and daily_portions is not null
       )) as reservations
     from chefs where id = ${chefId}
-  `.execute(db.withoutPlugins());
-  return rows[0];
+  `,
+);
+
+async function findMenuRow(
+  db: Database,
+  chefId: string,
+  firstDate: string,
+): Promise<MenuRow | undefined> {
+  // The query names its own keys, because CamelCasePlugin would copy every meal in order to rename them.
+  const [row] = await selectMenu(db.withoutPlugins(), { chefId, firstDate });
+  return row;
 }
 
 function getEarliestServiceDate(now: Date): string {
