@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@chef-hire/core/common/durations';
+import { MINUTE_MS, SECOND_MS } from '@chef-hire/core/common/durations';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
 import { createApiClient } from '../../support/api-client';
@@ -147,11 +147,13 @@ test.for([
   },
 );
 
-test('the deadline job declines an unanswered order without a sweep', async ({ server }) => {
+test('an order whose deadline falls between two sweeps is declined on time', async ({ server }) => {
   const parties = await createParties(server);
   const order = await placeOrder(parties);
 
-  server.clock.advanceBy(15 * MINUTE_MS);
+  server.clock.advanceBy(15 * MINUTE_MS - 20 * SECOND_MS);
+  await server.runSweeps();
+  server.clock.advanceBy(20 * SECOND_MS);
   await sql`
     select graphile_worker.reschedule_jobs(array_agg(id), run_at := now())
     from graphile_worker.jobs where task_identifier = 'expire_request'

@@ -1,7 +1,8 @@
 import type { SavedAddress, SavedAddressInput } from '@chef-hire/core/accounts/saved-address';
 import type { PostalAddress } from '@chef-hire/core/places/address';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../platform/database/connection';
-import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import type { DB } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, NotFoundError } from '../../platform/errors';
 import { resolveAddress } from '../places';
@@ -22,22 +23,16 @@ const POSTAL_COLUMNS = [
 ] as const;
 const SAVED_COLUMNS = ['id', 'label', 'isDefault', ...POSTAL_COLUMNS] as const;
 
-const selectOwnAddress = precompileQuery(
-  (db, { userId, addressId }: Placeholders<{ userId: string; addressId: string }>) =>
-    db
-      .selectFrom('addresses')
-      .select(POSTAL_COLUMNS)
-      .where('id', '=', addressId)
-      .where('userId', '=', userId),
-);
-
-export async function findAddress(
+export function selectOwnAddress(
   db: Database,
-  userId: string,
-  addressId: string,
-): Promise<PostalAddress | undefined> {
-  const [address] = await selectOwnAddress(db, { userId, addressId });
-  return address;
+  userId: Expression<string>,
+  addressId: Expression<string>,
+): SelectQueryBuilder<DB, 'addresses', PostalAddress> {
+  return db
+    .selectFrom('addresses')
+    .select(POSTAL_COLUMNS)
+    .where('id', '=', addressId)
+    .where('userId', '=', userId);
 }
 
 /** The default address first, then the newest. */

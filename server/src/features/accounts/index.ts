@@ -2,7 +2,7 @@ import type { Feature } from '../../platform/feature';
 import { registerAddressRoutes } from './address-routes';
 import { registerProfileRoutes } from './profile-routes';
 
-export { findAddress } from './addresses';
+export { selectOwnAddress } from './addresses';
 export { isEmailContact, isPhoneNumberInCountries, parseContact } from './contacts';
 export { eraseAccountData, exportAccountData } from './personal-data';
 export { sendToContact } from './send-to-contact';

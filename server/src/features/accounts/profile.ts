@@ -58,12 +58,12 @@ export async function updateProfile(
   viewer: Viewer,
   changes: Partial<ProfileInput>,
 ): Promise<Profile> {
-  const user = await lockUser(tx, viewer.userId);
+  await lockUser(tx, viewer.userId);
   const phone = changes.phone && parsePhoneNumber(changes.phone, tx.settings.countries, 'phone');
   await tx.db
     .updateTable('users')
-    .set({ ...changes, phone: phone ?? user.phone })
-    .where('id', '=', user.id)
+    .set((builder) => ({ ...changes, phone: phone ?? builder.ref('phone') }))
+    .where('id', '=', viewer.userId)
     .execute();
   return getProfile(tx.db, viewer);
 }

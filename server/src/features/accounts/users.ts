@@ -10,14 +10,17 @@ type User = Selectable<Users>;
 const lockLiveUser = precompileQuery((db, { userId }: Placeholders<{ userId: string }>) =>
   db
     .selectFrom('users')
-    .selectAll()
+    .select(['allergens', 'allergies'])
     .where('id', '=', userId)
     .where('deletedAt', 'is', null)
     .forNoKeyUpdate(),
 );
 
-/** Serializes the user's writes with each other and with account deletion. */
-export async function lockUser(tx: Transaction, userId: string): Promise<User> {
+/** Serializes the user's writes with each other and with account deletion. The allergies are those that a draft must carry. */
+export async function lockUser(
+  tx: Transaction,
+  userId: string,
+): Promise<Pick<User, 'allergens' | 'allergies'>> {
   const [user] = await lockLiveUser(tx.db, { userId });
   if (!user) throw new UnauthorizedError();
   return user;

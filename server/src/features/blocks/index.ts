@@ -1,7 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { registerBlockRoutes } from './routes';
 
-export { assertNotBlocked, isBlocked } from './check-block';
+export { isBlocked, matchBlock } from './check-block';
 export { eraseBlockData, exportBlockData } from './personal-data';
 
 export const blocksFeature: Feature = { routes: [registerBlockRoutes] };

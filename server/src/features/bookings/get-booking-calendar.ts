@@ -1,11 +1,11 @@
 import type { BookingCalendar } from '@chef-hire/core/bookings/schemas';
 import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
-import type { Chef } from '../chefs';
+import type { ChefTerms } from '../chefs';
 
 export async function getBookingCalendar(
   db: Database,
-  chef: Chef,
+  chef: ChefTerms,
   now: Date,
 ): Promise<BookingCalendar> {
   const visits = await db

@@ -6,14 +6,14 @@ import type { DraftProblem } from '@chef-hire/core/engagements/draft';
 import type { PostalAddress } from '@chef-hire/core/places/address';
 import type { Database } from '../../platform/database/connection';
 import { ConflictError } from '../../platform/errors';
-import type { Chef } from '../chefs';
+import type { ChefTerms } from '../chefs';
 import { getBookingCalendar } from './get-booking-calendar';
 
 interface BookingRequest extends Pick<
   BookingDraft,
   'startDate' | 'startMinute' | 'hours' | 'guests' | 'repeatWeeks'
 > {
-  chef: Chef;
+  chef: ChefTerms;
   venue: PostalAddress;
 }
 

@@ -1,7 +1,7 @@
 import { addTravelBuffer } from '@chef-hire/core/bookings/availability';
 import type { VisitSlot } from '@chef-hire/core/bookings/series';
 import type { Transaction } from '../../platform/database/transaction';
-import type { Chef } from '../chefs';
+import type { ChefTerms } from '../chefs';
 import { assertNoProblems, type DraftRecheck, type PayableDraft } from '../engagements';
 import { quoteBooking, type BookingTerms } from './quote-booking';
 
@@ -10,7 +10,7 @@ const RATE_NAMES = ['hourlyRate', 'minHours', 'guestFee'] as const;
 async function reserveSlots(
   { db }: Transaction,
   engagementId: string,
-  chef: Chef,
+  chef: ChefTerms,
   slots: VisitSlot[],
 ): Promise<void> {
   const visits = slots.map((slot) => ({
@@ -45,7 +45,7 @@ function listTermChanges(previous: BookingTerms, current: BookingTerms): DraftRe
 export async function recheckBooking(
   tx: Transaction,
   draft: PayableDraft,
-  chef: Chef,
+  chef: ChefTerms,
 ): Promise<DraftRecheck> {
   const booking = await tx.db
     .selectFrom('bookings')

@@ -8,6 +8,33 @@ import { NotFoundError } from '../../platform/errors';
 export type Chef = Selectable<Chefs>;
 export type ChefChanges = Updateable<Chefs>;
 
+export const CHEF_TERMS_COLUMNS = [
+  'id',
+  'userId',
+  'active',
+  'baseLat',
+  'baseLng',
+  'timeZone',
+  'daysOff',
+  'offersDelivery',
+  'deliveryRadiusMeters',
+  'minSubtotal',
+  'openingHours',
+  'pausedUntil',
+  'offersBooking',
+  'serviceRegions',
+  'hourlyRate',
+  'minHours',
+  'guestFee',
+  'includesIngredients',
+  'bookingHours',
+  'travelLimitMeters',
+  'travelBufferMinutes',
+] as const;
+
+/** What decides whether a chef takes a request, and at what price. */
+export type ChefTerms = Pick<Chef, (typeof CHEF_TERMS_COLUMNS)[number]>;
+
 export function findOwnChef(db: Database, userId: string): Promise<Chef | undefined> {
   return db.selectFrom('chefs').selectAll().where('userId', '=', userId).executeTakeFirst();
 }

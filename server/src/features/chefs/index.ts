@@ -8,6 +8,7 @@ import { registerScheduleRoutes } from './schedule-routes';
 import { SEND_COURIER_INVITATION_JOB, sendCourierInvitation } from './send-courier-invitation';
 
 export {
+  CHEF_TERMS_COLUMNS,
   findOwnChef,
   getActiveChef,
   getOwnChef,
@@ -15,6 +16,7 @@ export {
   lockChefIfActive,
   setChefRating,
   type Chef,
+  type ChefTerms,
 } from './chef-rows';
 export {
   admitChef,

@@ -9,15 +9,8 @@ import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
-import {
-  ConflictError,
-  ForbiddenError,
-  InvalidFieldError,
-  type ApiError,
-} from '../../platform/errors';
-import { findAddress, lockUser } from '../accounts';
-import { assertNotBlocked } from '../blocks';
-import { getActiveChef, type Chef } from '../chefs';
+import { ConflictError, InvalidFieldError, type ApiError } from '../../platform/errors';
+import { lockUser } from '../accounts';
 import {
   createEngagementNotFoundError,
   getEngagement,
@@ -77,32 +70,6 @@ function assertPayableTotal(total: number): void {
   if (total > MAX_TOTAL) {
     throw new InvalidFieldError('total', 'The total is too large for one payment.');
   }
-}
-
-export async function assertCanRequest(
-  db: Database,
-  customerId: string,
-  chef: Chef,
-): Promise<void> {
-  if (!chef.active) throw new ConflictError('chef_unavailable', "This chef isn't taking requests.");
-  if (chef.userId === customerId) {
-    throw new ForbiddenError("You can't order from your own kitchen.", 'own_kitchen');
-  }
-  await assertNotBlocked(db, customerId, chef.userId);
-}
-
-export async function getDraftParties(
-  db: Database,
-  customerId: string,
-  draft: { chefId: string; addressId: string },
-): Promise<{ chef: Chef; address: PostalAddress }> {
-  const [chef, address] = await Promise.all([
-    getActiveChef(db, draft.chefId),
-    findAddress(db, customerId, draft.addressId),
-  ]);
-  if (!address) throw new InvalidFieldError('addressId', 'Choose one of your saved addresses.');
-  await assertCanRequest(db, customerId, chef);
-  return { chef, address };
 }
 
 async function explainUneditableDraft(db: Database, draft: DraftFields): Promise<ApiError> {

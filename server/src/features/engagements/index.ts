@@ -3,11 +3,10 @@ import { deleteExpiredDrafts } from './drafts';
 import { registerInboxRoutes } from './inbox-routes';
 import { registerEngagementRoutes } from './routes';
 
+export { assertCanRequest, getDraftParties, lockRequestedChef } from './draft-parties';
 export {
-  assertCanRequest,
   assertNoProblems,
   createPaymentPendingError,
-  getDraftParties,
   reviseDraft,
   saveDraft,
   type DraftRecheck,

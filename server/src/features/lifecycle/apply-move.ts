@@ -12,7 +12,7 @@ import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, InvalidFieldError } from '../../platform/errors';
 import type { VisitRecord } from '../bookings';
 import { collectMoveFacts, recordStatus, type EngagementRecord } from '../engagements';
-import { EXPIRE_JOB, requestSettlement } from './jobs';
+import { requestSettlement } from './jobs';
 import { OPERATIONS_BY_KIND } from './kinds';
 import { notifyOfMove } from './move-notices';
 import { refundUnserved } from './refund-engagement';
@@ -94,13 +94,6 @@ export async function applyMove(
   await operations.followMove(tx, engagementId, action);
   notifyOfMove(tx, movedEngagement, action, actor);
 
-  if (deadlineAt) {
-    tx.enqueueJob(
-      EXPIRE_JOB,
-      { engagementId },
-      { delayMs: deadlineAt.getTime() - tx.now.getTime() },
-    );
-  }
   if (action === 'accept') await requestSettlement(tx, engagementId);
   if (!isEarlyEnd(action)) return movedEngagement;
   return refundUnserved(

@@ -10,16 +10,16 @@ import {
   releaseSlots,
   type VisitRecord,
 } from '../bookings';
-import type { Chef } from '../chefs';
+import type { ChefTerms } from '../chefs';
 import type { DraftRecheck, PayableDraft } from '../engagements';
 import { followOrderMove, recheckOrder, releasePortions } from '../orders';
 
 interface KindOperations {
-  recheckDraft(tx: Transaction, draft: PayableDraft, chef: Chef): Promise<DraftRecheck>;
+  recheckDraft(tx: Transaction, draft: PayableDraft, chef: ChefTerms): Promise<DraftRecheck>;
   /** Undoes `reserveCapacity` after a payment that did not succeed. */
   releaseCapacity(tx: Transaction, engagementId: string): Promise<void>;
   /** When the chef's time to answer starts to run. */
-  getAnswerPeriodStart(chef: Chef, now: Date): Date;
+  getAnswerPeriodStart(chef: ChefTerms, now: Date): Date;
   listVisits(db: Database, engagementId: string): Promise<VisitRecord[]>;
   followMove(tx: Transaction, engagementId: string, action: Action): Promise<void>;
 }

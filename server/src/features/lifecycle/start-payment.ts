@@ -1,7 +1,6 @@
 import { findAllergenMatches, formatAllergens } from '@chef-hire/core/diet/allergen-matches';
 import { formatMoney } from '@chef-hire/core/money/format-money';
 import type { PaymentRequest } from '@chef-hire/core/payments/card';
-import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
 import type { Card } from '../../ports/payment-provider';
@@ -11,6 +10,7 @@ import {
   createEngagementNotFoundError,
   createPaymentPendingError,
   lockEngagement,
+  lockRequestedChef,
   reviseDraft,
   type DraftRecheck,
   type EngagementRecord,
@@ -36,17 +36,6 @@ type PaymentStart =
   | { status: 'changed'; changes: DraftRecheck['changes'] };
 
 type Allergies = Pick<EngagementRecord, 'allergens' | 'allergies'>;
-
-const lockChefOfOwnEngagement = precompileQuery(
-  (db, { customerId, engagementId }: Placeholders<{ customerId: string; engagementId: string }>) =>
-    db
-      .selectFrom('engagements')
-      .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
-      .selectAll('chefs')
-      .where('engagements.id', '=', engagementId)
-      .where('customerId', '=', customerId)
-      .forNoKeyUpdate('chefs'),
-);
 
 function listChanges(
   draft: EngagementRecord,
@@ -90,9 +79,7 @@ export async function startPayment(
 ): Promise<PaymentStart> {
   const { customerId, engagementId } = command;
   const { allergens, allergies } = await lockUser(tx, customerId);
-  // Editing a draft takes the user's lock, so its chef cannot change after this read.
-  const [chef] = await lockChefOfOwnEngagement(tx.db, { customerId, engagementId });
-  if (!chef) throw createEngagementNotFoundError();
+  const chef = await lockRequestedChef(tx, customerId, engagementId);
   const draft = await lockEngagement(tx, engagementId);
   const { address, chefId } = draft;
   if (!address) throw createEngagementNotFoundError();
@@ -101,7 +88,7 @@ export async function startPayment(
   const earlierAttempts = await listAttempts(tx.db, engagementId);
   if (earlierAttempts.some(({ state }) => state === 'pending')) throw createPaymentPendingError();
   if (command.revision !== draft.revision) return { status: 'changed', changes: {} };
-  await assertCanRequest(tx.db, customerId, chef);
+  assertCanRequest(customerId, chef);
 
   const operations = OPERATIONS_BY_KIND[draft.kind];
   const recheck = await operations.recheckDraft(tx, { ...draft, address }, chef);

@@ -1,12 +1,34 @@
+import * as z from 'zod';
+import type { Context } from '../../platform/context';
 import type { Transaction } from '../../platform/database/transaction';
-import type { Notice } from './notice';
-import { SEND_PUSH_JOB } from './send-push';
-import { SEND_CONTACT_NOTICE_JOB } from './send-contact-notice';
+import type { Job } from '../../platform/jobs/job';
+import { deliverySchema, type Delivery, type Notice } from './notice';
+import { sendContactNotice } from './send-contact-notice';
+import { sendPush } from './send-push';
 
-const JOBS_BY_CHANNEL = { push: SEND_PUSH_JOB, contact: SEND_CONTACT_NOTICE_JOB };
+const SENDERS_BY_CHANNEL = { push: sendPush, contact: sendContactNotice };
 
-/** Each channel has its own job, so that retrying one never repeats another. */
+/** A push that is sent alone reports progress, and is soon out of date. */
+const MAX_PUSH_ONLY_ATTEMPTS = 5;
+
+export const SEND_NOTICE_JOB: Job<Delivery[]> = {
+  name: 'send_notice',
+  payloadSchema: z.array(deliverySchema),
+  maxAttempts: 8,
+};
+
 export function notifyUser(tx: Transaction, userId: string, notice: Notice): void {
   const { channels, ...content } = notice;
-  for (const channel of channels) tx.enqueueJob(JOBS_BY_CHANNEL[channel], { ...content, userId });
+  const job = channels.includes('contact')
+    ? SEND_NOTICE_JOB
+    : { ...SEND_NOTICE_JOB, maxAttempts: MAX_PUSH_ONLY_ATTEMPTS };
+  tx.enqueueJob(
+    job,
+    channels.map((channel) => ({ ...content, userId, channel })),
+  );
+}
+
+/** This is a batch job, so retrying one channel never repeats another. */
+export function sendNotice(context: Context, deliveries: Delivery[]): Promise<void>[] {
+  return deliveries.map((delivery) => SENDERS_BY_CHANNEL[delivery.channel](context, delivery));
 }

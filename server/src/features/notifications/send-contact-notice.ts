@@ -2,17 +2,10 @@ import { getNoticePath } from '@chef-hire/core/notifications/notice-path';
 import type { AppName } from '@chef-hire/core/notifications/schemas';
 import type { Context } from '../../platform/context';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
-import type { Job } from '../../platform/jobs/job';
 import { sendToContact } from '../accounts';
-import { addressedNoticeSchema, type AddressedNotice } from './notice';
+import type { Delivery } from './notice';
 
 const APP_BASE_PATHS: Record<AppName, string> = { customer: '', partner: '/partner' };
-
-export const SEND_CONTACT_NOTICE_JOB: Job<AddressedNotice> = {
-  name: 'send_contact_notice',
-  payloadSchema: addressedNoticeSchema,
-  maxAttempts: 8,
-};
 
 const selectContact = precompileQuery((db, { userId }: Placeholders<{ userId: string }>) =>
   db.selectFrom('users').select('authId').where('id', '=', userId),
@@ -21,7 +14,7 @@ const selectContact = precompileQuery((db, { userId }: Placeholders<{ userId: st
 /** A deleted account gets nothing. */
 export async function sendContactNotice(
   context: Context,
-  { userId, app, title, body, data }: AddressedNotice,
+  { userId, app, title, body, data }: Delivery,
 ): Promise<void> {
   const [user] = await selectContact(context.db, { userId });
   if (!user?.authId) return;

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import * as z from 'zod';
 import type { Context } from '../../platform/context';
-import { insertJobs, type Job } from '../../platform/jobs/job';
+import { createJobRequest, insertJobs, type Job } from '../../platform/jobs/job';
 import type { PushFailure } from '../../ports/push-sender';
-import { addressedNoticeSchema, type AddressedNotice } from './notice';
+import type { Delivery } from './notice';
 import { deletePushToken, listPushTokens } from './push-tokens';
 
 /** Expo has receipts ready after 15 minutes, and discards them after 24 hours. */
@@ -13,12 +13,6 @@ const receiptCheckSchema = z.object({
   tickets: z.array(z.object({ receiptId: z.string(), tokenId: z.string() })),
 });
 type ReceiptCheck = z.infer<typeof receiptCheckSchema>;
-
-export const SEND_PUSH_JOB: Job<AddressedNotice> = {
-  name: 'send_push',
-  payloadSchema: addressedNoticeSchema,
-  maxAttempts: 5,
-};
 
 export const CHECK_PUSH_RECEIPTS_JOB: Job<ReceiptCheck> = {
   name: 'check_push_receipts',
@@ -35,8 +29,10 @@ async function handlePushFailure(
   if (failure.isTokenDead) await deletePushToken(db, tokenId);
 }
 
-export async function sendPush(context: Context, notice: AddressedNotice): Promise<void> {
-  const { userId, app, title, body, data } = notice;
+export async function sendPush(
+  context: Context,
+  { userId, app, title, body, data }: Delivery,
+): Promise<void> {
   const tokens = await listPushTokens(context, userId, app);
   if (tokens.length === 0) return;
 
@@ -54,9 +50,8 @@ export async function sendPush(context: Context, notice: AddressedNotice): Promi
   }
   if (acceptedTickets.length === 0) return;
 
-  const { name, maxAttempts } = CHECK_PUSH_RECEIPTS_JOB;
   await insertJobs(context.db, [
-    { name, maxAttempts, payload: { tickets: acceptedTickets }, delayMs: RECEIPT_DELAY_MS },
+    createJobRequest(CHECK_PUSH_RECEIPTS_JOB, { tickets: acceptedTickets }, RECEIPT_DELAY_MS),
   ]);
 }
 

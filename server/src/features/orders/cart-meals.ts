@@ -6,7 +6,7 @@ import { sql, type NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
-import type { Chef } from '../chefs';
+import type { ChefTerms } from '../chefs';
 
 /** A meal that is on sale, with what the cart and other orders need of it. */
 export interface CartMeal {
@@ -62,7 +62,7 @@ const selectMealsOnSale = precompileQuery((db, filter: Placeholders<MealFilter>)
 
 export async function listCartMeals(
   db: Database,
-  chef: Chef,
+  chef: ChefTerms,
   lines: OrderLineInput[],
   now: Date,
 ): Promise<CartMeal[]> {

@@ -11,11 +11,11 @@ import type { Travel } from '@chef-hire/core/orders/travel';
 import type { Point } from '@chef-hire/core/places/geometry';
 import type { Transaction } from '../../platform/database/transaction';
 import { getDeliveryRates } from '../../platform/settings';
-import type { Chef } from '../chefs';
+import type { ChefTerms } from '../chefs';
 import { listCartMeals, type CartMeal } from './cart-meals';
 
 interface Cart {
-  chef: Chef;
+  chef: ChefTerms;
   destination: Point;
   travel: Travel;
   lines: OrderLineInput[];

@@ -5,7 +5,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
 import { NotFoundError } from '../../platform/errors';
-import type { Chef } from '../chefs';
+import type { ChefTerms } from '../chefs';
 import { assertNoProblems, type DraftRecheck, type PayableDraft } from '../engagements';
 import { listCartProblems } from './cart-problems';
 import { priceCart, type LineSnapshot, type PricedCart } from './price-cart';
@@ -26,23 +26,42 @@ function listLineChanges(
   return changes;
 }
 
+interface Reservation {
+  engagementId: string;
+  serviceDate: string;
+  prepMinutes: number;
+  mealIds: string[];
+  quantities: number[];
+}
+
+/** The day and the prep time can differ from the draft's, and need no consent. */
+const insertReservation = precompileQuery(
+  (
+    _db,
+    { engagementId, serviceDate, prepMinutes, mealIds, quantities }: Placeholders<Reservation>,
+  ) => sql`
+    with updated_order as (
+      update orders set service_date = ${serviceDate}, prep_minutes = ${prepMinutes}
+      where engagement_id = ${engagementId} returning engagement_id, service_date
+    )
+    insert into portion_reservations (engagement_id, service_date, meal_id, quantity)
+    select * from updated_order, unnest((select ${mealIds}::uuid[]), (select ${quantities}::integer[]))
+  `,
+);
+
 /** Meals without a daily limit are reserved too, so that a limit which the chef sets later counts them. */
 async function reservePortions(
   { db }: Transaction,
   engagementId: string,
   { meals, serviceDate, timing }: PricedCart,
 ): Promise<void> {
-  const mealIds = meals.map(({ id }) => id);
-  const quantities = meals.map(({ cartQuantity }) => cartQuantity);
-  // The day and the prep time can differ from the draft's, and need no consent.
-  await sql`
-    with updated_order as (
-      update orders set service_date = ${serviceDate}, prep_minutes = ${timing.prepMinutes}
-      where engagement_id = ${engagementId} returning engagement_id, service_date
-    )
-    insert into portion_reservations (engagement_id, service_date, meal_id, quantity)
-    select * from updated_order, unnest(${mealIds}::uuid[], ${quantities}::integer[])
-  `.execute(db);
+  await insertReservation(db, {
+    engagementId,
+    serviceDate,
+    prepMinutes: timing.prepMinutes,
+    mealIds: meals.map(({ id }) => id),
+    quantities: meals.map(({ cartQuantity }) => cartQuantity),
+  });
 }
 
 const selectSeenOrder = precompileQuery(
@@ -69,7 +88,7 @@ const selectSeenOrder = precompileQuery(
 export async function recheckOrder(
   tx: Transaction,
   draft: PayableDraft,
-  chef: Chef,
+  chef: ChefTerms,
 ): Promise<DraftRecheck> {
   const [seenOrder] = await selectSeenOrder(tx.db, { engagementId: draft.id });
   if (!seenOrder) throw new NotFoundError('order');

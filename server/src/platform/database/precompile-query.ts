@@ -16,7 +16,7 @@ class Placeholder {
 
 /**
  * Builds a query's SQL once for each set of value names, instead of on every call. It is for the hot
- * paths (sessions, search, the orders list and checkout), where building a query takes longer than
+ * paths (sessions, search, menus, orders and their moves), where building a query takes longer than
  * running it. A value of `undefined` is sent as null.
  */
 export function precompileQuery<Values extends object, Row>(

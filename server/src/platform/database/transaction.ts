@@ -1,6 +1,6 @@
 import type { LiveEvent } from '@chef-hire/core/common/live-events';
 import type { Context } from '../context';
-import { insertJobs, type Job, type JobRequest } from '../jobs/job';
+import { createJobRequest, insertJobs, type Job, type JobRequest } from '../jobs/job';
 import type { Settings } from '../settings';
 import type { Database } from './connection';
 
@@ -10,11 +10,7 @@ export interface Transaction {
   now: Date;
   settings: Settings;
   /** The job is committed with the transaction. */
-  enqueueJob<Payload extends object>(
-    job: Job<Payload>,
-    payload: Payload,
-    options?: { delayMs: number },
-  ): void;
+  enqueueJob<Payload extends object>(job: Job<Payload>, payload: Payload): void;
   /** The event is sent after the commit. */
   publishEvent(userIds: string[], event: LiveEvent): void;
 }
@@ -31,13 +27,8 @@ export async function runTransaction<Result>(
       db,
       now: context.clock.now(),
       settings: context.settings,
-      enqueueJob(job, payload, options) {
-        jobRequests.push({
-          name: job.name,
-          maxAttempts: job.maxAttempts,
-          payload,
-          delayMs: options?.delayMs ?? 0,
-        });
+      enqueueJob(job, payload) {
+        jobRequests.push(createJobRequest(job, payload));
       },
       publishEvent(userIds, event) {
         publications.push({ userIds, event });

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@chef-hire/core/common/durations';
 import type { Context } from '../context';
 
-const DEFAULT_INTERVAL_MS = 30 * SECOND_MS;
+export const SWEEP_INTERVAL_MS = 30 * SECOND_MS;
 const CONCURRENT_ROW_COUNT = 4;
 
 /** Finds overdue work in the database and does it. Every server runs every sweep, so a sweep must tolerate overlap. */
@@ -35,7 +35,7 @@ export async function processEach<Row>(
 export function startSweeper(
   context: Context,
   sweeps: Sweep[],
-  intervalMs = DEFAULT_INTERVAL_MS,
+  intervalMs = SWEEP_INTERVAL_MS,
 ): Sweeper {
   const activeRuns = new Map<Sweep, Promise<void>>();
 
