@@ -156,7 +156,7 @@ describe("a chef who assigns a guess at the customer's contact as the courier", 
 
     await assignContact(chef, id, customer.contact);
 
-    expect((await customer.get('/api/engagements/inbox?role=courier')).items).toEqual([]);
+    expect((await customer.get('/api/engagements/inbox?section=deliveries')).items).toEqual([]);
   });
 });
 

@@ -20,9 +20,11 @@ export function matchParty(
     case 'chef':
       return sql`engagements.chef_id = (select id from chefs where user_id = ${userId})`;
     case 'courier':
-      return sql`engagements.customer_id <> ${userId} and engagements.id in (
-        select engagement_id from orders join couriers on couriers.id = orders.courier_id
-        where couriers.auth_id = (select auth_id from users where id = ${userId})
+      // Matching the chef too lets an index find the active deliveries without reading past ones.
+      return sql`engagements.customer_id <> ${userId} and (
+        engagements.chef_id, (select courier_id from orders where engagement_id = engagements.id)
+      ) in (
+        select chef_id, id from couriers where auth_id = (select auth_id from users where id = ${userId})
       )`;
   }
 }

@@ -49,7 +49,6 @@ export function selectChefInbox({ userId, now }: Placeholders<InboxOwner>): RawB
   )`;
 }
 
-/** Starts from the active orders of the courier's chefs, so that past deliveries are never read. */
 export function selectCourierInbox({ userId }: Placeholders<InboxOwner>): RawBuilder<InboxRow> {
   return sql`(
     select
@@ -59,10 +58,7 @@ export function selectCourierInbox({ userId }: Placeholders<InboxOwner>): RawBui
       status = 'out_for_delivery' as is_viewer_delivering,
       false as is_with_courier,
       coalesce((select eta_at from orders where engagement_id = engagements.id), paid_at) as due_at
-    from couriers
-    join engagements on engagements.chef_id = couriers.chef_id
-    where couriers.auth_id = (select auth_id from users where id = ${userId})
-      and ${IS_ACTIVE_ENGAGEMENT} and kind = 'order'
-      and couriers.id = (select courier_id from orders where engagement_id = engagements.id)
+    from engagements
+    where ${matchParty(userId, 'courier')} and ${IS_ACTIVE_ENGAGEMENT} and kind = 'order'
   )`;
 }
