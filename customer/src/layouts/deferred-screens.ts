@@ -10,7 +10,6 @@ export { CheckoutScreen } from '../features/checkout/checkout-screen';
 export { FavouritesScreen } from '../features/favourites/favourites-screen';
 export { ReceiptScreen } from '../features/orders/receipt-screen';
 export { EditProfileScreen } from '../features/profile/edit-profile-screen';
-export { ProfileScreen } from '../features/profile/profile-screen';
 export { WelcomeScreen } from '../features/profile/welcome-screen';
 export { ChefReviewsScreen } from '../features/reviews/chef-reviews-screen';
 export { TrackingScreen } from '../features/tracking/tracking-screen';

@@ -9,6 +9,7 @@ export function MainTabs(): ReactNode {
   const unreadCounts = useUnreadCounts();
   return (
     <TabLayout
+      isPreloaded
       tabs={[
         { name: 'index', label: 'Discover', icon: Compass },
         { name: 'orders', label: 'Orders', icon: ReceiptText, badgeCount: unreadCounts.size },

@@ -12,7 +12,6 @@ import {
   Text,
   Touchable,
   useIsDesktop,
-  useOptimisticSelection,
 } from '../ui';
 
 /** Five labels must fit side by side on a 320-point screen. */
@@ -82,10 +81,15 @@ export function TabBar({
 }: BottomTabBarProps & { tabs: TabDefinition[] }): ReactNode {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
-  const [selectedName, selectTab] = useOptimisticSelection(
-    state.routes[state.index]?.name,
-    (name) => navigation.navigate(name),
-  );
+  const selectedName = state.routes[state.index]?.name;
+
+  function selectTab(name: string): void {
+    // A list scrolls to its top on this event, if its tab is already selected.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="navigation"

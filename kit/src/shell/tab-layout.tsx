@@ -1,35 +1,45 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useNavigationState } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Stack, useIsDesktop } from '../ui';
+import { IsLaidOutContext, TabPanel, useIsDesktop } from '../ui';
 import { TabBar, type TabDefinition } from './tab-bar';
 
 function TabScene({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const isDesktop = useIsDesktop();
   const isSelected = useNavigationState((state) => state.routes[state.index]?.key === routeKey);
-  // On the web an unselected tab stays in the document, where the Tab key would reach its controls.
-  const isHidden = Platform.OS === 'web' && !isSelected;
+  const sceneInsets = useMemo(
+    () => (isDesktop ? { ...insets, left: 0 } : { ...insets, bottom: 0 }),
+    [insets, isDesktop],
+  );
   return (
-    <SafeAreaInsetsContext value={isDesktop ? { ...insets, left: 0 } : { ...insets, bottom: 0 }}>
-      <Stack grow style={isHidden && { display: 'none' }}>
+    <SafeAreaInsetsContext value={sceneInsets}>
+      <TabPanel grow isSelected={isSelected}>
         {children}
-      </Stack>
+      </TabPanel>
     </SafeAreaInsetsContext>
   );
 }
 
+interface TabLayoutProps {
+  tabs: TabDefinition[];
+  /** Renders every route in the background, rather than when it is first selected. */
+  isPreloaded?: boolean;
+}
+
 /** A route that is missing from `tabs` has no button, but its address still opens. */
-export function TabLayout({ tabs }: { tabs: TabDefinition[] }): ReactNode {
-  const isDesktop = useIsDesktop();
+export function TabLayout({ tabs, isPreloaded = false }: TabLayoutProps): ReactNode {
+  const tabBarPosition = useIsDesktop() ? 'left' : 'bottom';
   return (
-    <Tabs
-      backBehavior="history"
-      screenOptions={{ headerShown: false, tabBarPosition: isDesktop ? 'left' : 'bottom' }}
-      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
-      tabBar={(props) => <TabBar tabs={tabs} {...props} />}
-    />
+    <IsLaidOutContext value={useIsFocused()}>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false, lazy: !isPreloaded, tabBarPosition }}
+        screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
+        tabBar={(props) => <TabBar tabs={tabs} {...props} />}
+      />
+    </IsLaidOutContext>
   );
 }

@@ -19,7 +19,6 @@ export { SearchField, TextField, type TextFieldProps } from './controls/text-fie
 export { TextLink } from './controls/text-link';
 export { Checkbox, RadioRow, SwitchRow, type ToggleProps } from './controls/toggles';
 export { Touchable } from './controls/touchable';
-export { useOptimisticSelection } from './controls/use-optimistic-selection';
 export { announceMessage, clearAnnouncement } from './feedback/announce-message';
 export { EmptyState, ErrorState } from './feedback/empty-state';
 export { LiveRegion } from './feedback/live-region';
@@ -35,6 +34,8 @@ export { showErrorToast, showToast } from './overlays/toast';
 export { List, type ListProps, type ListRef } from './screen/list';
 export { ActionBar, Screen, type ScreenProps } from './screen/screen';
 export { navigateBack } from './screen/screen-header';
+export { TabPanel } from './screen/tab-panel';
+export { IsLaidOutContext } from './screen/use-is-laid-out';
 export { Heading, Text } from './text';
 export {
   createThemedStyles,

@@ -4,7 +4,6 @@ import { Text } from '../text';
 import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../theme';
 import type { OptionValue, SingleChoiceProps } from './option';
 import { Touchable } from './touchable';
-import { useOptimisticSelection } from './use-optimistic-selection';
 
 interface TabListProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   styles: Record<'list' | 'tab' | 'selectedTab', ViewStyle>;
@@ -17,17 +16,16 @@ function TabList<Value extends OptionValue>({
   onChange,
   styles,
 }: TabListProps<Value>): ReactNode {
-  const [selectedValue, selectValue] = useOptimisticSelection(value, onChange);
   return (
     <View role="tablist" aria-label={label} style={styles.list}>
       {options.map((option) => {
-        const isSelected = option.value === selectedValue;
+        const isSelected = option.value === value;
         return (
           <Touchable
             key={String(option.value)}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => selectValue(option.value)}
+            onPress={() => onChange(option.value)}
             style={[TAB_LAYOUT, styles.tab, isSelected && styles.selectedTab]}
           >
             <Text bold={isSelected} align="center">

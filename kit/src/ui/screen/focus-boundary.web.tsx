@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { Activity, useEffect, useState, type ReactNode } from 'react';
+import { useIsLaidOut } from './use-is-laid-out';
 
 function EffectProbe({ onChange }: { onChange: (areEffectsActive: boolean) => void }): ReactNode {
   useEffect(() => {
@@ -14,15 +14,15 @@ function EffectProbe({ onChange }: { onChange: (areEffectsActive: boolean) => vo
  * FlashList would measure each row as zero and so mount every row.
  */
 export function FocusBoundary({ children }: { children: ReactNode }): ReactNode {
-  const isFocused = useIsFocused();
-  const [areEffectsActive, setAreEffectsActive] = useState(isFocused);
+  const isLaidOut = useIsLaidOut();
+  const [areEffectsActive, setAreEffectsActive] = useState(isLaidOut);
 
   // A FlashList whose effects are suspended throws if its items shrink, so its props are frozen too.
   const [shownChildren, setShownChildren] = useState(children);
-  if (isFocused && areEffectsActive && shownChildren !== children) setShownChildren(children);
+  if (isLaidOut && areEffectsActive && shownChildren !== children) setShownChildren(children);
 
   return (
-    <Activity mode={isFocused ? 'visible' : 'hidden'}>
+    <Activity mode={isLaidOut ? 'visible' : 'hidden'}>
       {shownChildren}
       <EffectProbe onChange={setAreEffectsActive} />
     </Activity>

@@ -1,3 +1,1 @@
-import { deferScreen } from '../../../layouts/defer-screen';
-
-export default deferScreen((screens) => screens.ProfileScreen);
+export { ProfileScreen as default } from '../../../features/profile/profile-screen';
