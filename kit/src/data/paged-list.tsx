@@ -5,6 +5,7 @@ import { useIsOnline } from './online-state';
 import { getUsableData, QueryFallback, type QueryState } from './query-view';
 
 interface PagedQueryState<Item> extends QueryState<{ pages: { items: Item[] }[] }> {
+  isPlaceholderData: boolean;
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
@@ -13,7 +14,7 @@ interface PagedQueryState<Item> extends QueryState<{ pages: { items: Item[] }[] 
 
 interface PagedListProps<Item> extends Omit<
   ListProps<Item>,
-  'items' | 'onEndReached' | 'onRefresh'
+  'items' | 'isOutdated' | 'onEndReached' | 'onRefresh'
 > {
   query: PagedQueryState<Item>;
   skeleton?: ReactNode;
@@ -45,7 +46,14 @@ export function PagedList<Item>({
     <List
       {...listProps}
       items={data?.pages.flatMap((page) => page.items) ?? []}
-      empty={data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      isOutdated={query.isPlaceholderData}
+      empty={
+        data && !query.isPlaceholderData ? (
+          empty
+        ) : (
+          <QueryFallback query={query} skeleton={skeleton} />
+        )
+      }
       footer={
         <>
           {query.isFetchingNextPage && <Spinner label="Loading more" />}

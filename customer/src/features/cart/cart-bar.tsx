@@ -3,13 +3,18 @@ import { countPortions } from '@chef-hire/core/orders/cart-lines';
 import { computeSubtotal } from '@chef-hire/core/orders/totals';
 import { useMoneyFormatter } from '@chef-hire/kit/data';
 import { ActionBar, Button } from '@chef-hire/kit/ui';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useMenu } from '../chef-profile/chef-queries';
 import { useCart, type Cart } from './cart-store';
 
-function CartButton({ cart }: { cart: Cart }): ReactNode {
+interface CartBarProps {
+  /** The chef whose menu the screen has already fetched. */
+  openChefId?: string;
+}
+
+function CartButton({ cart, openChefId }: CartBarProps & { cart: Cart }): ReactNode {
   const formatAmount = useMoneyFormatter();
-  const menu = useMenu(cart.chef.id).data;
+  const menu = useMenu(cart.chef.id, { refetchOnMount: cart.chef.id !== openChefId }).data;
   const pricedLines = menu ? listPricedLines(listCartItems(cart.lines, menu)) : cart.lines;
   return (
     <Button
@@ -21,8 +26,7 @@ function CartButton({ cart }: { cart: Cart }): ReactNode {
 }
 
 /** Renders nothing while the cart is empty. */
-export function CartBar(): ReactNode {
-  // The pressed meal's stepper is painted before the bar renders.
-  const cart = useDeferredValue(useCart());
-  return <ActionBar>{cart && <CartButton cart={cart} />}</ActionBar>;
+export function CartBar({ openChefId }: CartBarProps): ReactNode {
+  const cart = useCart();
+  return <ActionBar>{cart && <CartButton cart={cart} openChefId={openChefId} />}</ActionBar>;
 }

@@ -10,6 +10,14 @@ export function useChef(id: string): UseQueryResult<ChefProfile, ErrorBody> {
   return api.useQuery('get', '/api/chefs/{id}', { params: { path: { id } } }, QUERY_OPTIONS);
 }
 
-export function useMenu(id: string): UseQueryResult<Menu, ErrorBody> {
-  return api.useQuery('get', '/api/chefs/{id}/menu', { params: { path: { id } } }, QUERY_OPTIONS);
+export function useMenu(
+  id: string,
+  { refetchOnMount = true } = {},
+): UseQueryResult<Menu, ErrorBody> {
+  return api.useQuery(
+    'get',
+    '/api/chefs/{id}/menu',
+    { params: { path: { id } } },
+    { ...QUERY_OPTIONS, refetchOnMount },
+  );
 }

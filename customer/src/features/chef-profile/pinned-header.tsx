@@ -1,28 +1,31 @@
-import { createThemedStyles, MIN_TOUCH_SIZE, SCREEN_PADDING, Text } from '@chef-hire/kit/ui';
+import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
+import { createThemedStyles, Heading, MIN_TOUCH_SIZE, SCREEN_PADDING } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useProfileTab } from './profile-frame';
 
 export const TITLE_BAR_HEIGHT = 64;
 const BUTTON_SLOT_WIDTH = MIN_TOUCH_SIZE + 8;
 
 interface PinnedHeaderProps {
-  title: string;
-  children: ReactNode;
+  chef: ChefProfile;
+  categoryChips: ReactNode;
 }
 
 /** Lies under the screen's floating buttons once the cover photo has scrolled away. */
-export function PinnedHeader({ title, children }: PinnedHeaderProps): ReactNode {
+export function PinnedHeader({ chef, categoryChips }: PinnedHeaderProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const tab = useProfileTab(chef);
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
       <View style={styles.titleBar}>
-        <Text bold size="large" numberOfLines={1}>
-          {title}
-        </Text>
+        <Heading aria-hidden numberOfLines={1}>
+          {chef.displayName}
+        </Heading>
       </View>
-      {children}
+      {tab === 'menu' && categoryChips}
     </View>
   );
 }

@@ -1,59 +1,35 @@
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { hasRestrictions } from '@chef-hire/core/discovery/meal-suitability';
 import { QueryView } from '@chef-hire/kit/data';
-import { Columns, createOptions, List, Section, Stack, SwitchRow, Tabs } from '@chef-hire/kit/ui';
-import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
-import { BookingTab } from '../booking/booking-tab';
+import { List, SwitchRow } from '@chef-hire/kit/ui';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { CategoryChips } from '../menu/category-chips';
 import { EmptyMenu } from '../menu/empty-menu';
 import { MealSheet } from '../menu/meal-sheet';
-import { MenuRowView } from '../menu/menu-row-view';
+import { MENU_COLUMN_COUNT, MenuRowView } from '../menu/menu-row-view';
 import { buildMenuRows } from '../menu/menu-rows';
+import { MenuSkeleton } from '../menu/menu-skeleton';
 import { useDietaryProfile } from '../menu/use-dietary-profile';
-import { ChefDetails } from './chef-details';
-import { ChefHero } from './chef-hero';
-import type { useMenu } from './chef-queries';
-import { ChefSummary } from './chef-summary';
-import { LatestReviews } from './latest-reviews';
+import { useMenu } from './chef-queries';
 import { PinnedHeader } from './pinned-header';
+import { ProfileFrame } from './profile-frame';
+import { DeliveryTerms } from './service-terms';
 import { useProfileScroll } from './use-profile-scroll';
 
-const TAB_OPTIONS = createOptions(['menu', 'book'], { menu: 'Menu', book: 'Book this chef' });
-
-interface ProfileListProps {
-  chef: ChefProfile;
-  menuQuery: ReturnType<typeof useMenu>;
-  tab: 'menu' | 'book';
-}
-
-function ProfileFooter({ chef }: { chef: ChefProfile }): ReactNode {
-  return (
-    <Stack paddingVertical={16}>
-      <Columns
-        left={
-          <Section title="About the chef">
-            <ChefDetails chef={chef} />
-          </Section>
-        }
-        right={<LatestReviews chefId={chef.id} />}
-      />
-    </Stack>
-  );
-}
-
 /** The whole profile scrolls as one virtualised list, whose rows are the menu. */
-export function ProfileList({ chef, menuQuery, tab }: ProfileListProps): ReactNode {
+export const ProfileList = memo(function ProfileList({ chef }: { chef: ChefProfile }): ReactNode {
+  const menuQuery = useMenu(chef.id);
   const profile = useDietaryProfile();
   const [isHidingExcluded, setIsHidingExcluded] = useState(false);
   const [openMealId, setOpenMealId] = useState<string | null>(null);
 
-  const menu = tab === 'menu' && chef.offersDelivery ? menuQuery.data : undefined;
+  const menu = chef.offersDelivery ? menuQuery.data : undefined;
   const rows = useMemo(
     () => buildMenuRows(menu?.categories ?? [], isHidingExcluded ? profile : null),
     [menu, isHidingExcluded, profile],
   );
   const openRow = rows.find(({ id }) => id === openMealId);
+  const canHideMeals = hasRestrictions(profile) && (rows.length > 0 || isHidingExcluded);
 
   const { listRef, isTitlePinned, pinnedCategoryId, handleScroll, scrollToCategory } =
     useProfileScroll(rows);
@@ -69,24 +45,16 @@ export function ProfileList({ chef, menuQuery, tab }: ProfileListProps): ReactNo
         getKey={(row) => row.id}
         getItemType={(row) => row.kind}
         renderItem={(row) => <MenuRowView row={row} chef={chef} onOpenMeal={setOpenMealId} />}
-        desktopColumnCount={2}
+        desktopColumnCount={MENU_COLUMN_COUNT}
         overrideItemLayout={(layout, row, _index, columnCount) => {
           layout.span = row.kind === 'category' ? columnCount : 1;
         }}
         onScroll={handleScroll}
-        hero={<ChefHero chef={chef} />}
+        renderFrame={(content) => <ProfileFrame chef={chef} menu={content} />}
         header={
           <>
-            <ChefSummary chef={chef} isBooking={tab === 'book'} />
-            {chef.offersDelivery && chef.offersBooking && (
-              <Tabs
-                label="Service"
-                options={TAB_OPTIONS}
-                value={tab}
-                onChange={(nextTab) => router.setParams({ tab: nextTab })}
-              />
-            )}
-            {menu && hasRestrictions(profile) && (
+            {chef.offersDelivery && <DeliveryTerms chef={chef} />}
+            {canHideMeals && (
               <SwitchRow
                 label="Hide what I can't eat"
                 value={isHidingExcluded}
@@ -97,24 +65,17 @@ export function ProfileList({ chef, menuQuery, tab }: ProfileListProps): ReactNo
           </>
         }
         empty={
-          tab === 'book' ? (
-            <BookingTab chef={chef} />
-          ) : (
-            <QueryView query={menuQuery}>
-              {() => <EmptyMenu isFiltered={isHidingExcluded} />}
-            </QueryView>
-          )
+          <QueryView query={menuQuery} skeleton={<MenuSkeleton />}>
+            {() => <EmptyMenu isFiltered={isHidingExcluded} />}
+          </QueryView>
         }
-        footer={<ProfileFooter chef={chef} />}
       />
       {isTitlePinned && (
-        <PinnedHeader title={chef.displayName}>
-          {pinnedCategoryId !== null && categoryChips}
-        </PinnedHeader>
+        <PinnedHeader chef={chef} categoryChips={pinnedCategoryId !== null && categoryChips} />
       )}
       {openRow?.kind === 'meal' && (
         <MealSheet chef={chef} meal={openRow.meal} onClose={() => setOpenMealId(null)} />
       )}
     </>
   );
-}
+});

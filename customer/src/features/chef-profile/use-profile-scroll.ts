@@ -14,7 +14,7 @@ const CATEGORY_LOOKAHEAD = 24;
 interface ProfileScroll {
   listRef: RefObject<ListRef<MenuRow> | null>;
   isTitlePinned: boolean;
-  /** The category under the pinned bars. Null until the menu has scrolled up to them. */
+  /** The category under the pinned bars. Null while the menu is not under them. */
   pinnedCategoryId: string | null;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   scrollToCategory: (categoryId: string) => void;
@@ -30,6 +30,9 @@ export function useProfileScroll(rows: MenuRow[]): ProfileScroll {
     const list = listRef.current;
     if (!list) return null;
     const menuOffset = scrollOffset + pinnedHeight + CATEGORY_LOOKAHEAD - list.getFirstItemOffset();
+    const lastRow = list.getLayout(rows.length - 1);
+    if (lastRow && lastRow.y + lastRow.height < menuOffset) return null;
+
     const passedHeadings = rows.filter(
       (row, index) =>
         row.kind === 'category' && (list.getLayout(index)?.y ?? Infinity) <= menuOffset,

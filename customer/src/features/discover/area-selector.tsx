@@ -2,13 +2,17 @@ import { Heading, Icon, Row, Sheet, Stack, Text, Touchable } from '@chef-hire/ki
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { AreaPicker } from './area-picker';
-import type { Area } from './area-store';
 
-export function AreaSelector({ area }: { area: Area | undefined }): ReactNode {
+interface AreaSelectorProps {
+  /** Undefined while the area loads. */
+  label: string | undefined;
+  isRegion: boolean;
+}
+
+export function AreaSelector({ label = 'Finding you…', isRegion }: AreaSelectorProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
-  const preposition = area?.region ? 'Across' : 'Near';
-  const label = area?.label ?? 'Finding you…';
+  const preposition = isRegion ? 'Across' : 'Near';
 
   return (
     <Stack grow>

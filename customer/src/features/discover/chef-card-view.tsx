@@ -3,19 +3,7 @@ import type { ChefCard, SearchMode } from '@chef-hire/core/discovery/schemas';
 import { getPhotoUrl, useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatDistance, formatOpenState, joinFacts } from '@chef-hire/kit/format';
 import { ChefAvatar } from '@chef-hire/kit/photos';
-import {
-  Badge,
-  Card,
-  Heading,
-  Icon,
-  Photo,
-  Rating,
-  Row,
-  SkeletonCards,
-  Stack,
-  Text,
-  useIsDesktop,
-} from '@chef-hire/kit/ui';
+import { Badge, Card, Heading, Icon, Photo, Rating, Row, Stack, Text } from '@chef-hire/kit/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -25,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 /** On a desktop. */
 export const CHEF_COLUMN_COUNT = 3;
+export const COVER_ASPECT_RATIO = 2.1;
 const AVATAR_SIZE = 56;
 
 interface ChefCardViewProps {
@@ -60,7 +49,7 @@ function DeliveryBadges({ chef }: { chef: ChefCard }): ReactNode {
         tone={openState.isOpen ? 'neutral' : 'caution'}
         label={formatOpenState(openState)}
       />
-      {fittingMealCount !== null && (
+      {fittingMealCount !== null && mealCount > 0 && (
         <Badge
           icon={Leaf}
           tone={fittingMealCount > 0 ? 'good' : 'caution'}
@@ -82,7 +71,7 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
       <Photo
         uri={getPhotoUrl(chef.coverPhotoId, 'card')}
         seed={chef.id}
-        aspectRatio={2.4}
+        aspectRatio={COVER_ASPECT_RATIO}
         isRounded={false}
       />
       <Stack gap={4} padding={12}>
@@ -93,9 +82,11 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
           <Heading numberOfLines={2}>{chef.displayName}</Heading>
           {chef.isVerified && <Badge icon={BadgeCheck} tone="good" label="Verified" />}
         </Row>
-        <Text size="small" color="muted" numberOfLines={1}>
-          {joinFacts(chef.specialties)}
-        </Text>
+        {chef.specialties.length > 0 && (
+          <Text size="small" color="muted" numberOfLines={1}>
+            {joinFacts(chef.specialties)}
+          </Text>
+        )}
         <Row wrap gap={4}>
           <Rating average={chef.ratingAvg} count={chef.ratingCount} emptyLabel="New" />
           {facts !== '' && (
@@ -112,27 +103,14 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
             </Text>
           </Row>
         )}
-        {mode === 'delivery' && <DeliveryBadges chef={chef} />}
       </Stack>
+      {mode === 'delivery' && <DeliveryBadges chef={chef} />}
     </Card>
   );
 });
 
-export function ChefCardSkeletons(): ReactNode {
-  const columnCount = useIsDesktop() ? CHEF_COLUMN_COUNT : 1;
-  return (
-    <Row gap={16}>
-      {Array.from({ length: columnCount }, (_, index) => (
-        <Stack key={index} grow>
-          <SkeletonCards photoHeight={132} />
-        </Stack>
-      ))}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   avatar: { position: 'absolute', top: -AVATAR_SIZE * 0.6, end: 12 },
   title: { paddingEnd: AVATAR_SIZE, rowGap: 2 },
-  badges: { paddingTop: 4 },
+  badges: { position: 'absolute', top: 0, start: 0, padding: 8 },
 });

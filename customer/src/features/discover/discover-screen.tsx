@@ -2,13 +2,14 @@ import { MAX_SEARCH_TEXT_LENGTH } from '@chef-hire/core/discovery/schemas';
 import { PagedList } from '@chef-hire/kit/data';
 import { IconButton, Row, Screen, SearchField, Text } from '@chef-hire/kit/ui';
 import Heart from 'lucide-react-native/icons/heart';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import { CartBar } from '../cart/cart-bar';
 import { AreaPicker } from './area-picker';
 import { AreaSelector } from './area-selector';
 import { useArea } from './area-store';
-import { CHEF_COLUMN_COUNT, ChefCardSkeletons, ChefCardView } from './chef-card-view';
+import { ChefCardSkeletons } from './chef-card-skeletons';
+import { CHEF_COLUMN_COUNT, ChefCardView } from './chef-card-view';
 import { FilterBar } from './filter-bar';
 import { NoChefsInArea, NoMatches } from './no-results';
 import { CLEARED_FILTERS, DEFAULT_FILTERS, hasClearableFilters } from './search-filters';
@@ -47,6 +48,26 @@ export function DiscoverScreen(): ReactNode {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const search = useChefSearch(area, searchText, filters);
 
+  const areaLabel = area?.label;
+  const isRegion = area?.region !== undefined;
+  // New results must not render the controls again, because the next key is waiting.
+  const header = useMemo(
+    () => (
+      <>
+        <Row paddingVertical={4}>
+          <AreaSelector label={areaLabel} isRegion={isRegion} />
+          <IconButton icon={Heart} label="Favourites" variant="outline" href="/favourites" />
+        </Row>
+        <ChefSearchField key={clearCount} onSearch={setSearchText} />
+        <FilterBar
+          filters={filters}
+          onChange={(changes) => setFilters({ ...filters, ...changes })}
+        />
+      </>
+    ),
+    [areaLabel, isRegion, clearCount, filters],
+  );
+
   function clearSearch(): void {
     setSearchText('');
     setClearCount(clearCount + 1);
@@ -64,19 +85,7 @@ export function DiscoverScreen(): ReactNode {
           <ChefCardView chef={chef} mode={filters.mode} bookingDate={filters.freeOn} />
         )}
         desktopColumnCount={CHEF_COLUMN_COUNT}
-        header={
-          <>
-            <Row paddingVertical={4}>
-              <AreaSelector area={area} />
-              <IconButton icon={Heart} label="Favourites" variant="outline" href="/favourites" />
-            </Row>
-            <ChefSearchField key={clearCount} onSearch={setSearchText} />
-            <FilterBar
-              filters={filters}
-              onChange={(changes) => setFilters({ ...filters, ...changes })}
-            />
-          </>
-        }
+        header={header}
         skeleton={<ChefCardSkeletons />}
         empty={isNarrowed ? <NoMatches onClear={clearSearch} /> : <NoChefsInArea />}
       />

@@ -2,8 +2,12 @@ import type { ErrorBody } from '@chef-hire/core/common/errors';
 import type { Page } from '@chef-hire/core/common/pagination';
 import type { ChefCard } from '@chef-hire/core/discovery/schemas';
 import type { Region } from '@chef-hire/core/places/place';
-import { api, PAGING_OPTIONS } from '@chef-hire/kit/data';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { api, PAGING_OPTIONS, useIsOnline } from '@chef-hire/kit/data';
+import {
+  keepPreviousData,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Area } from './area-store';
 import type { SearchFilters } from './search-filters';
@@ -28,11 +32,13 @@ export function useChefSearch(
     minRating: filters.minRating ?? undefined,
     freeOn: filters.freeOn ?? undefined,
   };
+  // The list keeps its cards until the new ones arrive. Offline, they never would.
+  const placeholderData = useIsOnline() ? keepPreviousData : undefined;
   const search = api.useInfiniteQuery(
     'get',
     '/api/chefs',
     { params: { query } },
-    { ...PAGING_OPTIONS, enabled: Boolean(area), meta: { isPersisted: true } },
+    { ...PAGING_OPTIONS, enabled: Boolean(area), placeholderData, meta: { isPersisted: true } },
   );
 
   // The date filter can empty a page. The list then does not grow, so it never asks for the next.

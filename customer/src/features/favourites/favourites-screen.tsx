@@ -2,7 +2,8 @@ import { QueryScreen } from '@chef-hire/kit/data';
 import { EmptyState, List, Screen } from '@chef-hire/kit/ui';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
-import { CHEF_COLUMN_COUNT, ChefCardSkeletons, ChefCardView } from '../discover/chef-card-view';
+import { ChefCardSkeletons } from '../discover/chef-card-skeletons';
+import { CHEF_COLUMN_COUNT, ChefCardView } from '../discover/chef-card-view';
 import { openDiscover } from '../discover/open-discover';
 import { useFavourites } from './favourite-queries';
 

@@ -7,7 +7,9 @@ import { MealQuantityControl } from '../cart/meal-quantity-control';
 import { MealFacts } from './meal-facts';
 import type { MenuRow } from './menu-rows';
 
-const PHOTO_SIZE = 116;
+/** On a desktop. */
+export const MENU_COLUMN_COUNT = 2;
+export const MEAL_PHOTO_SIZE = 116;
 
 interface MenuRowViewProps {
   row: MenuRow;
@@ -28,7 +30,7 @@ export const MenuRowView = memo(function MenuRowView({
     <Stack role="article" aria-label={meal.name} style={isDesktop && styles.gridCell}>
       <Touchable onPress={() => onOpenMeal(meal.id)} style={styles.meal}>
         <Stack gap={4} grow>
-          <Text bold size="control">
+          <Text bold size="control" color={meal.available ? 'text' : 'muted'} numberOfLines={3}>
             {meal.name}
           </Text>
           {meal.description !== '' && (
@@ -38,7 +40,13 @@ export const MenuRowView = memo(function MenuRowView({
           )}
           <MealFacts meal={meal} />
         </Stack>
-        <Photo uri={getPhotoUrl(meal.photoId, 'thumbnail')} seed={meal.name} width={PHOTO_SIZE} />
+        <View style={!meal.available && styles.soldOutPhoto}>
+          <Photo
+            uri={getPhotoUrl(meal.photoId, 'thumbnail')}
+            seed={meal.name}
+            width={MEAL_PHOTO_SIZE}
+          />
+        </View>
       </Touchable>
       {meal.available && (
         <View style={styles.photoOverlay}>
@@ -53,11 +61,12 @@ export const MenuRowView = memo(function MenuRowView({
 const styles = StyleSheet.create({
   gridCell: { marginEnd: 24 },
   meal: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  soldOutPhoto: { opacity: 0.45 },
   photoOverlay: {
     position: 'absolute',
     top: 0,
     end: 0,
-    height: PHOTO_SIZE,
+    height: MEAL_PHOTO_SIZE,
     justifyContent: 'flex-end',
     padding: 6,
     pointerEvents: 'box-none',

@@ -1,9 +1,16 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useRef, type ReactNode, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING, useIsDesktop, type Space } from '../theme';
-import { ListCell } from './list-cell';
 import { FocusBoundary } from './focus-boundary';
+import { ListCell } from './list-cell';
+import { FramedScrollView, RenderFrameContext, type RenderFrame } from './list-frame';
 import { useRefreshControl, type RefreshHandler } from './use-refresh-control';
 
 /** Half of the gap between two columns. */
@@ -24,13 +31,15 @@ type ForwardedProps<Item> = Pick<
 >;
 
 export interface ListProps<Item> extends ForwardedProps<Item> {
-  ref?: Ref<ListRef<Item>>;
+  ref?: RefObject<ListRef<Item> | null>;
   items: readonly Item[];
+  /** Dims the rows while their replacements load. */
+  isOutdated?: boolean;
   getKey: (item: Item) => string;
   /** Rows are recycled: give a row that holds state a `key`. */
   renderItem: (item: Item, index: number) => ReactNode;
-  /** Reaches the edges, above `header`. */
-  hero?: ReactNode;
+  /** Places the header, rows and footer among other content that scrolls with them. */
+  renderFrame?: RenderFrame;
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactNode;
@@ -39,12 +48,24 @@ export interface ListProps<Item> extends ForwardedProps<Item> {
   onRefresh?: RefreshHandler;
 }
 
+/** A component of its own, because the hook renders its caller on each change of the route. */
+function ScrollToTopOnTabPress<Item>({
+  listRef,
+}: {
+  listRef: RefObject<ListRef<Item> | null>;
+}): ReactNode {
+  useScrollToTop(listRef);
+  return null;
+}
+
 /** A virtualised list, for a Screen with `isScrollable={false}`. */
 export function List<Item>({
+  ref,
   items,
+  isOutdated,
   getKey,
   renderItem,
-  hero,
+  renderFrame,
   header,
   footer,
   empty,
@@ -55,42 +76,54 @@ export function List<Item>({
 }: ListProps<Item>): ReactNode {
   const isDesktop = useIsDesktop();
   const refreshControl = useRefreshControl(onRefresh);
+  const ownRef = useRef<ListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => (
+      <View style={[styles.cell, { paddingBottom: gap }, isOutdated && styles.outdated]}>
+        {renderItem(item, index)}
+      </View>
+    ),
+    [gap, isOutdated, renderItem],
+  );
+
   return (
     <FocusBoundary>
-      <FlashList
-        data={items}
-        keyExtractor={getKey}
-        renderItem={({ item, index }) => (
-          <View style={[styles.cell, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
-        )}
-        CellRendererComponent={ListCell}
-        numColumns={isDesktop ? desktopColumnCount : 1}
-        ListHeaderComponent={
-          <>
-            <View style={styles.hero}>{hero}</View>
-            {header ? <View style={[styles.cell, styles.header]}>{header}</View> : null}
-          </>
-        }
-        ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
-        ListFooterComponent={<View style={[styles.cell, styles.header]}>{footer}</View>}
-        contentContainerStyle={styles.content}
-        refreshControl={refreshControl}
-        drawDistance={DRAW_DISTANCE}
-        onEndReachedThreshold={1}
-        keyboardShouldPersistTaps="handled"
-        // The web would also blur the field when new results move the scroll position.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        // By default FlashList keeps a new first row out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        {...forwardedProps}
-      />
+      <RenderFrameContext value={renderFrame}>
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={getKey}
+          renderItem={renderCell}
+          renderScrollComponent={renderFrame && FramedScrollView}
+          CellRendererComponent={ListCell}
+          numColumns={isDesktop ? desktopColumnCount : 1}
+          ListHeaderComponent={
+            header ? <View style={[styles.cell, styles.header]}>{header}</View> : null
+          }
+          ListEmptyComponent={<View style={styles.cell}>{empty}</View>}
+          ListFooterComponent={<View style={[styles.cell, styles.header]}>{footer}</View>}
+          contentContainerStyle={styles.content}
+          refreshControl={refreshControl}
+          drawDistance={DRAW_DISTANCE}
+          onEndReachedThreshold={1}
+          keyboardShouldPersistTaps="handled"
+          // The web would also blur the field when new results move the scroll position.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          // By default FlashList keeps a new first row out of view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          {...forwardedProps}
+        />
+      </RenderFrameContext>
+      <ScrollToTopOnTabPress listRef={listRef} />
     </FocusBoundary>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_PADDING - CELL_PADDING },
-  hero: { marginHorizontal: CELL_PADDING - SCREEN_PADDING, paddingBottom: 8 },
+  content: { paddingTop: 8, paddingHorizontal: SCREEN_PADDING - CELL_PADDING },
   header: { gap: 12, paddingBottom: 12 },
+  outdated: { opacity: 0.6 },
   cell: { paddingHorizontal: CELL_PADDING },
 });
