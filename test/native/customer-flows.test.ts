@@ -26,6 +26,17 @@ test('with location denied, choosing a region lists its chefs', async () => {
   await waitForText('Test Kitchen');
 });
 
+test('a profile that opens on the booking tab shows its meals only under Menu', async () => {
+  startApp('customer', seed.customer, `/chefs/${seed.kitchen.id}?tab=book`);
+  await waitForText('Free cancellation');
+  await screen.findByText('Mapo tofu', { includeHiddenElements: true });
+  expect(screen.queryByText('Mapo tofu')).toBeNull();
+
+  fireEvent.press(screen.getByText('Menu'));
+
+  await waitForText('Mapo tofu');
+});
+
 test('Tracking keeps its timeline when the map cannot load', async () => {
   startApp('customer', seed.customer, `/orders/${seed.delivery.id}`);
   fireEvent(await screen.findByLabelText('Delivery map'), 'didFailLoadingMap');

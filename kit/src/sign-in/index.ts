@@ -1,1 +1,2 @@
+export { DinnerTableIllustration } from './dinner-table-illustration';
 export { SignInScreen } from './sign-in-screen';

@@ -1,7 +1,17 @@
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { formatCount } from '@chef-hire/core/common/text';
 import { formatDateWithYear, joinFacts } from '@chef-hire/kit/format';
-import { Badge, Heading, Rating, Row, Sheet, Stack, Text, TextLink } from '@chef-hire/kit/ui';
+import {
+  Badge,
+  Heading,
+  Rating,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  TextLink,
+  useIsDesktop,
+} from '@chef-hire/kit/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { memo, useState, type ReactNode } from 'react';
 import { ChefDetails } from './chef-details';
@@ -11,6 +21,7 @@ const MAX_LARGE_NAME_LENGTH = 32;
 
 export const ChefSummary = memo(function ChefSummary({ chef }: { chef: ChefProfile }): ReactNode {
   const [isAboutOpen, setIsAboutOpen] = useState(false);
+  const isDesktop = useIsDesktop();
   const isNameLong = chef.displayName.length > MAX_LARGE_NAME_LENGTH;
   return (
     <Stack gap={8}>
@@ -33,9 +44,9 @@ export const ChefSummary = memo(function ChefSummary({ chef }: { chef: ChefProfi
           />
         )}
       </Row>
-      <Row>
+      <Row gap={12}>
         {chef.specialties.length > 0 && (
-          <Text size="small" color="muted" grow numberOfLines={1}>
+          <Text size="small" color="muted" grow={!isDesktop} numberOfLines={1}>
             {joinFacts(chef.specialties)}
           </Text>
         )}

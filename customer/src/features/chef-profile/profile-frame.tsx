@@ -7,6 +7,7 @@ import {
   Stack,
   TabPanel,
   Tabs,
+  useIsDesktop,
 } from '@chef-hire/kit/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, type ReactNode } from 'react';
@@ -17,6 +18,8 @@ import { ChefHero } from './chef-hero';
 import { ChefSummary } from './chef-summary';
 import { LatestReviews } from './latest-reviews';
 import { BookingTerms } from './service-terms';
+
+export const DESKTOP_CONTROL_WIDTH = 360;
 
 const TAB_OPTIONS = createOptions(['menu', 'book'], { menu: 'Menu', book: 'Book this chef' });
 
@@ -56,18 +59,21 @@ const ProfileFooter = memo(function ProfileFooter({ chef }: ChefProps): ReactNod
 /** Everything that scrolls with the menu. It reads the tab itself, so that a switch renders no row. */
 export function ProfileFrame({ chef, menu }: ChefProps & { menu: ReactNode }): ReactNode {
   const tab = useProfileTab(chef);
+  const isDesktop = useIsDesktop();
   return (
     <>
       <ChefHero chef={chef} />
       <Stack style={styles.summary}>
         <ChefSummary chef={chef} />
         {chef.offersDelivery && chef.offersBooking && (
-          <Tabs
-            label="Service"
-            options={TAB_OPTIONS}
-            value={tab}
-            onChange={(nextTab) => router.setParams({ tab: nextTab })}
-          />
+          <View style={isDesktop && styles.desktopTabs}>
+            <Tabs
+              label="Service"
+              options={TAB_OPTIONS}
+              value={tab}
+              onChange={(nextTab) => router.setParams({ tab: nextTab })}
+            />
+          </View>
         )}
       </Stack>
       <View>
@@ -86,5 +92,6 @@ export function ProfileFrame({ chef, menu }: ChefProps & { menu: ReactNode }): R
 }
 
 const styles = StyleSheet.create({
+  desktopTabs: { width: DESKTOP_CONTROL_WIDTH },
   summary: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 4 },
 });

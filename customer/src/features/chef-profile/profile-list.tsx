@@ -1,7 +1,7 @@
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { hasRestrictions } from '@chef-hire/core/discovery/meal-suitability';
 import { QueryView } from '@chef-hire/kit/data';
-import { List, SwitchRow } from '@chef-hire/kit/ui';
+import { List, Stack, SwitchRow, useIsDesktop } from '@chef-hire/kit/ui';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { CategoryChips } from '../menu/category-chips';
 import { EmptyMenu } from '../menu/empty-menu';
@@ -12,13 +12,14 @@ import { MenuSkeleton } from '../menu/menu-skeleton';
 import { useDietaryProfile } from '../menu/use-dietary-profile';
 import { useMenu } from './chef-queries';
 import { PinnedHeader } from './pinned-header';
-import { ProfileFrame } from './profile-frame';
+import { DESKTOP_CONTROL_WIDTH, ProfileFrame } from './profile-frame';
 import { DeliveryTerms } from './service-terms';
 import { useProfileScroll } from './use-profile-scroll';
 
 /** The whole profile scrolls as one virtualised list, whose rows are the menu. */
 export const ProfileList = memo(function ProfileList({ chef }: { chef: ChefProfile }): ReactNode {
   const menuQuery = useMenu(chef.id);
+  const isDesktop = useIsDesktop();
   const profile = useDietaryProfile();
   const [isHidingExcluded, setIsHidingExcluded] = useState(false);
   const [openMealId, setOpenMealId] = useState<string | null>(null);
@@ -55,11 +56,13 @@ export const ProfileList = memo(function ProfileList({ chef }: { chef: ChefProfi
           <>
             {chef.offersDelivery && <DeliveryTerms chef={chef} />}
             {canHideMeals && (
-              <SwitchRow
-                label="Hide what I can't eat"
-                value={isHidingExcluded}
-                onChange={setIsHidingExcluded}
-              />
+              <Stack style={isDesktop && { width: DESKTOP_CONTROL_WIDTH }}>
+                <SwitchRow
+                  label="Hide what I can't eat"
+                  value={isHidingExcluded}
+                  onChange={setIsHidingExcluded}
+                />
+              </Stack>
             )}
             {categoryChips}
           </>

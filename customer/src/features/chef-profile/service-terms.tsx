@@ -43,7 +43,8 @@ export function BookingTerms({ chef }: { chef: ChefProfile }): ReactNode {
   const formatAmount = useMoneyFormatter();
   return (
     <Text size="small" color="muted">
-      {formatAmount(chef.hourlyRate)} an hour · {formatCount(chef.minHours, 'hour')} minimum
+      <Text bold>{formatAmount(chef.hourlyRate)} an hour</Text> ·{' '}
+      {formatCount(chef.minHours, 'hour')} minimum
     </Text>
   );
 }

@@ -13,7 +13,7 @@ import { StyleSheet, View } from 'react-native';
 
 /** On a desktop. */
 export const CHEF_COLUMN_COUNT = 3;
-export const COVER_ASPECT_RATIO = 2.1;
+export const COVER_ASPECT_RATIO = 2.2;
 const AVATAR_SIZE = 56;
 
 interface ChefCardViewProps {
@@ -40,22 +40,28 @@ function formatOffer(
   return chef.distanceMeters === null ? null : "Doesn't deliver to you";
 }
 
-function DeliveryBadges({ chef }: { chef: ChefCard }): ReactNode {
-  const { openState, fittingMealCount, mealCount } = chef;
+function OpenStateBadge({ chef: { openState } }: { chef: ChefCard }): ReactNode {
   return (
-    <Row wrap gap={4} style={styles.badges}>
+    <View style={styles.openState}>
       <Badge
         icon={Clock}
         tone={openState.isOpen ? 'neutral' : 'caution'}
         label={formatOpenState(openState)}
       />
-      {fittingMealCount !== null && mealCount > 0 && (
-        <Badge
-          icon={Leaf}
-          tone={fittingMealCount > 0 ? 'good' : 'caution'}
-          label={`${fittingMealCount} of ${formatCount(mealCount, 'meal')} ${fittingMealCount === 1 ? 'fits' : 'fit'} you`}
-        />
-      )}
+    </View>
+  );
+}
+
+function FittingMeals({ chef: { fittingMealCount, mealCount } }: { chef: ChefCard }): ReactNode {
+  if (fittingMealCount === null || mealCount === 0) return null;
+  const color = fittingMealCount > 0 ? 'good' : 'caution';
+  const verb = fittingMealCount === 1 ? 'fits' : 'fit';
+  return (
+    <Row gap={4}>
+      <Icon icon={Leaf} size={14} color={color} />
+      <Text size="small" color={color}>
+        {`${fittingMealCount} of ${formatCount(mealCount, 'meal')} ${verb} you`}
+      </Text>
     </Row>
   );
 }
@@ -67,7 +73,7 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
   const facts = joinFacts([distance, formatOffer(props, formatAmount)]);
 
   return (
-    <Card padding={0} gap={0} href={getProfileHref(props)}>
+    <Card padding={0} gap={0} href={getProfileHref(props)} style={styles.card}>
       <Photo
         uri={getPhotoUrl(chef.coverPhotoId, 'card')}
         seed={chef.id}
@@ -103,14 +109,17 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
             </Text>
           </Row>
         )}
+        {mode === 'delivery' && <FittingMeals chef={chef} />}
       </Stack>
-      {mode === 'delivery' && <DeliveryBadges chef={chef} />}
+      {mode === 'delivery' && <OpenStateBadge chef={chef} />}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  avatar: { position: 'absolute', top: -AVATAR_SIZE * 0.6, end: 12 },
-  title: { paddingEnd: AVATAR_SIZE, rowGap: 2 },
-  badges: { position: 'absolute', top: 0, start: 0, padding: 8 },
+  // Cards in one row of a grid have the same height.
+  card: { flexGrow: 1 },
+  avatar: { position: 'absolute', top: -AVATAR_SIZE * 0.8, end: 12 },
+  title: { rowGap: 2 },
+  openState: { position: 'absolute', top: 0, width: '100%', padding: 8 },
 });

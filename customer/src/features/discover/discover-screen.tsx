@@ -1,5 +1,6 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '@chef-hire/core/discovery/schemas';
 import { PagedList } from '@chef-hire/kit/data';
+import { DinnerTableIllustration } from '@chef-hire/kit/sign-in';
 import { IconButton, Row, Screen, SearchField, Text } from '@chef-hire/kit/ui';
 import Heart from 'lucide-react-native/icons/heart';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
@@ -35,6 +36,7 @@ function ChefSearchField({ onSearch }: { onSearch: (text: string) => void }): Re
 function RegionPrompt(): ReactNode {
   return (
     <Screen title="Choose your region" header="large">
+      <DinnerTableIllustration />
       <Text color="muted">We don&apos;t have your location. Tell us where to look for chefs.</Text>
       <AreaPicker />
     </Screen>

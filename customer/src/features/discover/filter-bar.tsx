@@ -1,7 +1,15 @@
 import { DIETS, MEAL_TAG_LABELS } from '@chef-hire/core/diet/vocabulary';
 import { formatNumber } from '@chef-hire/kit/format';
-import { Chip, ChipRow, createOptions, SegmentedControl, Stack } from '@chef-hire/kit/ui';
+import {
+  Chip,
+  ChipRow,
+  createOptions,
+  SegmentedControl,
+  Stack,
+  useIsDesktop,
+} from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DateFilter } from './date-filter';
 import { ChoiceFilter } from './filter-chip';
 import type { SearchFilters } from './search-filters';
@@ -22,15 +30,18 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
+  const isDesktop = useIsDesktop();
   return (
-    <Stack gap={8}>
-      <SegmentedControl
-        label="Service"
-        options={MODE_OPTIONS}
-        value={filters.mode}
-        onChange={(mode) => onChange({ mode, freeOn: null })}
-      />
-      <ChipRow isScrollable role="group" aria-label="Filters">
+    <Stack gap={isDesktop ? 16 : 8} style={isDesktop && styles.desktopBar}>
+      <View style={isDesktop && styles.desktopModes}>
+        <SegmentedControl
+          label="Service"
+          options={MODE_OPTIONS}
+          value={filters.mode}
+          onChange={(mode) => onChange({ mode, freeOn: null })}
+        />
+      </View>
+      <ChipRow isScrollable={!isDesktop} role="group" aria-label="Filters">
         {filters.mode === 'booking' && (
           <DateFilter value={filters.freeOn} onChange={(freeOn) => onChange({ freeOn })} />
         )}
@@ -56,3 +67,8 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  desktopBar: { flexDirection: 'row', flexWrap: 'wrap' },
+  desktopModes: { width: 300 },
+});

@@ -2,6 +2,7 @@ import { EmptyState, Stack } from '@chef-hire/kit/ui';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { RegionList } from './region-list';
 
 export function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
@@ -17,9 +18,13 @@ export function NoMatches({ onClear }: { onClear: () => void }): ReactNode {
 
 export function NoChefsInArea(): ReactNode {
   return (
-    <Stack>
+    <Stack style={styles.regions}>
       <EmptyState icon={MapPinOff} title="No chefs in this area yet – try another region." />
       <RegionList />
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  regions: { alignSelf: 'center', width: '100%', maxWidth: 520 },
+});

@@ -74,14 +74,16 @@ export function List<Item>({
   onRefresh,
   ...forwardedProps
 }: ListProps<Item>): ReactNode {
-  const isDesktop = useIsDesktop();
+  const columnCount = useIsDesktop() ? desktopColumnCount : 1;
   const refreshControl = useRefreshControl(onRefresh);
   const ownRef = useRef<ListRef<Item>>(null);
   const listRef = ref ?? ownRef;
 
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => (
-      <View style={[styles.cell, { paddingBottom: gap }, isOutdated && styles.outdated]}>
+      <View
+        style={[styles.cell, styles.row, { paddingBottom: gap }, isOutdated && styles.outdated]}
+      >
         {renderItem(item, index)}
       </View>
     ),
@@ -92,13 +94,15 @@ export function List<Item>({
     <FocusBoundary>
       <RenderFrameContext value={renderFrame}>
         <FlashList
+          // FlashList would keep the row heights of the previous grid.
+          key={columnCount}
           ref={listRef}
           data={items}
           keyExtractor={getKey}
           renderItem={renderCell}
           renderScrollComponent={renderFrame && FramedScrollView}
           CellRendererComponent={ListCell}
-          numColumns={isDesktop ? desktopColumnCount : 1}
+          numColumns={columnCount}
           ListHeaderComponent={
             header ? <View style={[styles.cell, styles.header]}>{header}</View> : null
           }
@@ -124,6 +128,7 @@ export function List<Item>({
 const styles = StyleSheet.create({
   content: { paddingTop: 8, paddingHorizontal: SCREEN_PADDING - CELL_PADDING },
   header: { gap: 12, paddingBottom: 12 },
+  row: { flexGrow: 1 },
   outdated: { opacity: 0.6 },
   cell: { paddingHorizontal: CELL_PADDING },
 });
