@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, getLocalDate, getWeekday } from '@chef-hire/core/hours/calendar-dates';
 import { createTemporaryDatabase, dropDatabase } from '@chef-hire/dev/databases';
-import { CHEF_EMAIL, CUSTOMER_EMAIL } from '@chef-hire/dev/demo/accounts';
+import { CHEF_EMAIL, CHICAGO, CUSTOMER_EMAIL } from '@chef-hire/dev/demo/accounts';
+import { DEMO_KITCHENS } from '@chef-hire/dev/demo/kitchens';
+import { createClient } from '@chef-hire/server/platform/database/connection';
 import { execa } from 'execa';
 import { afterAll, beforeAll, describe, expect, inject, test } from 'vitest';
 import { createApiClient } from '../../support/api-client';
@@ -58,6 +61,17 @@ describe('the demo', () => {
     return createApiClient(url, token);
   }
 
+  /** Skips the time that a demo kitchen waits before it answers. */
+  async function backdateTimeline(engagementId: string) {
+    const client = createClient(variables.DATABASE_URL);
+    await client.connect();
+    await client.query(
+      "update status_events set at = at - interval '1 hour' where engagement_id = $1",
+      [engagementId],
+    );
+    await client.end();
+  }
+
   beforeAll(async () => {
     variables = {
       PORT: String(await findFreePort()),
@@ -92,6 +106,31 @@ describe('the demo', () => {
     const { items } = await chef.get('/api/engagements/inbox?section=cooking');
 
     expect(items[0].allowedMoves[0]).toMatchObject({ action: 'set_out', disabledReason: null });
+  });
+
+  test('a demo kitchen confirms a booking by itself', async () => {
+    const customer = await signIn(CUSTOMER_EMAIL);
+    const [{ id: addressId, lat, lng }] = (await customer.get('/api/me/addresses')).items;
+    const today = getLocalDate(new Date(), CHICAGO.timeZone);
+    const nextSaturday = addDays(today, 13 - getWeekday(today));
+    const { items: chefs } = await customer.get(`/api/chefs?lat=${lat}&lng=${lng}&mode=booking`);
+    const manualKitchen = DEMO_KITCHENS.find(({ email }) => email === CHEF_EMAIL);
+    const draft = await customer.put(`/api/bookings/${randomUUID()}`, {
+      chefId: chefs.find(({ displayName }) => displayName !== manualKitchen?.displayName).id,
+      addressId,
+      occasion: 'dinner',
+      startDate: nextSaturday,
+      startMinute: 18 * 60,
+      hours: 2,
+      guests: 4,
+    });
+    await sendPayment(customer, draft);
+
+    await backdateTimeline(draft.id);
+
+    await expect
+      .poll(() => customer.get(`/api/engagements/${draft.id}`))
+      .toMatchObject({ status: 'confirmed' });
   });
 
   test('a hold that was placed before a restart is captured after it', async () => {
