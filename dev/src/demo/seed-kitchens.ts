@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
+import { findOwnChef } from '@chef-hire/server/features/chefs/index';
 import { attachPhotos, storePhoto } from '@chef-hire/server/features/photos/index';
 import type { Context } from '@chef-hire/server/platform/context';
 import { runTransaction, type Transaction } from '@chef-hire/server/platform/database/transaction';
@@ -132,12 +133,7 @@ async function submitForVerification(
 
 export async function seedKitchen(context: Context, kitchen: DemoKitchen): Promise<void> {
   const userId = await upsertUser(context, kitchen.email, 'Demo Chef');
-  const existingChef = await context.db
-    .selectFrom('chefs')
-    .select('id')
-    .where('userId', '=', userId)
-    .executeTakeFirst();
-  if (existingChef) return;
+  if (await findOwnChef(context.db, userId)) return;
 
   const photoIds = await storeKitchenPhotos(context, userId, kitchen);
   await runTransaction(context, async (tx) => {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
+import { formatCardNumberInput } from '@chef-hire/core/payments/format-card';
 import { NotFoundError } from '@chef-hire/server/platform/errors';
 import type { Feature } from '@chef-hire/server/platform/feature';
 import type { Api } from '@chef-hire/server/platform/http/api';
@@ -14,10 +15,6 @@ const PUBLIC_ROUTE = { config: { access: 'public' } } as const;
 
 const templates = new Eta({ views: fileURLToPath(new URL('.', import.meta.url)) });
 
-function formatCardNumber(digits: string): string {
-  return digits.replace(/\d{4}(?=\d)/g, '$& ');
-}
-
 function registerPageRoutes(api: Api, addresses: DevAddresses, { messages }: Inbox): void {
   api.get('/', PUBLIC_ROUTE, (_request, reply) =>
     reply.type('text/html; charset=utf-8').send(
@@ -31,8 +28,8 @@ function registerPageRoutes(api: Api, addresses: DevAddresses, { messages }: Inb
           operator: OPERATOR_EMAIL,
         },
         cards: {
-          approved: formatCardNumber(APPROVED_CARD_NUMBER),
-          declined: formatCardNumber(DECLINED_CARD_NUMBER),
+          approved: formatCardNumberInput(APPROVED_CARD_NUMBER),
+          declined: formatCardNumberInput(DECLINED_CARD_NUMBER),
         },
         address: CUSTOMER_ADDRESS,
       }),

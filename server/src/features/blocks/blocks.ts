@@ -1,11 +1,19 @@
 import { getFirstName } from '@chef-hire/core/accounts/names';
-import { timeSortKeySchema, type Page } from '@chef-hire/core/common/pagination';
+import type { Page } from '@chef-hire/core/common/pagination';
 import type { Block } from '@chef-hire/core/messages/schemas';
+import { sql } from 'kysely';
 import type { Database } from '../../platform/database/connection';
-import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
+import { paginateByTime } from '../../platform/database/paginate-by-time';
+import { createPage } from '../../platform/database/pagination';
 import type { Transaction } from '../../platform/database/transaction';
 import { NotFoundError } from '../../platform/errors';
 import { lockUser } from '../accounts';
+
+const NEWEST_FIRST = {
+  time: sql`blocks.created_at`,
+  id: sql`blocks.id`,
+  direction: 'desc',
+} as const;
 
 /** Blocks the engagement's chef for its customer, or its customer for its chef. Repeating it changes nothing. */
 export async function blockOtherParty(
@@ -36,35 +44,22 @@ export async function blockOtherParty(
     .execute();
 }
 
-/** Newest first. */
 export async function listBlocks(
   db: Database,
   userId: string,
   cursor: string | undefined,
 ): Promise<Page<Block>> {
-  let query = db
+  const query = db
     .selectFrom('blocks')
     .innerJoin('users', 'users.id', 'blocks.blockedId')
     .leftJoin('chefs', (join) =>
       join.onRef('chefs.userId', '=', 'blocks.blockedId').on('blocks.blockedRole', '=', 'chef'),
     )
     .select(['blocks.id', 'blocks.createdAt', 'users.name', 'chefs.displayName'])
-    .where('blocks.blockerId', '=', userId)
-    .orderBy('blocks.createdAt', 'desc')
-    .orderBy('blocks.id', 'desc')
-    .limit(PAGE_QUERY_LIMIT);
-  if (cursor) {
-    const [createdAt, id] = decodeCursor(cursor, timeSortKeySchema);
-    query = query.where((builder) =>
-      builder(
-        builder.refTuple('blocks.createdAt', 'blocks.id'),
-        '<',
-        builder.tuple(new Date(createdAt), id),
-      ),
-    );
-  }
+    .where('blocks.blockerId', '=', userId);
+  const rows = await paginateByTime(query, NEWEST_FIRST, cursor).execute();
 
-  const blocks = (await query.execute()).map((row) => ({
+  const blocks = rows.map((row) => ({
     id: row.id,
     name: row.displayName ?? getFirstName(row.name),
     createdAt: row.createdAt.toISOString(),

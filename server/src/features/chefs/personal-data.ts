@@ -3,6 +3,7 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 import { findOwnChef, updateChef, type ChefChanges } from './chef-rows';
+import { selectOwnChefId } from './select-own-chef-id';
 
 /** The row itself stays, because money records refer to it. The photos feature erases the images. */
 const ERASED_COLUMNS: ChefChanges = {
@@ -39,11 +40,11 @@ export async function eraseChefData(tx: Transaction, userId: string): Promise<vo
 }
 
 export function exportChefData(db: Database, userId: string): RawBuilder<unknown> {
-  const kitchen = db.selectFrom('chefs').where('userId', '=', userId);
+  const kitchen = db.selectFrom('chefs').selectAll().where('userId', '=', userId);
   const couriers = db
     .selectFrom('couriers')
     .select(['name', 'authId as contact'])
-    .where('chefId', '=', kitchen.select('id'))
+    .where('chefId', '=', selectOwnChefId(db, userId))
     .orderBy('name');
   const courierRoles = db
     .selectFrom('users')
@@ -53,7 +54,7 @@ export function exportChefData(db: Database, userId: string): RawBuilder<unknown
     .where('users.id', '=', userId);
   return jsonObjectFrom(
     db.selectNoFrom([
-      jsonObjectFrom(kitchen.selectAll()).as('kitchen'),
+      jsonObjectFrom(kitchen).as('kitchen'),
       jsonArrayFrom(couriers).as('couriers'),
       jsonArrayFrom(courierRoles).as('courierRoles'),
     ]),

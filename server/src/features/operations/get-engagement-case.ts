@@ -49,14 +49,15 @@ export async function getEngagementCase(
 ): Promise<EngagementCase> {
   const { db } = context;
   const { customerId } = await getEngagementForOperator(db, engagementId, operator);
-  const engagement = await viewEngagementAs(context, 'operator', engagementId);
 
-  const [customer, problems, refundBasis, listedMealIds, settlementFailure] = await Promise.all([
-    getCustomer(db, customerId),
-    listProblemReports(db, { engagementId }),
-    getRefundBasis(db, engagementId),
-    listMealIdsOnMenu(db, engagementId),
-    findSettlementFailure(db, engagementId),
-  ]);
+  const [engagement, customer, problems, refundBasis, listedMealIds, settlementFailure] =
+    await Promise.all([
+      viewEngagementAs(context, 'operator', engagementId),
+      getCustomer(db, customerId),
+      listProblemReports(db, { engagementId }),
+      getRefundBasis(db, engagementId),
+      listMealIdsOnMenu(db, engagementId),
+      findSettlementFailure(db, engagementId),
+    ]);
   return { engagement, customer, problems, refundBasis, listedMealIds, settlementFailure };
 }

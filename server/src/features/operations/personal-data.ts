@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
+import { selectOwnChefId } from '../chefs';
 import { deletePhotos } from '../photos';
 
 /** Covers the reports that the user sent, and those that chefs sent about the user. */
@@ -37,7 +38,7 @@ async function eraseActionReasons({ db }: Transaction, userId: string): Promise<
     )
     .execute();
   await erasure
-    .where('chefId', '=', db.selectFrom('chefs').select('id').where('userId', '=', userId))
+    .where('chefId', '=', selectOwnChefId(db, userId))
     .where('engagementId', 'is', null)
     .where('kind', '<>', 'record_payout')
     .execute();

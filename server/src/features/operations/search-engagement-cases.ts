@@ -1,4 +1,4 @@
-import { timeSortKeySchema, type Page } from '@chef-hire/core/common/pagination';
+import type { Page } from '@chef-hire/core/common/pagination';
 import {
   ENGAGEMENT_SEARCH_HINT,
   type EngagementListing,
@@ -7,9 +7,12 @@ import {
 import { parseShortCode } from '@chef-hire/core/operations/parse-short-code';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
-import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
+import { paginateByTime } from '../../platform/database/paginate-by-time';
+import { createPage } from '../../platform/database/pagination';
 import { InvalidFieldError } from '../../platform/errors';
 import { createContactFilter } from './contact-filter';
+
+const NEWEST_FIRST = { time: sql`paid_at`, id: sql`engagements.id`, direction: 'desc' } as const;
 
 /** Unlike a join, a subquery runs only for the rows of the page. */
 const CHEF_NAME = sql<string>`(select display_name from chefs where id = chef_id)`;
@@ -23,28 +26,21 @@ function createSearchFilter(text: string, countries: string[]): RawBuilder<boole
   return contactFilter;
 }
 
-/** Newest first. Short codes are not unique, so a code can also find several. */
+/** Short codes are not unique, so a code can also find several. */
 export async function searchEngagementCases(
   { db, settings }: Context,
   search: EngagementSearch,
 ): Promise<Page<EngagementListing>> {
-  let query = db
+  const query = db
     .selectFrom('engagements')
     .innerJoin('users', 'users.id', 'engagements.customerId')
     .select(['engagements.id', 'kind', 'shortCode', 'status', 'description', 'total', 'currency'])
     .select(['paidAt', CHEF_NAME.as('chefName'), 'users.name as customerName'])
     .where(createSearchFilter(search.q, settings.countries))
     .where('paidAt', 'is not', null)
-    .$narrowType<{ paidAt: Date }>()
-    .orderBy('paidAt', 'desc')
-    .orderBy('engagements.id', 'desc')
-    .limit(sql.lit(PAGE_QUERY_LIMIT));
-  if (search.cursor) {
-    const [paidAt, id] = decodeCursor(search.cursor, timeSortKeySchema);
-    query = query.where(sql<boolean>`(paid_at, engagements.id) < (${paidAt}, ${id})`);
-  }
+    .$narrowType<{ paidAt: Date }>();
+  const rows = await paginateByTime(query, NEWEST_FIRST, search.cursor).execute();
 
-  const rows = await query.execute();
   const listings = rows.map((row) => ({ ...row, paidAt: row.paidAt.toISOString() }));
   return createPage(listings, ({ paidAt, id }) => [paidAt, id]);
 }

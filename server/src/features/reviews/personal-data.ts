@@ -1,17 +1,10 @@
-import type { RawBuilder, SelectQueryBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
-import type { DB } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
+import { selectOwnChefId } from '../chefs';
 
 const NO_REPLY = { reply: null, repliedAt: null };
-
-function selectOwnChefId(
-  db: Database,
-  userId: string,
-): SelectQueryBuilder<DB, 'chefs', { id: string }> {
-  return db.selectFrom('chefs').select('id').where('userId', '=', userId);
-}
 
 /** The stars stay, anonymous. A reply to an erased review goes too, since it can name the customer. */
 export async function eraseReviewData({ db }: Transaction, userId: string): Promise<void> {
