@@ -24,7 +24,11 @@ export default defineConfig(
     ignores: ['**/*.test.ts'],
     extends: [tseslint.configs.strictTypeChecked, tseslint.configs.stylisticTypeChecked],
     languageOptions: {
-      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+      parserOptions: {
+        // The project service would also build the apps' program once for each Expo project's tsconfig.json.
+        project: ['tsconfig.node.json', 'tsconfig.apps.json'],
+        tsconfigRootDir: import.meta.dirname,
+      },
     },
     rules: {
       eqeqeq: 'error',
