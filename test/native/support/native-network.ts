@@ -1,9 +1,18 @@
 // The native half of Expo's fetch, on Node's HTTP client. The JavaScript half is the one that phones run.
-import { once } from 'node:events';
+import { once, type EventEmitter } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { jest } from '@jest/globals';
+import { afterAll, jest } from '@jest/globals';
 import { WebSocket } from 'ws';
+
+const connectionClosings: Promise<unknown>[] = [];
+
+function trackConnection(connection: EventEmitter) {
+  connectionClosings.push(new Promise((resolve) => connection.once('close', resolve)));
+}
+
+// The last test's socket is still closing when the test ends, and would keep Jest's worker alive.
+afterAll(() => Promise.all(connectionClosings));
 
 class NativeResponse extends globalThis.expo.SharedObject {
   received = { status: 0, headers: {}, text: '' };
@@ -32,7 +41,9 @@ class NativeRequest {
       headers: Object.fromEntries(init.headers),
       agent: false,
     };
-    const [message]: IncomingMessage[] = await once(request(url, options).end(body), 'response');
+    const sentRequest = request(url, options).end(body);
+    trackConnection(sentRequest);
+    const [message]: IncomingMessage[] = await once(sentRequest, 'response');
     this.response.received = {
       status: message.statusCode ?? 0,
       headers: message.headers,
@@ -51,6 +62,7 @@ class NativeWebSocket extends WebSocket {
   constructor(url: string) {
     super(url);
     this.on('error', () => {});
+    trackConnection(this);
   }
 }
 
