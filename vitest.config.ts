@@ -1,10 +1,9 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each worker runs a server, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(availableParallelism(), 3),
+    // Tests often wait for the database, so three fill two cores. More could exceed its default of 100 connections.
+    maxWorkers: 3,
     projects: [
       {
         test: {
@@ -24,8 +23,12 @@ export default defineConfig({
           isolate: false,
           globalSetup: ['test/support/create-template-database.ts'],
           setupFiles: ['test/support/seed-properties.ts'],
-          // A zone far from every test venue exposes any use of the server's own zone.
-          env: { TZ: 'Pacific/Auckland' },
+          env: {
+            // A zone far from every test venue exposes any use of the server's own zone.
+            TZ: 'Pacific/Auckland',
+            // Commits do not wait for the disk. Only a crash of PostgreSQL itself could tell the difference.
+            PGOPTIONS: '-c synchronous_commit=off',
+          },
           testTimeout: 60_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 10_000 } },

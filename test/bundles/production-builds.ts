@@ -12,7 +12,7 @@ export function getProductionDirectory(app: AppName, platform: 'web' | 'ios' | '
 }
 
 /** The native exports also catch an import that only the web can resolve. */
-export default function buildProductionApps() {
+export default async function buildProductionApps() {
   console.log('Running npm run build');
   execFileSync('npm', ['run', 'build'], {
     cwd: REPOSITORY_DIRECTORY,
@@ -20,7 +20,7 @@ export default function buildProductionApps() {
     encoding: 'utf8',
   });
   for (const app of appNameSchema.options) {
-    exportApp({
+    await exportApp({
       project: app,
       platforms: ['ios', 'android'],
       outputDirectory: getProductionDirectory(app, 'ios'),

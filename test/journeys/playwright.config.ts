@@ -8,7 +8,8 @@ export default defineConfig({
   globalSetup: './support/global-setup.ts',
   outputDir: '../../.cache/journeys/results',
   fullyParallel: true,
-  workers: 2,
+  // A test often waits for its page, so three fill two cores.
+  workers: 3,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,

@@ -1,5 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { execa } from 'execa';
 
 export const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
@@ -17,24 +17,35 @@ interface ExportOptions {
   outputDirectory: string;
   /** Without it a web build calls its own origin. */
   serverUrl?: string;
+  /** Further arguments of `expo export`. */
+  extraArguments?: string[];
 }
 
 /** Runs `expo export` without a network. A failure throws with the bundler's output. */
-export function exportApp({ project, platforms, outputDirectory, serverUrl = '' }: ExportOptions) {
+export async function exportApp({
+  project,
+  platforms,
+  outputDirectory,
+  serverUrl = '',
+  extraArguments = [],
+}: ExportOptions) {
   console.log(`Exporting ${project} for ${platforms.join(' and ')}`);
   const platformArguments = platforms.flatMap((platform) => ['--platform', platform]);
   // The Hermes compiler has no build for Linux on Arm, and the bundle checks read plain text.
-  execFileSync(
-    'npx',
-    ['expo', 'export', ...platformArguments, '--no-bytecode', '--output-dir', outputDirectory],
+  await execa(
+    'expo',
+    [
+      'export',
+      ...platformArguments,
+      '--no-bytecode',
+      '--output-dir',
+      outputDirectory,
+      ...extraArguments,
+    ],
     {
       cwd: path.join(REPOSITORY_DIRECTORY, project),
-      env: {
-        ...OFFLINE_EXPO_ENVIRONMENT,
-        EXPO_PUBLIC_API_URL: serverUrl,
-      },
-      encoding: 'utf8',
-      stdio: 'pipe',
+      env: { ...OFFLINE_EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: serverUrl },
+      preferLocal: true,
     },
   );
 }

@@ -13,7 +13,7 @@ export async function expectAccessible(page: Page) {
     );
 
     // Legacy mode saves opening a second page, which only cross-origin frames need.
-    const axe = new AxeBuilder({ page }).setLegacyMode();
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
     if (await page.getByRole('dialog').isVisible()) axe.include('[role=dialog]');
     const { violations } = await axe.analyze();
     const summaries = violations.flatMap(({ id, nodes }) =>

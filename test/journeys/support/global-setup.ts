@@ -12,12 +12,10 @@ export async function provideTemplateDatabase() {
 }
 
 /** JOURNEYS_APP=customer or JOURNEYS_APP=partner skips the export of the other app. */
-export default function prepareJourneys() {
+export default async function prepareJourneys() {
   const onlyApp = appNameSchema.optional().parse(process.env.JOURNEYS_APP);
-  for (const app of appNameSchema.options) {
-    mkdirSync(getBuildDirectory(app), { recursive: true });
-    if (onlyApp === undefined || onlyApp === app) updateWebBuild(app);
-  }
+  for (const app of appNameSchema.options) mkdirSync(getBuildDirectory(app), { recursive: true });
+  await Promise.all((onlyApp ? [onlyApp] : appNameSchema.options).map(updateWebBuild));
 
   return provideTemplateDatabase();
 }
