@@ -10,7 +10,7 @@ import {
   saveOrderDraft,
   sendMove,
 } from '../../support/engagements';
-import { KITCHEN_ADDRESS } from '../../support/kitchens';
+import { createCourier, KITCHEN_ADDRESS } from '../../support/kitchens';
 import { openSocket } from '../../support/socket-client';
 import type { TestServer } from '../../support/test-server';
 import { createUser, HOME_ADDRESS, signInAs } from '../../support/users';
