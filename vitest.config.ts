@@ -12,6 +12,7 @@ export default defineConfig({
           isolate: false,
           setupFiles: ['test/support/seed-properties.ts'],
           testTimeout: 30_000,
+          hookTimeout: 60_000,
         },
       },
       // Isolated, because Expo's SDK reads the mock's address once, at import.

@@ -14,6 +14,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     rootDir: import.meta.dirname,
     setupFilesAfterEnv: [
+      '<rootDir>/support/remove-missing-apis.ts',
       '<rootDir>/support/mock-native-modules.ts',
       '<rootDir>/support/configure-tests.ts',
     ],

@@ -34,7 +34,9 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
 }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: jest.requireActual<typeof import('node:crypto')>('node:crypto').randomUUID,
+}));
 
 jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
 

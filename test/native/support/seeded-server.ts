@@ -17,6 +17,9 @@ import { createCourier, createKitchen } from '../../support/kitchens';
 import { startTestServer, type TestServer } from '../../support/test-server';
 import { createOperator, createUser, type TestCustomer } from '../../support/users';
 
+const TERMS_URL = 'https://server.invalid/terms';
+const PRIVACY_URL = 'https://server.invalid/privacy';
+
 async function uploadPhoto(customer: TestCustomer) {
   const image = sharp({ create: { width: 64, height: 64, channels: 3, background: 'red' } });
   const form = new FormData();
@@ -77,6 +80,8 @@ async function seedDatabase(server: TestServer) {
   return {
     ...parties,
     serverUrl: server.url,
+    termsUrl: TERMS_URL,
+    privacyUrl: PRIVACY_URL,
     courier,
     operator: await createOperator(server),
     applicant: application.chef,
@@ -96,7 +101,7 @@ export type Seed = Awaited<ReturnType<typeof seedDatabase>>;
 const disconnection = once(process, 'disconnect');
 const databaseUrl = await createTemporaryDatabase();
 try {
-  const server = await startTestServer(databaseUrl);
+  const server = await startTestServer(databaseUrl, { variables: { TERMS_URL, PRIVACY_URL } });
   process.send?.(await seedDatabase(server));
   await disconnection;
   await server.stop();
