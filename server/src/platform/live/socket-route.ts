@@ -24,6 +24,20 @@ function parseToken(message: Buffer): string | undefined {
   }
 }
 
+/** Each socket has its own timer, because pinging thousands at once would stall every request. */
+function startHeartbeat(socket: WebSocket): void {
+  let isAwaitingPong = false;
+  const timer = setInterval(() => {
+    if (isAwaitingPong) socket.terminate();
+    else socket.ping();
+    isAwaitingPong = true;
+  }, HEARTBEAT_INTERVAL_MS);
+  socket.on('pong', () => {
+    isAwaitingPong = false;
+  });
+  socket.once('close', () => clearInterval(timer));
+}
+
 export async function registerSocketRoute(
   api: Api,
   context: Context,
@@ -37,7 +51,6 @@ export async function registerSocketRoute(
       socket.terminate();
     },
   });
-  const socketsAwaitingPong = new WeakSet<WebSocket>();
 
   async function authenticateSocket(socket: WebSocket, message: Buffer): Promise<void> {
     const token = parseToken(message);
@@ -65,7 +78,7 @@ export async function registerSocketRoute(
         socket.close(POLICY_VIOLATION_CLOSE_CODE, 'Authentication timed out');
       }, AUTHENTICATION_TIMEOUT_MS).unref();
 
-      socket.on('pong', () => socketsAwaitingPong.delete(socket));
+      startHeartbeat(socket);
       socket.once('message', (message: Buffer) => {
         clearTimeout(authenticationTimer);
         authenticateSocket(socket, message).catch((error: unknown) => {
@@ -75,18 +88,4 @@ export async function registerSocketRoute(
       });
     },
   );
-
-  const heartbeatTimer = setInterval(() => {
-    for (const socket of api.websocketServer.clients) {
-      if (socketsAwaitingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        socketsAwaitingPong.add(socket);
-        socket.ping();
-      }
-    }
-  }, HEARTBEAT_INTERVAL_MS);
-  api.addHook('onClose', () => {
-    clearInterval(heartbeatTimer);
-  });
 }
