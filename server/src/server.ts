@@ -13,7 +13,7 @@ import { registerOpenApi } from './platform/http/openapi';
 import { registerSystemRoutes } from './platform/http/system-routes';
 import { deleteFailedJobs } from './platform/jobs/job';
 import { startSweeper } from './platform/jobs/sweeper';
-import { migrateJobQueue, startWorker, WORKER_POOL_SIZE } from './platform/jobs/worker';
+import { createWorkerPool, migrateJobQueue, startWorker } from './platform/jobs/worker';
 import { startBroadcaster } from './platform/live/broadcaster';
 import { SocketRegistry } from './platform/live/socket-registry';
 import { registerSocketRoute } from './platform/live/socket-route';
@@ -72,7 +72,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   const logger = createLogger(settings.logLevel, logDestination);
   const pool = createPool(databaseUrl, settings.databasePoolSize, logger);
-  const workerPool = createPool(databaseUrl, WORKER_POOL_SIZE, logger);
+  const workerPool = createWorkerPool(databaseUrl, logger);
   const db = createDatabase(pool);
   const sockets = new SocketRegistry(ports.clock);
   const live = startBroadcaster({ db, databaseUrl, sockets, logger });

@@ -27,10 +27,16 @@ export function createClient(databaseUrl: string): pg.Client {
   });
 }
 
-export function createPool(databaseUrl: string, maxSize: number, logger: Logger): pg.Pool {
+export function createPool(
+  databaseUrl: string,
+  maxSize: number,
+  logger: Logger,
+  sessionOptions?: string,
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxSize,
+    options: sessionOptions,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // An idle connection is kept, because it holds the prepared statements.
     idleTimeoutMillis: 0,

@@ -35,11 +35,12 @@ export function precompileQuery<Values extends object, Row>(
 
   return async (db, values) => {
     const names = Object.keys(values);
-    const query = queriesByNames.get(names.join()) ?? compileQuery(db, names);
-    const parameters = query.parameters.map((parameter) =>
+    const compiled = queriesByNames.get(names.join()) ?? compileQuery(db, names);
+    const parameters = compiled.parameters.map((parameter) =>
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
-    const { rows } = await db.executeQuery<Row>({ ...query, parameters });
+    const { query, queryId } = compiled;
+    const { rows } = await db.executeQuery<Row>({ query, queryId, sql: compiled.sql, parameters });
     return rows;
   };
 }

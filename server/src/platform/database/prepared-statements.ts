@@ -26,8 +26,9 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     text: string,
     values: unknown[],
   ): Promise<unknown> {
+    const name = getStatementName(text, values.length);
     try {
-      return await client.query({ name: getStatementName(text, values.length), text, values });
+      return await client.query(name ? { name, text } : text, values);
     } catch (error) {
       if (error instanceof pg.DatabaseError && error.code === CHANGED_RESULT_TYPE_CODE) {
         namesByText.clear();
