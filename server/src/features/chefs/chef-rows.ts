@@ -68,21 +68,6 @@ export async function lockChef(tx: Transaction, chefId: string): Promise<Chef> {
   return chef;
 }
 
-const shareLockIfActive = precompileQuery((db, { chefId }: ChefKey) =>
-  db
-    .selectFrom('chefs')
-    .select('id')
-    .where('id', '=', chefId)
-    .where('active', '=', true)
-    .forShare(),
-);
-
-/** Returns whether the chef is active. If so, they stay active until the transaction ends. */
-export async function lockChefIfActive(tx: Transaction, chefId: string): Promise<boolean> {
-  const lockedRows = await shareLockIfActive(tx.db, { chefId });
-  return lockedRows.length > 0;
-}
-
 /** A request that waited for the lock during account deletion finds no address, and so no kitchen. */
 export function lockOwnChef(tx: Transaction, userId: string): Promise<Chef> {
   return tx.db

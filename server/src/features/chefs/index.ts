@@ -13,7 +13,6 @@ export {
   getActiveChef,
   getOwnChef,
   lockChef,
-  lockChefIfActive,
   setChefRating,
   type Chef,
   type ChefTerms,

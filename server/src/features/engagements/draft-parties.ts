@@ -1,5 +1,5 @@
 import type { PostalAddress } from '@chef-hire/core/places/address';
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder, type ShallowDehydrateObject } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
@@ -14,7 +14,12 @@ import {
 import { selectOwnAddress } from '../accounts';
 import { matchBlock } from '../blocks';
 import { CHEF_TERMS_COLUMNS, type ChefTerms } from '../chefs';
-import { createEngagementNotFoundError } from './engagement-record';
+import {
+  createEngagementNotFoundError,
+  selectEngagementRecords,
+  type EngagementRecord,
+} from './engagement-record';
+import { HAS_PAYMENT_ATTEMPTS } from './filters';
 
 /** A chef, as one customer finds them. */
 interface RequestedChef extends ChefTerms {
@@ -26,36 +31,47 @@ interface DraftPartyIds {
   addressId: string;
 }
 
-function selectRequestedChefs(
+/** The chef is read as one JSON column, because the driver spends more on each column than on parsing. */
+function selectRequestedChef(
   db: Database,
-  customerId: RawBuilder<string>,
+  customerId: Expression<string>,
+  chefId: Expression<string>,
 ): SelectQueryBuilder<DB, 'chefs', RequestedChef> {
   return db
     .selectFrom('chefs')
     .select(CHEF_TERMS_COLUMNS)
-    .select(matchBlock(customerId, sql.ref('chefs.userId')).as('isBlocked'));
+    .select(matchBlock(customerId, sql.ref('chefs.userId')).as('isBlocked'))
+    .where('chefs.id', '=', chefId);
+}
+
+function parseChef(chef: ShallowDehydrateObject<RequestedChef>): RequestedChef {
+  return { ...chef, pausedUntil: chef.pausedUntil === null ? null : new Date(chef.pausedUntil) };
 }
 
 const selectChefAndAddress = precompileQuery(
   (db, { customerId, chefId, addressId }: Placeholders<DraftPartyIds & { customerId: string }>) =>
-    selectRequestedChefs(db, customerId)
-      .select(jsonObjectFrom(selectOwnAddress(db, customerId, addressId)).as('address'))
-      .where('id', '=', chefId),
+    db.selectNoFrom([
+      jsonObjectFrom(selectRequestedChef(db, customerId, chefId)).as('chef'),
+      jsonObjectFrom(selectOwnAddress(db, customerId, addressId)).as('address'),
+    ]),
 );
 
-const lockChefByEngagement = precompileQuery(
-  (db, { customerId, engagementId }: Placeholders<{ customerId: string; engagementId: string }>) =>
-    selectRequestedChefs(db, customerId)
-      .where(
-        'id',
-        '=',
-        db
-          .selectFrom('engagements')
-          .select('chefId')
-          .where('id', '=', engagementId)
-          .where('customerId', '=', customerId),
-      )
-      .forNoKeyUpdate(),
+/** The subquery runs before the outer row is locked, which keeps the lock order: chef, then engagement. */
+const lockChefAndEngagement = precompileQuery(
+  (
+    db,
+    { customerId, engagementId }: Placeholders<{ customerId: string; engagementId: string }>,
+  ) => {
+    const chef = selectRequestedChef(db, customerId, sql.ref('engagements.chefId'));
+    return selectEngagementRecords(db)
+      .select([
+        jsonObjectFrom(chef.forNoKeyUpdate()).$notNull().as('chef'),
+        HAS_PAYMENT_ATTEMPTS.as('hasPaymentAttempts'),
+      ])
+      .where('engagements.id', '=', engagementId)
+      .where('customerId', '=', customerId)
+      .forNoKeyUpdate('engagements');
+  },
 );
 
 export function assertCanRequest(customerId: string, chef: RequestedChef): void {
@@ -74,21 +90,40 @@ export async function getDraftParties(
   { chefId, addressId }: DraftPartyIds,
 ): Promise<{ chef: ChefTerms; address: PostalAddress }> {
   const [row] = await selectChefAndAddress(db, { customerId, chefId, addressId });
-  if (!row?.active) throw new NotFoundError('chef');
+  if (!row?.chef?.active) throw new NotFoundError('chef');
+  if (!row.address) throw new InvalidFieldError('addressId', 'Choose one of your saved addresses.');
 
-  const { address, ...chef } = row;
-  if (!address) throw new InvalidFieldError('addressId', 'Choose one of your saved addresses.');
+  const chef = parseChef(row.chef);
   assertCanRequest(customerId, chef);
-  return { chef, address };
+  return { chef, address: row.address };
 }
 
-/** The caller holds the customer's lock. Editing a draft takes it too, so its chef cannot change. */
-export async function lockRequestedChef(
+/** Locks the customer's own engagement and its chef. The caller holds the customer's lock, which editing a draft and starting an attempt both take. */
+export async function lockDraftAndChef(
   tx: Transaction,
   customerId: string,
   engagementId: string,
-): Promise<RequestedChef> {
-  const [chef] = await lockChefByEngagement(tx.db, { customerId, engagementId });
-  if (!chef) throw createEngagementNotFoundError();
-  return chef;
+): Promise<{ draft: EngagementRecord; chef: RequestedChef; hasPaymentAttempts: boolean }> {
+  const [row] = await lockChefAndEngagement(tx.db, { customerId, engagementId });
+  if (!row) throw createEngagementNotFoundError();
+  return { draft: row, chef: parseChef(row.chef), hasPaymentAttempts: row.hasPaymentAttempts };
+}
+
+const lockIfChefActive = precompileQuery(
+  (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
+    db
+      .selectFrom('engagements')
+      .select('id')
+      .where('id', '=', engagementId)
+      .where(sql<boolean>`(select active from chefs where id = engagements.chef_id for share)`)
+      .forNoKeyUpdate(),
+);
+
+/** Returns whether the chef is active. If so, they stay active and the draft is locked until the transaction ends. */
+export async function lockDraftIfChefActive(
+  tx: Transaction,
+  engagementId: string,
+): Promise<boolean> {
+  const lockedRows = await lockIfChefActive(tx.db, { engagementId });
+  return lockedRows.length > 0;
 }

@@ -108,12 +108,12 @@ export async function saveDraft(tx: Transaction, draft: DraftFields): Promise<{ 
   const { allergens, allergies } = await lockUser(tx, draft.customerId);
 
   const [savedDraft] = await upsertDraft(tx.db, {
-    ...draft,
     allergens,
     allergies,
     shortCode: generateShortCode(),
     currency: tx.settings.currency,
     updatedAt: tx.now,
+    ...draft,
   });
   if (!savedDraft) throw await explainUneditableDraft(tx.db, draft);
   return { isNew: savedDraft.revision === 1 };

@@ -5,6 +5,10 @@ import { sql, type RawBuilder } from 'kysely';
 /** Written as in the partial index engagements_active, so that it is used. */
 export const IS_ACTIVE_ENGAGEMENT = sql<boolean>`(engagements.paid_at is not null and engagements.ended_at is null)`;
 
+export const HAS_PAYMENT_ATTEMPTS = sql<boolean>`exists (
+  select from payment_attempts where engagement_id = engagements.id
+)`;
+
 export const HAS_PENDING_PAYMENT = sql<boolean>`exists (
   select from payment_attempts where engagement_id = engagements.id and state = 'pending'
 )`;

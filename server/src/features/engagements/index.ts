@@ -3,7 +3,12 @@ import { deleteExpiredDrafts } from './drafts';
 import { registerInboxRoutes } from './inbox-routes';
 import { registerEngagementRoutes } from './routes';
 
-export { assertCanRequest, getDraftParties, lockRequestedChef } from './draft-parties';
+export {
+  assertCanRequest,
+  getDraftParties,
+  lockDraftAndChef,
+  lockDraftIfChefActive,
+} from './draft-parties';
 export {
   assertNoProblems,
   createPaymentPendingError,

@@ -19,8 +19,10 @@ function getPaymentState(row: EngagementDetailRow): NonNullable<Engagement['paym
 
 function presentPayment(row: EngagementDetailRow, role: Role): Engagement['payment'] {
   if (!row.attempt) return null;
-  const card = canSeeCard(role) ? row.attempt : { cardBrand: '', cardLastDigits: '' };
-  return { ...card, state: getPaymentState(row) };
+  const { cardBrand, cardLastDigits } = canSeeCard(role)
+    ? row.attempt
+    : { cardBrand: '', cardLastDigits: '' };
+  return { state: getPaymentState(row), cardBrand, cardLastDigits };
 }
 
 function listPriceLines({ order, booking, total }: EngagementDetailRow): Engagement['priceLines'] {

@@ -10,7 +10,7 @@ import { canSeeDietaryData, canSeeKitchenAddress } from './visibility';
 function presentLines(row: EngagementDetailRow, role: Role): OrderLine[] {
   return row.lines.map((line) =>
     canSeeDietaryData(role)
-      ? { ...line, allergenMatches: findAllergenMatches(line, row.allergens) }
+      ? { allergenMatches: findAllergenMatches(line, row.allergens), ...line }
       : { ...line, note: '', containsAllergens: [], mayContainAllergens: [], allergenMatches: [] },
   );
 }
@@ -20,8 +20,6 @@ export function presentOrder(row: EngagementDetailRow, role: Role, now: Date): O
   const { courierId, courierName, courierLat, courierLng, windowStartAt, etaAt, ...order } =
     row.order;
   return {
-    ...order,
-    ...getOrderPermissions(row.status, role),
     lines: presentLines(row, role),
     windowStartAt: windowStartAt && formatInstant(windowStartAt),
     etaAt: etaAt && formatInstant(etaAt),
@@ -29,5 +27,7 @@ export function presentOrder(row: EngagementDetailRow, role: Role, now: Date): O
     courierPosition:
       courierLat === null || courierLng === null ? null : { lat: courierLat, lng: courierLng },
     pickupAddress: canSeeKitchenAddress(row, role, now) ? row.kitchenAddress : null,
+    ...order,
+    ...getOrderPermissions(row.status, role),
   };
 }

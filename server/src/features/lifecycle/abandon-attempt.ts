@@ -2,14 +2,14 @@ import type { Context } from '../../platform/context';
 import { runTransaction } from '../../platform/database/transaction';
 import { processEach } from '../../platform/jobs/sweeper';
 import { lockEngagement, publishChange } from '../engagements';
-import { listTimedOutAttempts, updatePendingAttempt, type PaymentAttempt } from '../payments';
+import { listTimedOutAttempts, updatePendingAttempt, type AttemptKey } from '../payments';
 import { requestSettlement } from './jobs';
 import { OPERATIONS_BY_KIND } from './kinds';
 
 /** Frees what a pending attempt reserved, and has settlement release any hold that it placed. */
 export async function abandonAttempt(
   context: Context,
-  attempt: PaymentAttempt,
+  attempt: AttemptKey,
   { isDeclined } = { isDeclined: false },
 ): Promise<void> {
   await runTransaction(context, async (tx) => {

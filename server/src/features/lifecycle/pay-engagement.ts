@@ -3,8 +3,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction, type Transaction } from '../../platform/database/transaction';
 import { ConflictError, PaymentError } from '../../platform/errors';
 import type { Card } from '../../ports/payment-provider';
-import { lockChefIfActive } from '../chefs';
-import { lockEngagement } from '../engagements';
+import { lockDraftIfChefActive } from '../engagements';
 import { assertPaymentsConfigured, placeHold, readCard, updatePendingAttempt } from '../payments';
 import { abandonAttempt } from './abandon-attempt';
 import { applyMove } from './apply-move';
@@ -13,10 +12,9 @@ import { startPayment, type StartedPayment } from './start-payment';
 /** Returns false when the attempt timed out, or the chef was suspended, while the provider was answering. */
 async function completePayment(
   tx: Transaction,
-  { attempt, chefId, answerPeriodStart }: StartedPayment,
+  { attempt, draft, answerPeriodStart }: StartedPayment,
 ): Promise<boolean> {
-  if (!(await lockChefIfActive(tx, chefId))) return false;
-  const draft = await lockEngagement(tx, attempt.engagementId);
+  if (!(await lockDraftIfChefActive(tx, draft.id))) return false;
   if (!(await updatePendingAttempt(tx.db, attempt.id, { state: 'succeeded' }))) return false;
 
   await applyMove(tx, draft, {
@@ -62,13 +60,13 @@ export async function payEngagement(
   context: Context,
   customerId: string,
   engagementId: string,
-  request: PaymentRequest,
+  { card: cardInput, revision, allergenMatchesConfirmed }: PaymentRequest,
 ): Promise<void> {
   assertPaymentsConfigured(context.payments);
-  const card = readCard(request.card, context.clock.now());
+  const card = readCard(cardInput, context.clock.now());
 
   const start = await runTransaction(context, (tx) =>
-    startPayment(tx, { ...request, customerId, engagementId, card }),
+    startPayment(tx, { customerId, engagementId, card, revision, allergenMatchesConfirmed }),
   );
   if (start.status === 'changed') {
     throw new ConflictError(

@@ -9,8 +9,7 @@ import {
   assertCanRequest,
   createEngagementNotFoundError,
   createPaymentPendingError,
-  lockEngagement,
-  lockRequestedChef,
+  lockDraftAndChef,
   reviseDraft,
   type DraftRecheck,
   type EngagementRecord,
@@ -26,7 +25,8 @@ export interface PaymentCommand extends Omit<PaymentRequest, 'card'> {
 
 export interface StartedPayment extends HoldRequest {
   status: 'started';
-  chefId: string;
+  /** It cannot change while the attempt is pending. */
+  draft: EngagementRecord;
   answerPeriodStart: Date;
 }
 
@@ -79,13 +79,12 @@ export async function startPayment(
 ): Promise<PaymentStart> {
   const { customerId, engagementId } = command;
   const { allergens, allergies } = await lockUser(tx, customerId);
-  const chef = await lockRequestedChef(tx, customerId, engagementId);
-  const draft = await lockEngagement(tx, engagementId);
-  const { address, chefId } = draft;
+  const { draft, chef, hasPaymentAttempts } = await lockDraftAndChef(tx, customerId, engagementId);
+  const { address } = draft;
   if (!address) throw createEngagementNotFoundError();
   if (draft.status !== 'draft') return { status: 'already_paid' };
 
-  const earlierAttempts = await listAttempts(tx.db, engagementId);
+  const earlierAttempts = hasPaymentAttempts ? await listAttempts(tx.db, engagementId) : [];
   if (earlierAttempts.some(({ state }) => state === 'pending')) throw createPaymentPendingError();
   if (command.revision !== draft.revision) return { status: 'changed', changes: {} };
   assertCanRequest(customerId, chef);
@@ -107,7 +106,7 @@ export async function startPayment(
     earlierAttempts,
     total: draft.total,
     currency: draft.currency,
-    chefId,
+    draft,
     answerPeriodStart: operations.getAnswerPeriodStart(chef, tx.now),
   };
 }

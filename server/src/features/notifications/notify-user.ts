@@ -24,7 +24,7 @@ export function notifyUser(tx: Transaction, userId: string, notice: Notice): voi
     : { ...SEND_NOTICE_JOB, maxAttempts: MAX_PUSH_ONLY_ATTEMPTS };
   tx.enqueueJob(
     job,
-    channels.map((channel) => ({ ...content, userId, channel })),
+    channels.map((channel) => ({ userId, channel, ...content })),
   );
 }
 

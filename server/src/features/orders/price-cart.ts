@@ -1,4 +1,5 @@
 import { getServiceDate } from '@chef-hire/core/hours/opening';
+import { countPortions } from '@chef-hire/core/orders/cart-lines';
 import { getCookingStart, type OrderTiming } from '@chef-hire/core/orders/delivery-windows';
 import { createMealSnapshot } from '@chef-hire/core/orders/meal-changes';
 import type { OrderLine, OrderLineInput } from '@chef-hire/core/orders/schemas';
@@ -9,10 +10,9 @@ import {
 } from '@chef-hire/core/orders/totals';
 import type { Travel } from '@chef-hire/core/orders/travel';
 import type { Point } from '@chef-hire/core/places/geometry';
-import type { Transaction } from '../../platform/database/transaction';
-import { getDeliveryRates } from '../../platform/settings';
+import { getDeliveryRates, type Settings } from '../../platform/settings';
 import type { ChefTerms } from '../chefs';
-import { listCartMeals, type CartMeal } from './cart-meals';
+import type { CartMeal, MealOnSale } from './cart-meals';
 
 interface Cart {
   chef: ChefTerms;
@@ -38,12 +38,16 @@ function createSnapshot({ mealId, quantity, note }: OrderLineInput, meal: CartMe
   return { mealId, quantity, note, categoryName: meal.categoryName, ...createMealSnapshot(meal) };
 }
 
-/** Prices a cart from the menu as it is now. The quote, the draft and the payment all use this function. */
-export async function priceCart(
-  { db, now, settings }: Pick<Transaction, 'db' | 'now' | 'settings'>,
+/** The quote, the draft and the payment all use this function. */
+export function priceCart(
+  { now, settings }: { now: Date; settings: Settings },
   cart: Cart,
-): Promise<PricedCart> {
-  const meals = await listCartMeals(db, cart.chef, cart.lines, now);
+  mealsOnSale: MealOnSale[],
+): PricedCart {
+  const meals = mealsOnSale.map((meal) => ({
+    cartQuantity: countPortions(cart.lines.filter(({ mealId }) => mealId === meal.id)),
+    ...meal,
+  }));
   const snapshots = cart.lines.flatMap((line) => {
     const meal = meals.find(({ id }) => id === line.mealId);
     return meal ? [createSnapshot(line, meal)] : [];
@@ -59,5 +63,5 @@ export async function priceCart(
     travelMinutes: cart.travel.travelMinutes,
   };
   const serviceDate = getServiceDate(cart.chef, getCookingStart(timing, cart.windowStartAt, now));
-  return { ...cart, meals, snapshots, totals, timing, serviceDate };
+  return { meals, snapshots, totals, timing, serviceDate, ...cart };
 }

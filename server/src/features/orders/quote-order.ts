@@ -9,7 +9,7 @@ import type { OrderDraft, OrderQuote } from '@chef-hire/core/orders/schemas';
 import type { PostalAddress } from '@chef-hire/core/places/address';
 import type { Context } from '../../platform/context';
 import { getDraftParties } from '../engagements';
-import { countPortionsLeft } from './cart-meals';
+import { countPortionsLeft, getMenuScope, listMealsOnSale } from './cart-meals';
 import { listCartProblems } from './cart-problems';
 import { measureTravel } from './measure-travel';
 import { priceCart, type PricedCart } from './price-cart';
@@ -23,9 +23,12 @@ export async function priceOrderDraft(
   const { chef, address } = await getDraftParties(db, customerId, draft);
   const travel = await measureTravel(context, getPublicPoint(chef), address);
   const windowStartAt = draft.windowStartAt === null ? null : new Date(draft.windowStartAt);
-  const cart = await priceCart(
-    { db, now: clock.now(), settings },
+  const now = clock.now();
+  const mealIds = draft.lines.map(({ mealId }) => mealId);
+  const cart = priceCart(
+    { now, settings },
     { chef, destination: address, travel, lines: draft.lines, tip: draft.tip, windowStartAt },
+    await listMealsOnSale(db, getMenuScope(chef, now), mealIds),
   );
   return { cart, address };
 }

@@ -7,6 +7,7 @@ import type { Transaction } from '../../platform/database/transaction';
 import { NotFoundError } from '../../platform/errors';
 import type { ChefTerms } from '../chefs';
 import { assertNoProblems, type DraftRecheck, type PayableDraft } from '../engagements';
+import { getMenuScope, selectMealsOnSale, type MenuScope } from './cart-meals';
 import { listCartProblems } from './cart-problems';
 import { priceCart, type LineSnapshot, type PricedCart } from './price-cart';
 import { replaceOrder } from './save-order-draft';
@@ -64,8 +65,9 @@ async function reservePortions(
   });
 }
 
+/** The order as the customer saw it, and its meals as they are now. */
 const selectSeenOrder = precompileQuery(
-  (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
+  (db, { engagementId, ...scope }: Placeholders<MenuScope & { engagementId: string }>) =>
     db
       .selectFrom('orders')
       .select((builder) => [
@@ -80,6 +82,11 @@ const selectSeenOrder = precompileQuery(
             .whereRef('orderLines.engagementId', '=', 'orders.engagementId')
             .orderBy('sort'),
         ).as('lines'),
+        selectMealsOnSale(
+          db,
+          scope,
+          sql`array(select meal_id from order_lines where engagement_id = ${engagementId})`,
+        ).as('meals'),
       ])
       .where('engagementId', '=', engagementId),
 );
@@ -90,18 +97,18 @@ export async function recheckOrder(
   draft: PayableDraft,
   chef: ChefTerms,
 ): Promise<DraftRecheck> {
-  const [seenOrder] = await selectSeenOrder(tx.db, { engagementId: draft.id });
+  const [seenOrder] = await selectSeenOrder(tx.db, {
+    engagementId: draft.id,
+    ...getMenuScope(chef, tx.now),
+  });
   if (!seenOrder) throw new NotFoundError('order');
 
-  const { lines, tip, windowStartAt, ...travel } = seenOrder;
-  const cart = await priceCart(tx, {
-    chef,
-    destination: draft.address,
-    travel,
-    lines,
-    tip,
-    windowStartAt,
-  });
+  const { lines, meals, tip, windowStartAt, ...travel } = seenOrder;
+  const cart = priceCart(
+    tx,
+    { chef, destination: draft.address, travel, lines, tip, windowStartAt },
+    meals,
+  );
   assertNoProblems(listCartProblems(cart, draft.currency, tx.now));
 
   return {

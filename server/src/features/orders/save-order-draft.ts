@@ -42,7 +42,7 @@ async function insertOrder(
 ): Promise<void> {
   const { total, ...fees } = cart.totals;
   const { travel, timing, windowStartAt, serviceDate } = cart;
-  const linesJson = JSON.stringify(cart.snapshots.map((snapshot, sort) => ({ ...snapshot, sort })));
+  const linesJson = JSON.stringify(cart.snapshots.map((snapshot, sort) => ({ sort, ...snapshot })));
   await insertOrderWithLines(db, {
     engagementId,
     ...fees,

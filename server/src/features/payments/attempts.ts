@@ -12,6 +12,7 @@ const ATTEMPT_TIMEOUT_MS = 2 * MINUTE_MS;
 const MAX_DECLINES_PER_HOUR = 8;
 
 export type PaymentAttempt = Selectable<PaymentAttempts>;
+export type AttemptKey = Pick<PaymentAttempt, 'id' | 'engagementId'>;
 
 const selectAttempts = precompileQuery(
   (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
@@ -41,11 +42,11 @@ const insertAttemptRow = precompileQuery((db, row: Placeholders<NewAttempt>) =>
   db
     .insertInto('paymentAttempts')
     .values(row)
-    .returningAll()
+    .returning(['id', 'engagementId'])
     .returning(
       sql<number>`(
       select count(*) from payment_attempts
-      where customer_id = ${row.customerId} and started_at > ${row.startedAt}::timestamptz - interval '1 hour'
+      where customer_id = ${row.customerId} and started_at > (select ${row.startedAt}::timestamptz - interval '1 hour')
         and (is_declined or state = 'pending')
     )`.as('recentDeclineCount'),
     ),
@@ -56,7 +57,7 @@ export async function insertAttempt(
   tx: Transaction,
   engagement: { id: string; customerId: string },
   card: Card,
-): Promise<PaymentAttempt> {
+): Promise<AttemptKey> {
   const [attempt] = await insertAttemptRow(tx.db, {
     engagementId: engagement.id,
     customerId: engagement.customerId,

@@ -4,7 +4,7 @@ export {
   listAttempts,
   listTimedOutAttempts,
   updatePendingAttempt,
-  type PaymentAttempt,
+  type AttemptKey,
 } from './attempts';
 export { placeHold, type HoldRequest } from './place-hold';
 export { assertPaymentsConfigured, UnknownOutcomeError } from './provider';

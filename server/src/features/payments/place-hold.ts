@@ -1,7 +1,7 @@
 import type { Context } from '../../platform/context';
 import type { Card } from '../../ports/payment-provider';
 import { clearAbandonedAttempts } from './abandoned-holds';
-import { updatePendingAttempt, type PaymentAttempt } from './attempts';
+import { updatePendingAttempt, type AttemptKey, type PaymentAttempt } from './attempts';
 import { callProvider, UnknownOutcomeError } from './provider';
 import { DeclinedWriteError } from './reconcile-payment';
 
@@ -14,13 +14,13 @@ export type HoldOutcome =
   | { status: 'unknown' };
 
 export interface HoldRequest {
-  attempt: PaymentAttempt;
+  attempt: AttemptKey;
   earlierAttempts: PaymentAttempt[];
   total: number;
   currency: string;
 }
 
-function logProviderFailure({ logger }: Context, attempt: PaymentAttempt, error: unknown): void {
+function logProviderFailure({ logger }: Context, attempt: AttemptKey, error: unknown): void {
   if (!(error instanceof UnknownOutcomeError || error instanceof DeclinedWriteError)) throw error;
   logger.warn({ err: error, engagementId: attempt.engagementId }, 'Payment attempt failed');
 }
