@@ -74,7 +74,7 @@ test('the keyboard does not consume the first tap in a form', () => {
 });
 
 test('the keyboard does not consume the first tap in a list', () => {
-  render(<List header={field} items={[]} getKey={String} renderItem={() => null} />);
+  renderAsScreen(<List header={field} items={[]} getKey={String} renderItem={() => null} />);
 
   expect(screen.UNSAFE_getByType(ScrollView).props.keyboardShouldPersistTaps).toBe('handled');
 });

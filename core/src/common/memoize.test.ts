@@ -10,7 +10,7 @@ test('the same arguments are computed once', () => {
 });
 
 test('arguments that read the same when joined have separate results', () => {
-  const getFirst = memoize((first: string, _second: string) => first);
+  const getFirst = memoize((...texts: string[]) => texts[0]);
 
   expect([getFirst('a b', 'c'), getFirst('a', 'b c')]).toEqual(['a b', 'a']);
 });
