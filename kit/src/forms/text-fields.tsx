@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../ui';
-import type { ControlProps } from './control-props';
+import type { ControlProps } from './use-field-props';
 
 type FormTextFieldProps<Values extends FieldValues, Output> = ControlProps<Values, Output> &
   Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'>;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
-import type { AppForm } from '../forms';
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import { useFieldProps, type AppForm } from '../forms';
 import { PhotoPicker } from './photo-picker';
 
 interface PhotoFieldProps<Values extends FieldValues, Output> {
@@ -16,15 +16,15 @@ export function FormPhotoField<Values extends FieldValues, Output>({
   name,
   ...pickerProps
 }: PhotoFieldProps<Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { value, error, onChange } = useFieldProps({ control: form.control, name });
 
   return (
     <PhotoPicker
       {...pickerProps}
       maxCount={1}
-      value={typeof field.value === 'string' ? [field.value] : []}
-      error={fieldState.error?.message}
-      onChange={([photoId]) => field.onChange(photoId ?? null)}
+      value={typeof value === 'string' ? [value] : []}
+      error={error}
+      onChange={([photoId]) => onChange(photoId ?? null)}
       onUploadingChange={(isUploading) => form.setUploading(name, isUploading)}
     />
   );
@@ -36,14 +36,10 @@ export function FormPhotoListField<Values extends FieldValues, Output>({
   name,
   ...pickerProps
 }: PhotoFieldProps<Values, Output> & { maxCount: number }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
-
   return (
     <PhotoPicker
       {...pickerProps}
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
+      {...useFieldProps({ control: form.control, name })}
       onUploadingChange={(isUploading) => form.setUploading(name, isUploading)}
     />
   );

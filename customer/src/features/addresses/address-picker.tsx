@@ -19,7 +19,8 @@ import { AddressFormFields, useAddressForm } from './address-form';
 import { useAddresses } from './address-queries';
 
 interface AddressPickerProps {
-  addressId: string | null | undefined;
+  /** The chosen address's id. */
+  value: string | undefined;
   onChange: (addressId: string) => void;
   error?: string;
 }
@@ -30,7 +31,7 @@ interface AddressSheetProps extends AddressPickerProps {
 }
 
 /** One Sheet holds both the list and the form, because iOS cannot open a modal while another closes. */
-function AddressSheet({ addresses, addressId, onChange, onClose }: AddressSheetProps): ReactNode {
+function AddressSheet({ addresses, value, onChange, onClose }: AddressSheetProps): ReactNode {
   const [isAdding, setIsAdding] = useState(addresses.length === 0);
 
   function selectAddress(address: SavedAddress): void {
@@ -73,7 +74,7 @@ function AddressSheet({ addresses, addressId, onChange, onClose }: AddressSheetP
             key={address.id}
             label={address.label}
             hint={formatAddress(address)}
-            isSelected={address.id === addressId}
+            isSelected={address.id === value}
             onPress={() => selectAddress(address)}
           />
         ))}
@@ -86,7 +87,7 @@ function AddressSheet({ addresses, addressId, onChange, onClose }: AddressSheetP
 export function AddressPicker(props: AddressPickerProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const addressesQuery = useAddresses();
-  const address = addressesQuery.data?.items.find(({ id }) => id === props.addressId);
+  const address = addressesQuery.data?.items.find(({ id }) => id === props.value);
 
   return (
     <QueryView query={addressesQuery} skeleton={<Skeleton height={68} />}>

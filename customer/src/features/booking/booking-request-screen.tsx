@@ -9,7 +9,6 @@ import { ChipGroup, createOptions, EmptyState, Screen } from '@chef-hire/kit/ui'
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { AddressPicker } from '../addresses/address-picker';
 import { useAddresses } from '../addresses/address-queries';
 import { DietaryNoteCard } from '../cart/dietary-note-card';
@@ -22,7 +21,7 @@ import { useBookingStore } from './booking-store';
 import { EstimateSection } from './estimate-section';
 import { SizeSection } from './size-section';
 import { StartSection } from './start-section';
-import { formatProblems, useBookingForm, type BookingForm } from './use-booking-form';
+import { useBookingField, useBookingForm, type BookingForm } from './use-booking-form';
 
 const TITLE = 'Book this chef';
 
@@ -32,11 +31,7 @@ const OCCASION_OPTIONS = createOptions(occasionSchema.options, {
   dinner: 'Dinner',
 });
 
-interface FieldProps {
-  booking: BookingForm;
-}
-
-function OccasionField({ booking: { form, values } }: FieldProps): ReactNode {
+function OccasionField({ booking: { form, values } }: { booking: BookingForm }): ReactNode {
   function selectOccasion(occasion: Occasion): void {
     form.setValue('occasion', occasion);
     if (occasion !== 'meal_prep') form.resetField('repeatWeeks', { defaultValue: 1 });
@@ -54,33 +49,13 @@ function OccasionField({ booking: { form, values } }: FieldProps): ReactNode {
   );
 }
 
-function VenueField({ booking: { form, problems } }: FieldProps): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name: 'addressId' });
-  return (
-    <AddressPicker
-      addressId={field.value}
-      onChange={field.onChange}
-      error={formatProblems(problems, 'addressId') ?? fieldState.error?.message}
-    />
-  );
-}
-
-function DietaryNoteField({ booking: { form, values } }: FieldProps): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name: 'dietaryNote' });
-  return (
-    <DietaryNoteCard
-      note={values.dietaryNote}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
 function BookingRequestForm(inputs: BookingFormInputs): ReactNode {
   const { chef, calendar, now } = inputs;
   const formatAmount = useMoneyFormatter();
   const booking = useBookingForm(inputs);
   const { form, values, problems } = booking;
+  const venueProps = useBookingField(booking, 'addressId');
+  const dietaryNoteProps = useBookingField(booking, 'dietaryNote');
 
   return (
     <Screen
@@ -99,8 +74,8 @@ function BookingRequestForm(inputs: BookingFormInputs): ReactNode {
       <OccasionField booking={booking} />
       <StartSection booking={booking} calendar={calendar} now={now} />
       <SizeSection booking={booking} chef={chef} />
-      <VenueField booking={booking} />
-      <DietaryNoteField booking={booking} />
+      <AddressPicker {...venueProps} />
+      <DietaryNoteCard {...dietaryNoteProps} />
       <FormTextField
         control={form.control}
         name="menuWish"

@@ -4,10 +4,9 @@ import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
 import { useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatCalendarDate } from '@chef-hire/kit/format';
 import { FormStepper } from '@chef-hire/kit/forms';
-import { Card, ChipGroup, FieldError, Row, Stack, Stepper, TitleBlock } from '@chef-hire/kit/ui';
+import { Card, ChipGroup, StepperRow } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { formatProblems, type BookingForm } from './use-booking-form';
+import { useBookingField, type BookingForm } from './use-booking-form';
 
 /** They save dozens of taps on the stepper. */
 const GUEST_COUNT_PRESETS = [10, 20, 30, 40].map((value) => ({ value, label: String(value) }));
@@ -21,22 +20,14 @@ function describeWeeks({ values, problems }: BookingForm): string {
 }
 
 function WeeksField({ booking }: { booking: BookingForm }): ReactNode {
-  const { form, values, problems } = booking;
-  const { field, fieldState } = useController({ control: form.control, name: 'repeatWeeks' });
   return (
-    <Stack gap={4}>
-      <Row>
-        <TitleBlock title="Weeks" subtitle={describeWeeks(booking)} />
-        <Stepper
-          label="Weeks"
-          min={1}
-          max={MAX_WEEKS}
-          value={values.repeatWeeks}
-          onChange={field.onChange}
-        />
-      </Row>
-      <FieldError message={formatProblems(problems, 'repeatWeeks') ?? fieldState.error?.message} />
-    </Stack>
+    <StepperRow
+      {...useBookingField(booking, 'repeatWeeks')}
+      label="Weeks"
+      hint={describeWeeks(booking)}
+      min={1}
+      max={MAX_WEEKS}
+    />
   );
 }
 

@@ -8,10 +8,9 @@ import { formatCalendarDate, formatTimeRange, getTimeZoneLabel } from '@chef-hir
 import { FieldError, LiveRegion, Notice, Stack, Text } from '@chef-hire/kit/ui';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { DatePicker } from './date-picker';
 import { TimePicker } from './time-picker';
-import { formatProblems, type BookingForm } from './use-booking-form';
+import { useBookingField, type BookingForm } from './use-booking-form';
 
 interface StartSectionProps {
   booking: BookingForm;
@@ -53,8 +52,8 @@ function VisitTime({
 }
 
 export function StartSection({ booking, calendar, now }: StartSectionProps): ReactNode {
-  const { form, values, timeZone, billedHours, problems } = booking;
-  const { field, fieldState } = useController({ control: form.control, name: 'startMinute' });
+  const { form, values, timeZone, billedHours } = booking;
+  const { error, ...timeProps } = useBookingField(booking, 'startMinute');
 
   const day = { date: values.startDate, timeZone, billedHours };
   const slots = listDaySlots(calendar, day, now);
@@ -77,10 +76,8 @@ export function StartSection({ booking, calendar, now }: StartSectionProps): Rea
         <ClosedDayNotice message={describeClosedDay(calendar, day, now)} />
       ) : (
         <Stack gap={4}>
-          <TimePicker slots={slots} value={values.startMinute} onChange={field.onChange} />
-          <FieldError
-            message={formatProblems(problems, 'startMinute') ?? fieldState.error?.message}
-          />
+          <TimePicker slots={slots} {...timeProps} />
+          <FieldError message={error} />
           <VisitTime booking={booking} />
         </Stack>
       )}

@@ -9,7 +9,7 @@ import {
 import type { DraftProblem } from '@chef-hire/core/engagements/draft';
 import { createDietaryNote } from '@chef-hire/core/orders/dietary-note';
 import { createId } from '@chef-hire/kit/data';
-import { useAppForm, type AppForm } from '@chef-hire/kit/forms';
+import { useAppForm, useFieldProps, type AppForm } from '@chef-hire/kit/forms';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -84,10 +84,22 @@ export function useBookingForm(inputs: BookingFormInputs): BookingForm {
   return { form, values, timeZone, billedHours, problems };
 }
 
-/** One line for each problem with `fieldName`, or undefined if it has none. */
-export function formatProblems(problems: DraftProblem[], fieldName: string): string | undefined {
-  const messages = problems
-    .filter(({ field }) => field === fieldName)
-    .map(({ message }) => message);
-  return messages.length > 0 ? messages.join('\n') : undefined;
+interface BookingFieldProps<Value> {
+  value: Value;
+  error: string | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** Binds a control to a field. Its error has a line for each of the field's problems, or else is the form's. */
+export function useBookingField<Name extends keyof BookingFormValues>(
+  { form, values, problems }: BookingForm,
+  name: Name,
+): BookingFieldProps<BookingFormValues[Name]> {
+  const { error, onChange } = useFieldProps({ control: form.control, name });
+  const messages = problems.filter(({ field }) => field === name).map(({ message }) => message);
+  return {
+    value: values[name],
+    error: messages.length > 0 ? messages.join('\n') : error,
+    onChange,
+  };
 }

@@ -86,12 +86,12 @@ function PricedCart({ cart, menu }: { cart: Cart; menu: Menu }): ReactNode {
       <CartItemList items={items} quote={quote} />
       <AddMealsButton chefId={cart.chef.id} error={findProblem(quote, 'lines')?.message} />
       <DietaryNoteCard
-        note={dietaryNote}
+        value={dietaryNote}
         error={draftBaseSchema.shape.dietaryNote.safeParse(dietaryNote).error?.issues[0]?.message}
         onChange={(note) => updateCart({ dietaryNote: note })}
       />
       <AddressPicker
-        addressId={address?.id}
+        value={address?.id}
         error={findProblem(quote, 'addressId')?.message}
         onChange={(addressId) => updateCart({ addressId })}
       />

@@ -8,13 +8,13 @@ import type { ReactNode } from 'react';
 const LABEL = 'Diet and allergies';
 
 interface DietaryNoteCardProps {
-  note: string;
+  value: string;
   error: string | undefined;
   onChange: (note: string) => void;
 }
 
 /** The badges are the profile's allergies, which the chef gets whatever the note says. */
-export function DietaryNoteCard({ note, error, onChange }: DietaryNoteCardProps): ReactNode {
+export function DietaryNoteCard({ value, error, onChange }: DietaryNoteCardProps): ReactNode {
   const me = useMe().data;
   if (!me) return null;
   const allergyLabels = [
@@ -41,7 +41,7 @@ export function DietaryNoteCard({ note, error, onChange }: DietaryNoteCardProps)
           hasAllergies(me) ? 'The chef must confirm your allergies.' : 'This note goes to the chef.'
         }
         error={error}
-        value={note}
+        value={value}
         onChangeText={onChange}
       />
     </Card>

@@ -11,7 +11,7 @@ function AddressSection(): ReactNode {
   const [addressId, setAddressId] = useState<string>();
   return (
     <Section title="Address" description="See who delivers to you, and for how much.">
-      <AddressPicker addressId={addressId} onChange={setAddressId} />
+      <AddressPicker value={addressId} onChange={setAddressId} />
     </Section>
   );
 }

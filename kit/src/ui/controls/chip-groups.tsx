@@ -3,7 +3,7 @@ import { Chip, ChipRow } from './chip';
 import { Field, type FieldProps } from './field';
 import type { Option, OptionValue, SingleChoiceProps } from './option';
 
-export interface ChipFieldProps<Value extends OptionValue> extends FieldProps {
+interface ChipFieldProps<Value extends OptionValue> extends FieldProps {
   options: readonly Option<Value>[];
   isScrollable?: boolean;
 }
@@ -33,13 +33,13 @@ export function ChipGroup<Value extends OptionValue>({
 }
 
 interface MultiChipGroupProps<Value extends OptionValue> extends ChipFieldProps<Value> {
-  values: readonly NoInfer<Value>[];
+  value: readonly NoInfer<Value>[];
   onChange: (values: NoInfer<Value>[]) => void;
 }
 
 export function MultiChipGroup<Value extends OptionValue>({
   options,
-  values,
+  value: values,
   onChange,
   isScrollable,
   ...fieldProps

@@ -2,11 +2,14 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { TitleBlock } from '../content/title-block';
+import { Row, Stack } from '../layout';
 import { Text } from '../text';
 import { createThemedStyles, RADII } from '../theme';
+import { FieldError } from './field';
 import { IconButton } from './icon-button';
 
-export interface StepperProps {
+interface StepperProps {
   /** The buttons are named "Decrease <label>" and "Increase <label>". */
   label: string;
   value: number;
@@ -44,6 +47,24 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         onPress={() => changeValueBy(1)}
       />
     </View>
+  );
+}
+
+interface StepperRowProps extends StepperProps {
+  hint?: string;
+  error?: string;
+}
+
+/** A row with the label and hint, and the stepper at its trailing edge. */
+export function StepperRow({ hint, error, ...stepperProps }: StepperRowProps): ReactNode {
+  return (
+    <Stack gap={4}>
+      <Row>
+        <TitleBlock title={stepperProps.label} subtitle={hint} />
+        <Stepper {...stepperProps} />
+      </Row>
+      <FieldError message={error} />
+    </Stack>
   );
 }
 

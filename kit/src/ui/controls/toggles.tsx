@@ -10,7 +10,7 @@ import { MIN_TOUCH_SIZE, useColors, type ColorName } from '../theme';
 import { FieldError } from './field';
 import { Touchable } from './touchable';
 
-export interface ToggleProps {
+interface ToggleProps {
   label: string;
   hint?: string;
   error?: string;
@@ -82,11 +82,10 @@ interface RadioRowProps {
   label: string;
   hint?: string;
   isSelected: boolean;
-  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function RadioRow({ label, hint, isSelected, trailing, onPress }: RadioRowProps): ReactNode {
+export function RadioRow({ label, hint, isSelected, onPress }: RadioRowProps): ReactNode {
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
       <Icon
@@ -95,7 +94,6 @@ export function RadioRow({ label, hint, isSelected, trailing, onPress }: RadioRo
         color={isSelected ? 'brand' : 'muted'}
       />
       <TitleBlock title={label} subtitle={hint} />
-      {trailing}
     </Touchable>
   );
 }

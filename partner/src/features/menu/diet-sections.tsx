@@ -30,7 +30,7 @@ export function AllergenSection({ control }: { control: Control<MealInput> }): R
       <MultiChipGroup
         label="Contains"
         options={ALLERGEN_OPTIONS}
-        values={containedAllergens}
+        value={containedAllergens}
         onChange={(allergens) => field.onChange(allergens.length > 0 ? allergens : null)}
       />
       {containedAllergens.length === 0 && (
@@ -59,14 +59,14 @@ export function TagSection({ control }: { control: Control<MealInput> }): ReactN
       <MultiChipGroup
         label="Suits"
         options={createOptions<MealTag>(DIETS, MEAL_TAG_LABELS)}
-        values={field.value}
+        value={field.value}
         error={fieldState.error?.message}
         onChange={field.onChange}
       />
       <MultiChipGroup
         label="What's in it"
         options={createOptions<MealTag>(CONTENT_TAGS, MEAL_TAG_LABELS)}
-        values={field.value}
+        value={field.value}
         onChange={field.onChange}
       />
     </Section>

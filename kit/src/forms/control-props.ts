@@ -1,6 +1,0 @@
-import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-
-export interface ControlProps<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}
