@@ -4,7 +4,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { signOut } from '../data';
 import { ListGroup, ListRow, showErrorToast, showToast, Spinner, useConfirm } from '../ui';
 import { deleteAccount, downloadAccountData } from './account-requests';
@@ -56,13 +55,8 @@ function DeleteAccountRow({ warning }: { warning: string }): ReactNode {
 export function AccountActions({ deletionWarning }: { deletionWarning: string }): ReactNode {
   return (
     <ListGroup>
-      {useLegalLinks().map(({ label, url }) => (
-        <ListRow
-          key={label}
-          icon={FileText}
-          title={label}
-          onPress={() => void Linking.openURL(url)}
-        />
+      {useLegalLinks().map(({ label, onPress }) => (
+        <ListRow key={label} icon={FileText} title={label} onPress={onPress} />
       ))}
       <DownloadRow />
       <ListRow icon={LogOut} title="Sign out" onPress={() => void signOut()} />

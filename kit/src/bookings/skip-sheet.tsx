@@ -4,13 +4,12 @@ import { reasonSchema } from '@chef-hire/core/engagements/moves';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { ReasonField } from '../engagements';
+import { ReasonField, requiredReasonSchema } from '../engagements';
 import { formatDate, formatPrice } from '../format';
 import { FormSheet, useAppForm } from '../forms';
 import { PriceLines, Text } from '../ui';
 
 const optionalReasonSchema = z.object({ reason: reasonSchema });
-const requiredReasonSchema = z.object({ reason: reasonSchema.min(1, 'Give a reason.') });
 
 interface SkipSheetProps {
   engagement: Engagement;

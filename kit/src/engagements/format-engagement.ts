@@ -1,5 +1,6 @@
 import { formatCount } from '@chef-hire/core/common/text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
+import { countPortions } from '@chef-hire/core/orders/cart-lines';
 import { WINDOW_DURATION_MS } from '@chef-hire/core/orders/delivery-windows';
 import type { OrderDetails } from '@chef-hire/core/orders/schemas';
 import {
@@ -33,6 +34,5 @@ export function formatEngagementTitle({
 
 /** "3 items". */
 export function formatItemCount({ lines }: OrderDetails): string {
-  const itemCount = lines.reduce((count, line) => count + line.quantity, 0);
-  return formatCount(itemCount, 'item');
+  return formatCount(countPortions(lines), 'item');
 }

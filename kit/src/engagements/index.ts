@@ -8,7 +8,7 @@ export {
 } from './format-engagement';
 export { MoveButtons } from './move-buttons';
 export { getAuthorName, getOtherPartyName } from './party-names';
-export { ReasonField } from './reason-field';
+export { ReasonField, requiredReasonSchema } from './reason-field';
 export { RefundNotice } from './refund-notice';
 export { StatusBadge } from './status-badge';
 export { Timeline } from './timeline';

@@ -1,13 +1,10 @@
-import { reasonSchema, type AllowedMove } from '@chef-hire/core/engagements/moves';
+import type { AllowedMove } from '@chef-hire/core/engagements/moves';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { EngagementKind } from '@chef-hire/core/engagements/statuses';
 import type { ReactNode } from 'react';
-import * as z from 'zod';
 import { FormSheet, useAppForm } from '../forms';
 import { Chip, ChipRow, Text } from '../ui';
-import { ReasonField } from './reason-field';
-
-const formSchema = z.object({ reason: reasonSchema.min(1, 'Give a reason.') });
+import { ReasonField, requiredReasonSchema } from './reason-field';
 
 const DECLINE_SUGGESTIONS: Record<EngagementKind, string[]> = {
   order: ['Too busy right now', 'Out of an ingredient', "Can't cook for this allergy"],
@@ -28,7 +25,7 @@ export function MoveReasonSheet({
   onClose,
 }: MoveReasonSheetProps): ReactNode {
   const form = useAppForm({
-    schema: formSchema,
+    schema: requiredReasonSchema,
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
       await onSubmit(reason);

@@ -1,6 +1,10 @@
+import { reasonSchema } from '@chef-hire/core/engagements/moves';
 import type { Role } from '@chef-hire/core/engagements/statuses';
 import type { ReactNode } from 'react';
+import * as z from 'zod';
 import { FormTextField, type AppForm } from '../forms';
+
+export const requiredReasonSchema = z.object({ reason: reasonSchema.min(1, 'Give a reason.') });
 
 interface ReasonFieldProps {
   form: AppForm<{ reason: string }>;

@@ -1,7 +1,6 @@
 import { codeRequestSchema } from '@chef-hire/core/accounts/sign-in';
 import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { useConfig } from '../data';
 import { FormTextField, SubmitButton, useAppForm } from '../forms';
 import { Heading, Row, Screen, Stack, Text, TextLink } from '../ui';
@@ -17,8 +16,8 @@ export interface Greeting {
 function LegalLinks(): ReactNode {
   return (
     <Row gap={24} wrap>
-      {useLegalLinks().map(({ label, url }) => (
-        <TextLink key={label} label={label} onPress={() => void Linking.openURL(url)} />
+      {useLegalLinks().map((link) => (
+        <TextLink key={link.label} {...link} />
       ))}
     </Row>
   );

@@ -1,11 +1,10 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { BookingSummary } from '@chef-hire/kit/bookings';
 import { QueryScreen } from '@chef-hire/kit/data';
 import { useEngagement } from '@chef-hire/kit/engagements';
-import { Card, Divider } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode } from 'react';
-import { EngagementDetails, EngagementPrices } from '../orders/engagement-sections';
+import type { ReactNode } from 'react';
+import { BillCard } from '../orders/bill-card';
+import { EngagementDetails } from '../orders/engagement-details';
 import { OrderCheckout } from './order-checkout';
 import { PaymentScreen } from './payment-screen';
 import { TrackingRedirect } from './tracking-redirect';
@@ -14,13 +13,7 @@ function BookingCheckout({ draft }: { draft: Engagement }): ReactNode {
   return (
     <PaymentScreen
       draft={draft}
-      summary={
-        <Card>
-          <BookingSummary engagement={draft} />
-          <Divider />
-          <EngagementPrices engagement={draft} />
-        </Card>
-      }
+      summary={<BillCard engagement={draft} />}
       details={<EngagementDetails engagement={draft} />}
     />
   );

@@ -1,13 +1,12 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { OrderDetails, OrderDraft } from '@chef-hire/core/orders/schemas';
-import { Card, Divider } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { useAddresses } from '../addresses/address-queries';
 import { useOrderQuote } from '../cart/order-queries';
+import { BillCard } from '../orders/bill-card';
 import { DeliveryTimeRow } from '../orders/detail-rows';
-import { EngagementDetails, EngagementPrices } from '../orders/engagement-sections';
+import { EngagementDetails } from '../orders/engagement-details';
 import { findSavedAddress } from '../orders/find-saved-address';
-import { OrderLines } from '../orders/order-lines';
 import { OrderProblem } from './order-problem';
 import { PaymentScreen } from './payment-screen';
 
@@ -41,15 +40,10 @@ export function OrderCheckout(props: OrderCheckoutProps): ReactNode {
     <PaymentScreen
       draft={draft}
       summary={
-        <Card>
-          <OrderLines
-            lines={order.lines}
-            currency={draft.currency}
-            getError={({ mealId }) => quote?.problemsByMealId[mealId]?.message}
-          />
-          <Divider />
-          <EngagementPrices engagement={draft} />
-        </Card>
+        <BillCard
+          engagement={draft}
+          getLineError={({ mealId }) => quote?.problemsByMealId[mealId]?.message}
+        />
       }
       details={
         <EngagementDetails engagement={draft}>

@@ -1,8 +1,5 @@
-// The sections that Checkout and the receipt share.
 import { formatAllergies, hasAllergies } from '@chef-hire/core/diet/allergen-matches';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { BookingPriceLines } from '@chef-hire/kit/bookings';
-import { EngagementPriceLines } from '@chef-hire/kit/engagements';
 import { formatDateTime, joinFacts } from '@chef-hire/kit/format';
 import { ListGroup, ListRow } from '@chef-hire/kit/ui';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -17,6 +14,7 @@ interface EngagementDetailsProps {
   children?: ReactNode;
 }
 
+/** The address, allergies and note, on Checkout and the receipt. */
 export function EngagementDetails({
   engagement: { address, dietary },
   children,
@@ -39,14 +37,5 @@ export function EngagementDetails({
         <ListRow icon={NotebookPen} title="Note for the chef" subtitle={dietary.note} />
       )}
     </ListGroup>
-  );
-}
-
-export function EngagementPrices({ engagement }: { engagement: Engagement }): ReactNode {
-  const { booking } = engagement;
-  return booking ? (
-    <BookingPriceLines booking={booking} />
-  ) : (
-    <EngagementPriceLines engagement={engagement} />
   );
 }
