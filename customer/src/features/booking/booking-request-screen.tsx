@@ -12,7 +12,7 @@ import type { ReactNode } from 'react';
 import { AddressPicker } from '../addresses/address-picker';
 import { useAddresses } from '../addresses/address-queries';
 import { DietaryNoteCard } from '../cart/dietary-note-card';
-import { useIsPaidRoute } from '../checkout/tracking-redirect';
+import { useIsRouteDraftPaid } from '../checkout/paid-drafts';
 import { useChef } from '../chef-profile/chef-queries';
 import { openDiscover } from '../discover/open-discover';
 import type { BookingFormInputs } from './booking-defaults';
@@ -121,7 +121,7 @@ function BookingRequestLoader({ chef }: { chef: ChefProfile }): ReactNode {
 export function BookingRequestScreen(): ReactNode {
   const { chefId } = useLocalSearchParams<{ chefId: string }>();
   const chefQuery = useChef(chefId);
-  const isPaid = useIsPaidRoute();
+  const isPaid = useIsRouteDraftPaid();
   if (isPaid) return <Redirect href="/orders" />;
 
   return (

@@ -13,6 +13,7 @@ import { useAppForm, useFieldProps, type AppForm } from '@chef-hire/kit/forms';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { setRouteDraftId } from '../checkout/paid-drafts';
 import {
   createDefaultValues,
   type BookingFormInputs,
@@ -60,6 +61,7 @@ export function useBookingForm(inputs: BookingFormInputs): BookingForm {
     schema: bookingDraftSchema,
     defaultValues,
     async onSubmit(draft) {
+      setRouteDraftId(draftId);
       await saveBookingDraft(draftId, draft);
       router.push(`/checkout/${draftId}`);
     },

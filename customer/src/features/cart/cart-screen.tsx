@@ -16,7 +16,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { AddressPicker } from '../addresses/address-picker';
-import { useIsPaidRoute } from '../checkout/tracking-redirect';
+import { useIsRouteDraftPaid } from '../checkout/paid-drafts';
 import { useMenu } from '../chef-profile/chef-queries';
 import { openDiscover } from '../discover/open-discover';
 import { CartChangesNotice } from './cart-changes-notice';
@@ -120,7 +120,7 @@ function FilledCart({ cart }: { cart: Cart }): ReactNode {
 export function CartScreen(): ReactNode {
   const cart = useCart();
   const hasHydrated = useHasHydrated(useCartStore);
-  const isPaid = useIsPaidRoute();
+  const isPaid = useIsRouteDraftPaid();
   if (isPaid) return <Redirect href="/orders" />;
   if (cart) return <FilledCart cart={cart} />;
   return (

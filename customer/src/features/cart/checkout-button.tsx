@@ -5,11 +5,12 @@ import { Button, ErrorNotice, showErrorToast } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { isPaymentStartedError } from '../checkout/paid-drafts';
+import { isPaymentStartedError, setRouteDraftId } from '../checkout/paid-drafts';
 import { refetchQuoteAndMenu, saveOrderDraft } from './order-queries';
 import type { CartOrder } from './use-cart-order';
 
 async function prepareCheckout(orderId: string, draft: OrderDraft): Promise<void> {
+  setRouteDraftId(orderId);
   try {
     await saveOrderDraft(orderId, draft);
   } catch (error) {

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { getCart, updateCart } from '../cart/cart-store';
 import { NextWindowOffer } from '../cart/next-window-offer';
 import { findProblem, saveOrderDraft, type CartQuote } from '../cart/order-queries';
-import { EditDraftButton } from './edit-draft-button';
+import { EditDraftButton, useEditHref } from './edit-draft-button';
 
 interface OrderProblemProps {
   draft: Engagement;
@@ -33,10 +33,11 @@ function reviseOrder(orderId: string, request: OrderDraft): Promise<void> {
 }
 
 export function OrderProblem({ draft, order, request, quote }: OrderProblemProps): ReactNode {
+  const editHref = useEditHref(draft);
   const { mutate, isPending } = useMutation({
     mutationFn: (changes: Partial<OrderDraft>) => reviseOrder(draft.id, { ...request, ...changes }),
     // The cart shows every problem that is left, such as a subtotal below the minimum.
-    onError: () => navigateBack('/cart'),
+    onError: () => navigateBack(editHref),
   });
 
   const unavailableLines = order.lines.filter(

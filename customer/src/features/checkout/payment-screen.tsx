@@ -7,7 +7,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { AllergenConfirmation, describeAllergenMatches } from './allergen-confirmation';
 import { CardFields } from './card-fields';
-import { getEditHref } from './edit-draft-button';
+import { useEditHref } from './edit-draft-button';
 import { PaymentFailureView } from './payment-failure-view';
 import { usePayment } from './use-payment';
 
@@ -44,13 +44,14 @@ export function PaymentScreen({ draft, summary, details, problem }: PaymentScree
   const isPaymentEnabled = useConfig().data?.isPaymentEnabled ?? false;
   const disabledReason =
     useOfflineReason() ?? getDisabledReason(draft, isPaymentEnabled, hasWarning && !isConfirmed);
+  const editHref = useEditHref(draft);
   const canPay = disabledReason === undefined && problem === undefined;
 
   return (
     <Screen
       title="Checkout"
       subtitle={draft.chef.displayName}
-      backHref={getEditHref(draft)}
+      backHref={editHref}
       footer={
         <>
           {problem ??
