@@ -24,6 +24,18 @@ test("a time names the venue's zone when the device's clock differs", () => {
   expect(formatDateTime(VISIT_START, CHICAGO)).toMatch(/^Sun, Feb 21, 10:00\sAM Chicago time$/);
 });
 
+test('a time cannot wrap before its AM or PM', () => {
+  expect(loadFormatters('en-US', CHICAGO).formatTime(VISIT_START)).toMatch(
+    /^10:00[\u00A0\u202F]AM$/,
+  );
+});
+
+test('only a right-to-left fact is isolated from its neighbours', () => {
+  const { joinFacts } = loadFormatters('en-US', CHICAGO);
+
+  expect(joinFacts(['مطبخ', '3 min'])).toBe('\u200E\u2068مطبخ\u2069 · 3 min');
+});
+
 test('a calendar date does not shift on a device west of UTC', () => {
   expect(loadFormatters('en-US', CHICAGO).formatCalendarDate('2027-02-21')).toBe('Sun, Feb 21');
 });

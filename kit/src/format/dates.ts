@@ -46,16 +46,21 @@ export function getTimeZoneLabel(
   return `${city} time`;
 }
 
+/** Its space does not break, so that "PM" never wraps onto a line of its own. */
+function formatClockTime(instant: Instant, timeZone?: string): string {
+  return formatInstant(instant, 'time', timeZone).replaceAll(' ', '\u00A0');
+}
+
 /** "10:00 AM" or "10:00 AM Chicago time". */
 export function formatTime(instant: Instant, timeZone?: string): string {
-  const time = formatInstant(instant, 'time', timeZone);
+  const time = formatClockTime(instant, timeZone);
   const label = getTimeZoneLabel(instant, timeZone);
   return label ? `${time} ${label}` : time;
 }
 
 /** "6:00 PM – 6:30 PM". */
 export function formatTimeRange(start: Instant, end: Instant, timeZone?: string): string {
-  return `${formatInstant(start, 'time', timeZone)} – ${formatTime(end, timeZone)}`;
+  return `${formatClockTime(start, timeZone)} – ${formatTime(end, timeZone)}`;
 }
 
 /** "Sun, Feb 21". */

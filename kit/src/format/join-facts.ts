@@ -1,4 +1,6 @@
+import { isolateText } from './isolate-text';
+
 /** "1.1 mi · $4.20 delivery". Absent facts are left out. */
 export function joinFacts(facts: readonly (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
+  return facts.flatMap((fact) => (fact ? [isolateText(fact)] : [])).join(' · ');
 }

@@ -44,7 +44,11 @@ function MessageList({ engagement, messages, query }: MessageListProps): ReactNo
       <EmptyState
         icon={MessageCircle}
         title={EMPTY_TITLE}
-        message={`Ask anything about this ${engagement.kind}. Your phone number and e-mail address stay private.`}
+        message={
+          query.data?.sendRefusal
+            ? undefined
+            : `Ask anything about this ${engagement.kind}. Your phone number and e-mail address stay private.`
+        }
       />
     );
   }
@@ -52,8 +56,14 @@ function MessageList({ engagement, messages, query }: MessageListProps): ReactNo
     <List
       items={messages}
       getKey={(message) => String(message.sequence)}
-      renderItem={(message) => (
-        <MessageBubble engagement={engagement} message={message} now={now} />
+      gap={4}
+      renderItem={(message, index) => (
+        <MessageBubble
+          engagement={engagement}
+          message={message}
+          nextMessage={messages[index + 1]}
+          now={now}
+        />
       )}
       header={<EarlierMessagesButton query={query} />}
       maintainVisibleContentPosition={CHAT_SCROLLING}

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { Message } from '@chef-hire/core/messages/schemas';
 import type { ReactNode } from 'react';
@@ -6,13 +7,30 @@ import { formatTimestamp, getAuthorName } from '../engagements';
 import { joinFacts } from '../format';
 import { createThemedStyles, RADII, Stack, Text } from '../ui';
 
+/** Messages that one author sends within this time share a caption. */
+const GROUP_INTERVAL_MS = 5 * MINUTE_MS;
+
 interface MessageBubbleProps {
   engagement: Engagement;
   message: Message;
+  nextMessage: Message | undefined;
   now: Date;
 }
 
-export function MessageBubble({ engagement, message, now }: MessageBubbleProps): ReactNode {
+function isLastInGroup(message: Message, nextMessage: Message | undefined): boolean {
+  return (
+    nextMessage?.authorRole !== message.authorRole ||
+    nextMessage.isRead !== message.isRead ||
+    Date.parse(nextMessage.createdAt) - Date.parse(message.createdAt) > GROUP_INTERVAL_MS
+  );
+}
+
+export function MessageBubble({
+  engagement,
+  message,
+  nextMessage,
+  now,
+}: MessageBubbleProps): ReactNode {
   const styles = useStyles();
   const isOwn = message.authorRole === engagement.viewerRole;
   const caption = joinFacts([
@@ -24,19 +42,22 @@ export function MessageBubble({ engagement, message, now }: MessageBubbleProps):
   return (
     <Stack accessible gap={4} align={isOwn ? 'flex-end' : 'flex-start'}>
       <View style={[styles.bubble, isOwn ? styles.outgoing : styles.incoming]}>
-        <Text selectable color={isOwn ? 'onBrand' : 'text'}>
+        <Text selectable align="auto" color={isOwn ? 'onBrand' : 'text'}>
           {message.text}
         </Text>
       </View>
-      <Text size="caption" color="muted">
-        {caption}
-      </Text>
+      {isLastInGroup(message, nextMessage) && (
+        <Text size="caption" color="muted" style={styles.caption}>
+          {caption}
+        </Text>
+      )}
     </Stack>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   bubble: { maxWidth: '85%', paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADII.card },
+  caption: { paddingBottom: 8 },
   outgoing: { borderBottomEndRadius: 4, backgroundColor: colors.brand },
   incoming: { borderBottomStartRadius: 4, backgroundColor: colors.sunken },
 }));

@@ -26,14 +26,15 @@ export function MessageHistory({ engagement }: { engagement: Engagement }): Reac
   return (
     <QueryView query={query}>
       {({ messages }) => (
-        <Stack>
+        <Stack gap={4}>
           <EarlierMessagesButton query={query} />
           {messages.length === 0 && <Text color="muted">No messages.</Text>}
-          {messages.map((message) => (
+          {messages.map((message, index) => (
             <MessageBubble
               key={message.sequence}
               engagement={engagement}
               message={message}
+              nextMessage={messages[index + 1]}
               now={now}
             />
           ))}

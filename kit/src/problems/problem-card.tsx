@@ -22,7 +22,7 @@ export function ProblemCard({ report, children }: ProblemCardProps): ReactNode {
         />
         <Badge label={isOpen ? 'Open' : 'Resolved'} tone={isOpen ? 'caution' : 'good'} />
       </Row>
-      {report.text !== '' && <Text>{report.text}</Text>}
+      {report.text !== '' && <Text align="auto">{report.text}</Text>}
       <PhotoGallery photoIds={report.photoIds} isPublic={false} />
       {isOpen && children}
       {report.outcome !== '' && <Notice tone="good" title="Outcome" message={report.outcome} />}

@@ -16,7 +16,7 @@ export function RatingBreakdown({ chefId }: { chefId: string }): ReactNode {
     <Card>
       <Row gap={20}>
         <Stack gap={4} align="center">
-          <Row gap={4}>
+          <Row>
             <Icon icon={Star} color="star" isFilled />
             <Heading size="large">{formatNumber(rating.ratingAvg, 1)}</Heading>
           </Row>

@@ -14,7 +14,7 @@ export function ReviewContent({ review }: { review: OwnReview | PublicReview }):
           {review.editedAt !== null && ' · Edited'}
         </Text>
       </Row>
-      {review.text !== '' && <Text>{review.text}</Text>}
+      {review.text !== '' && <Text align="auto">{review.text}</Text>}
       <PhotoGallery photoIds={review.photoIds} />
     </Stack>
   );
@@ -47,7 +47,9 @@ export function ReviewCard({ review, children }: ReviewCardProps): ReactNode {
           <Text size="small" bold>
             Reply from the chef
           </Text>
-          <Text size="small">{review.reply}</Text>
+          <Text size="small" align="auto">
+            {review.reply}
+          </Text>
         </Stack>
       )}
       {children}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { EmptyState, Screen } from '../ui';
@@ -9,7 +10,7 @@ export function NotFoundScreen(): ReactNode {
         icon={SearchX}
         title="This page isn't on the menu"
         message="The link may be old or mistyped."
-        action={{ label: 'Go to the start', href: '/' }}
+        action={{ label: 'Go to the start', onPress: () => router.dismissTo('/') }}
       />
     </Screen>
   );

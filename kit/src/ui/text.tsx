@@ -11,7 +11,8 @@ import {
 
 interface CommonTextProps extends NativeTextProps {
   color?: ColorName;
-  align?: 'center' | 'right';
+  /** `auto` follows the script's direction, for a paragraph that a user wrote. */
+  align?: 'auto' | 'left' | 'center' | 'right';
   /** Takes the free space of a Row. */
   grow?: boolean;
 }
@@ -26,7 +27,7 @@ export function Text({
   size = 'body',
   color = 'text',
   bold,
-  align,
+  align = 'left',
   grow,
   decoration,
   style,

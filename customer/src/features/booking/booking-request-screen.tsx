@@ -25,7 +25,7 @@ import { useBookingField, useBookingForm, type BookingForm } from './use-booking
 
 const TITLE = 'Book this chef';
 
-/** The short label keeps the four chips on one line. */
+/** The short label keeps the four chips on one line of most phones. */
 const OCCASION_OPTIONS = createOptions(occasionSchema.options, {
   ...OCCASION_LABELS,
   dinner: 'Dinner',
@@ -41,7 +41,6 @@ function OccasionField({ booking: { form, values } }: { booking: BookingForm }):
     <ChipGroup
       label="Occasion"
       isLabelHidden
-      isScrollable
       options={OCCASION_OPTIONS}
       value={values.occasion}
       onChange={selectOccasion}

@@ -2,12 +2,13 @@ import { listDates } from '@chef-hire/core/bookings/month-grid';
 import { MAX_ADVANCE_DAYS } from '@chef-hire/core/bookings/time-limits';
 import { addDays } from '@chef-hire/core/hours/calendar-dates';
 import { formatCalendarDate } from '@chef-hire/kit/format';
-import { Button, MonthCalendar, Row, Sheet, Stack, Text } from '@chef-hire/kit/ui';
+import { Button, MonthCalendar, Row, Sheet, Stack, Text, useIsDesktop } from '@chef-hire/kit/ui';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { DayStrip } from './day-strip';
 
-const STRIP_DAY_COUNT = 14;
+/** The strip does not scroll on a desktop, so it has as many days as fit. */
+const STRIP_DAY_COUNTS = { phone: 14, desktop: 10 };
 const DAY_COUNT_BEFORE_ANCHOR = 2;
 
 interface DatePickerProps {
@@ -18,14 +19,15 @@ interface DatePickerProps {
   onChange: (date: string) => void;
 }
 
-/** A strip of two weeks, and a month view that moves the strip up to a year ahead. */
+/** A strip of days, and a month view that moves the strip up to a year ahead. */
 export function DatePicker({ today, value, isUnavailable, onChange }: DatePickerProps): ReactNode {
   const [isMonthViewOpen, setIsMonthViewOpen] = useState(false);
   // Separate from `value`, so that the strip stays still when one of its own days is tapped.
   const [anchorDate, setAnchorDate] = useState(value);
 
+  const dayCount = STRIP_DAY_COUNTS[useIsDesktop() ? 'desktop' : 'phone'];
   const maxDate = addDays(today, MAX_ADVANCE_DAYS);
-  const stripDates = listDates(addDays(anchorDate, -DAY_COUNT_BEFORE_ANCHOR), STRIP_DAY_COUNT);
+  const stripDates = listDates(addDays(anchorDate, -DAY_COUNT_BEFORE_ANCHOR), dayCount);
 
   function selectFromMonthView(date: string): void {
     onChange(date);

@@ -1,6 +1,6 @@
 import type { DaySlot } from '@chef-hire/core/bookings/availability';
 import { formatMinuteOfDay } from '@chef-hire/kit/format';
-import { Chip, ChipRow, Stack, Text, useIsDesktop } from '@chef-hire/kit/ui';
+import { Chip, ChipRow, Stack, Text } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 
 const DAY_PARTS = [
@@ -23,7 +23,6 @@ function DayPartRow({
   value,
   onChange,
 }: TimePickerProps & { label: string }): ReactNode {
-  const isDesktop = useIsDesktop();
   if (slots.length === 0) return null;
 
   return (
@@ -31,7 +30,7 @@ function DayPartRow({
       <Text size="caption" color="muted">
         {label}
       </Text>
-      <ChipRow isScrollable={!isDesktop}>
+      <ChipRow isScrollable>
         {slots.map(({ startMinute, isFree }) => {
           const time = formatMinuteOfDay(startMinute);
           return (
@@ -39,6 +38,7 @@ function DayPartRow({
               key={startMinute}
               role="radio"
               label={time}
+              hasUniformWidth
               accessibilityLabel={isFree ? time : `${time}, unavailable`}
               isSelected={startMinute === value}
               isUnavailable={!isFree}

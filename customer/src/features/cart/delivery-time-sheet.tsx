@@ -1,7 +1,7 @@
 import { groupItems } from '@chef-hire/core/common/group-items';
 import type { OrderQuote } from '@chef-hire/core/orders/schemas';
 import { formatDuration, formatRelativeDate, formatTime, useNow } from '@chef-hire/kit/format';
-import { ChipGroup, RadioRow, Sheet, Text } from '@chef-hire/kit/ui';
+import { ChipGroup, Divider, RadioRow, Sheet, Text } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
 
 interface DeliveryTimeSheetProps {
@@ -32,7 +32,7 @@ function WindowChoices({
   return (
     <>
       <ChipGroup
-        label="Day"
+        label="Order ahead for"
         isScrollable
         options={days.map(([label]) => ({ value: label, label }))}
         value={dayLabel}
@@ -40,6 +40,7 @@ function WindowChoices({
       />
       <ChipGroup
         label="Half-hour window, starting at"
+        hasUniformWidth
         options={windowStarts.map((start) => ({
           value: start,
           label: formatTime(start, timeZone),
@@ -56,12 +57,15 @@ export function DeliveryTimeSheet(props: DeliveryTimeSheetProps): ReactNode {
   return (
     <Sheet isOpen title="Delivery time" onClose={onClose}>
       {quote.asapMinutes !== null && (
-        <RadioRow
-          label="As soon as possible"
-          hint={`About ${formatDuration(quote.asapMinutes)}`}
-          isSelected={windowStartAt === null}
-          onPress={() => onSelect(null)}
-        />
+        <>
+          <RadioRow
+            label="As soon as possible"
+            hint={`About ${formatDuration(quote.asapMinutes)}`}
+            isSelected={windowStartAt === null}
+            onPress={() => onSelect(null)}
+          />
+          <Divider />
+        </>
       )}
       <WindowChoices {...props} />
     </Sheet>

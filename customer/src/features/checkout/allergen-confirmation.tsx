@@ -1,6 +1,7 @@
 import { groupItems } from '@chef-hire/core/common/group-items';
 import { formatAllergens } from '@chef-hire/core/diet/allergen-matches';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
+import { isolateText } from '@chef-hire/kit/format';
 import { Checkbox, Notice } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 
@@ -8,7 +9,7 @@ function describeMeal({ name, allergenMatches }: OrderLine): string {
   const clauses = groupItems(allergenMatches, ({ certainty }) =>
     certainty === 'contains' ? 'contains' : 'may contain',
   ).map(([verb, matches]) => `${verb} ${formatAllergens(matches.map(({ allergen }) => allergen))}`);
-  return `${name} ${clauses.join(', and ')}.`;
+  return `${isolateText(name)} ${clauses.join(', and ')}.`;
 }
 
 /** "Kung pao chicken contains peanuts.", one meal to a line. Empty when no meal matches. */

@@ -1,6 +1,6 @@
 import { formatAllergenDeclaration, formatAllergens } from '@chef-hire/core/diet/allergen-matches';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
-import { formatPrice } from '@chef-hire/kit/format';
+import { formatPrice, isolateText } from '@chef-hire/kit/format';
 import { Badge, FieldError, Row, Stack, Text } from '@chef-hire/kit/ui';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -13,10 +13,10 @@ interface OrderLinesProps {
 
 export function OrderLines({ lines, currency, getError }: OrderLinesProps): ReactNode {
   return lines.map((line) => (
-    <Stack key={line.id} role="article" aria-label={line.name} gap={2}>
+    <Stack key={line.id} role="article" aria-label={line.name} gap={4}>
       <Row align="flex-start">
         <Text bold grow>
-          {line.quantity} × {line.name}
+          {line.quantity} × {isolateText(line.name)}
         </Text>
         <Text>{formatPrice(line.unitPrice * line.quantity, currency)}</Text>
       </Row>

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { getDueAt } from '@chef-hire/core/tracking/schedule';
 import { formatDeliveryWindow, formatTimestamp } from '@chef-hire/kit/engagements';
-import { formatDateTime, formatDuration } from '@chef-hire/kit/format';
+import { formatDateTime, formatDuration, isolateText } from '@chef-hire/kit/format';
 
 interface Progress {
   headline: string;
@@ -24,7 +24,7 @@ function describeArrival({ status, order, address }: Engagement, dueAt: string, 
 /** The two lines at the top of Tracking. */
 export function describeProgress(engagement: Engagement, now: Date): Progress {
   const { kind, status, deadlineAt, address } = engagement;
-  const chefName = engagement.chef.displayName;
+  const chefName = isolateText(engagement.chef.displayName);
   const dueAt = getDueAt(engagement) ?? now.toISOString();
 
   switch (status) {

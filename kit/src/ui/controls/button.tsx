@@ -67,6 +67,7 @@ export function Button({
           styles.button,
           styles[size],
           styles[variant],
+          grow && styles.stretched,
           isBlocked && variant !== 'plain' && styles.secondary,
         ]}
       >
@@ -108,6 +109,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   regular: { minHeight: 52, paddingHorizontal: 20, borderRadius: RADII.control },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 16, borderRadius: RADII.pill },
+  // The row gives it width, and less padding lets two buttons share a 320-point card.
+  stretched: { paddingHorizontal: 12 },
   primary: { backgroundColor: colors.brand },
   secondary: { backgroundColor: colors.sunken },
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.divider },

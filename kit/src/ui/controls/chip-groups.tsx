@@ -5,7 +5,12 @@ import type { Option, OptionValue, SingleChoiceProps } from './option';
 
 interface ChipFieldProps<Value extends OptionValue> extends FieldProps {
   options: readonly Option<Value>[];
+}
+
+interface ChipGroupProps<Value extends OptionValue>
+  extends ChipFieldProps<Value>, SingleChoiceProps<Value> {
   isScrollable?: boolean;
+  hasUniformWidth?: boolean;
 }
 
 export function ChipGroup<Value extends OptionValue>({
@@ -13,8 +18,9 @@ export function ChipGroup<Value extends OptionValue>({
   value,
   onChange,
   isScrollable,
+  hasUniformWidth,
   ...fieldProps
-}: ChipFieldProps<Value> & SingleChoiceProps<Value>): ReactNode {
+}: ChipGroupProps<Value>): ReactNode {
   return (
     <Field {...fieldProps}>
       <ChipRow role="radiogroup" aria-label={fieldProps.label} isScrollable={isScrollable}>
@@ -23,6 +29,7 @@ export function ChipGroup<Value extends OptionValue>({
             key={String(option.value)}
             role="radio"
             label={option.label}
+            hasUniformWidth={hasUniformWidth}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />
@@ -41,7 +48,6 @@ export function MultiChipGroup<Value extends OptionValue>({
   options,
   value: values,
   onChange,
-  isScrollable,
   ...fieldProps
 }: MultiChipGroupProps<Value>): ReactNode {
   function toggleValue(value: Value): void {
@@ -52,7 +58,7 @@ export function MultiChipGroup<Value extends OptionValue>({
 
   return (
     <Field {...fieldProps}>
-      <ChipRow role="group" aria-label={fieldProps.label} isScrollable={isScrollable}>
+      <ChipRow role="group" aria-label={fieldProps.label}>
         {options.map((option) => (
           <Chip
             key={String(option.value)}

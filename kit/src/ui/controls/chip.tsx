@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_PADDING } from '../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, RADII, SCREEN_PADDING, useIsDesktop } from '../theme';
 import { Touchable } from './touchable';
 
 const CHIP_HEIGHT = 38;
@@ -16,6 +16,8 @@ interface ChipProps {
   isSelected?: boolean;
   /** Struck through but still pressable, so that `onPress` can explain why. */
   isUnavailable?: boolean;
+  /** Lines up a set of short labels, such as times, in columns. */
+  hasUniformWidth?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   onPress: () => void;
@@ -27,6 +29,7 @@ export function Chip({
   role = 'button',
   isSelected = false,
   isUnavailable,
+  hasUniformWidth,
   icon,
   trailingIcon,
   onPress,
@@ -44,7 +47,7 @@ export function Chip({
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, hasUniformWidth && styles.uniform, isSelected && styles.selected]}>
         {leadingIcon && <Icon icon={leadingIcon} size={16} color={color} />}
         <Text size="small" color={color} decoration={isUnavailable ? 'line-through' : undefined}>
           {label}
@@ -56,13 +59,14 @@ export function Chip({
 }
 
 interface ChipRowProps extends Omit<ViewProps, 'style'> {
-  /** Scrolls horizontally to the edges of the screen instead of wrapping. */
+  /** Scrolls to the edges of the screen instead of wrapping, except on a desktop, where a mouse cannot. */
   isScrollable?: boolean;
 }
 
 export function ChipRow({ isScrollable, ...viewProps }: ChipRowProps): ReactNode {
   const styles = useStyles();
-  if (!isScrollable) return <View style={[styles.row, styles.wrap]} {...viewProps} />;
+  const isDesktop = useIsDesktop();
+  if (!isScrollable || isDesktop) return <View style={[styles.row, styles.wrap]} {...viewProps} />;
   return (
     <ScrollView
       horizontal
@@ -94,6 +98,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.surface,
   },
+  // Four fit across a 390-point screen.
+  uniform: { minWidth: 83, paddingHorizontal: 8 },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
   row: { flexDirection: 'row', columnGap: 8, rowGap: 2 },
   wrap: { flexWrap: 'wrap' },

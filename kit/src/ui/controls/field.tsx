@@ -43,8 +43,10 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   if (!message) return null;
   return (
     <LiveRegion role="alert" message={message}>
-      <Row gap={4}>
-        <Icon icon={CircleAlert} size={16} color="danger" />
+      <Row gap={4} align="flex-start">
+        <Stack paddingVertical={2}>
+          <Icon icon={CircleAlert} size={16} color="danger" />
+        </Stack>
         <Text size="small" color="danger">
           {message}
         </Text>

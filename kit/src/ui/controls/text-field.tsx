@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from '../icon';
 import { Text } from '../text';
 import { createThemedStyles, MAX_FONT_SCALE, RADII, TEXT_SIZES, useColors } from '../theme';
@@ -53,7 +53,11 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.muted}
           cursorColor={colors.brand}
-          style={[styles.input, inputProps.multiline && multilineStyle]}
+          style={[
+            styles.input,
+            inputProps.multiline && multilineStyle,
+            inputProps.autoComplete === 'one-time-code' && styles.code,
+          ]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -134,7 +138,15 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  textArea: { minHeight: 92, textAlignVertical: 'top' },
+  textArea: {
+    minHeight: 92,
+    textAlignVertical: 'top',
+    // It grows with its text, as it does on a phone.
+    ...Platform.select({
+      web: { fieldSizing: 'content', lineHeight: TEXT_SIZES.control.lineHeight },
+    }),
+  },
+  code: { fontSize: 28, fontWeight: '600', letterSpacing: 8, textAlign: 'center' },
   composer: { maxHeight: 140 },
   unit: { flexShrink: 0, paddingEnd: 12 },
 }));

@@ -38,7 +38,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           </Text>
         ) : null}
       </Stack>
-      {action && <Button variant="secondary" {...action} />}
+      {action && <Button {...action} />}
     </Stack>
   );
 }
@@ -55,7 +55,7 @@ export function ErrorState({ message, onRetry }: ErrorStateProps): ReactNode {
         icon={CircleAlert}
         title="We couldn't load this"
         message={message}
-        action={{ label: 'Retry', onPress: onRetry }}
+        action={{ label: 'Retry', variant: 'secondary', onPress: onRetry }}
       />
     </LiveRegion>
   );

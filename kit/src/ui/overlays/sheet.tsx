@@ -11,6 +11,9 @@ import { createThemedStyles, MAX_WIDTHS, RADII, SCREEN_PADDING, useIsDesktop } f
 import { ModalFrame } from './modal-frame';
 import { OverlayHost } from './overlay-host';
 
+/** A longer title, such as a meal's name, takes the smaller heading. */
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 interface SheetProps {
   title: string;
   isOpen: boolean;
@@ -32,8 +35,12 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
         onAccessibilityEscape={onClose}
         style={[styles.panel, isDesktop && styles.desktopPanel, { paddingBottom: insets.bottom }]}
       >
-        <Row style={styles.header}>
-          <Heading size="medium" grow>
+        <Row align="flex-start" style={styles.header}>
+          <Heading
+            size={title.length > MAX_LARGE_TITLE_LENGTH ? 'small' : 'medium'}
+            grow
+            style={styles.title}
+          >
             {title}
           </Heading>
           <IconButton icon={X} label="Close" onPress={onClose} />
@@ -81,12 +88,15 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: MAX_WIDTHS.sheet,
+    // In the dark theme the scrim alone does not show where the panel ends.
+    boxShadow: `0 0 0 1px ${colors.divider}`,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.background,
   },
   desktopPanel: { borderRadius: RADII.sheet },
   header: { paddingTop: 12, paddingStart: SCREEN_PADDING, paddingEnd: 8 },
+  title: { paddingVertical: 8 },
   content: { gap: 16, padding: SCREEN_PADDING, paddingTop: 8 },
   footer: {
     paddingHorizontal: SCREEN_PADDING,
