@@ -45,20 +45,19 @@ function CartItemRow({ item, error, onEditNote }: CartItemRowProps): ReactNode {
   const { line, meal } = item;
   const formatAmount = useMoneyFormatter();
   const name = meal?.name ?? line.name;
-  const noteLabel = line.note
-    ? `${line.note}. Edit the note for ${name}`
-    : `Add a note for ${name}`;
+  const noteLabel = line.note === '' ? 'Add a note' : 'Edit note';
 
   return (
     <Row role="article" aria-label={name} gap={12} align="flex-start">
       <Photo uri={getPhotoUrl(meal?.photoId, 'thumbnail')} seed={name} width={PHOTO_SIZE} />
-      <Stack gap={2} grow>
+      <Stack gap={4} grow>
         <Text bold>{name}</Text>
+        {line.note !== '' && <Text size="small">“{line.note}”</Text>}
         <Row>
           <Stack gap={2} grow>
             <TextLink
-              label={line.note || 'Add a note'}
-              accessibilityLabel={noteLabel}
+              label={noteLabel}
+              accessibilityLabel={`${noteLabel} for ${name}`}
               onPress={onEditNote}
             />
             {meal?.available && <Text>{formatAmount(meal.price * line.quantity)}</Text>}

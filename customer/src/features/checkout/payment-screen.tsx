@@ -2,7 +2,7 @@ import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { useConfig, useOfflineReason } from '@chef-hire/kit/data';
 import { formatPrice } from '@chef-hire/kit/format';
 import { SubmitButton } from '@chef-hire/kit/forms';
-import { Screen } from '@chef-hire/kit/ui';
+import { Screen, Section } from '@chef-hire/kit/ui';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { AllergenConfirmation, describeAllergenMatches } from './allergen-confirmation';
@@ -77,7 +77,7 @@ export function PaymentScreen({ draft, summary, details, problem }: PaymentScree
         />
       )}
       {isPaymentEnabled && <CardFields form={form} onSubmit={canPay ? form.submit : undefined} />}
-      {details}
+      <Section title={draft.order ? 'Delivery details' : 'Booking details'}>{details}</Section>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { OrderAgainButton } from './order-again-button';
+import { StatusProgress } from './status-progress';
 
 function describeSchedule(
   { kind, status, paidAt, scheduledAt, timeZone }: EngagementSummary,
@@ -70,6 +71,7 @@ export function EngagementCard({ engagement, now }: EngagementCardProps): ReactN
             </Stack>
           </Row>
           <Text numberOfLines={2}>{description}</Text>
+          <StatusProgress status={status} />
           <Row>
             <Row wrap gap={4} grow>
               <StatusBadge status={status} />

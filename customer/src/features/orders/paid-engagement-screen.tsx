@@ -1,12 +1,12 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { QueryScreen } from '@chef-hire/kit/data';
 import { useEngagement } from '@chef-hire/kit/engagements';
+import type { ScreenProps } from '@chef-hire/kit/ui';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-interface PaidEngagementScreenProps {
-  /** Shown until the engagement has loaded. */
-  title: string;
+/** `title` and `width` apply until the engagement has loaded. */
+interface PaidEngagementScreenProps extends Pick<ScreenProps, 'title' | 'width'> {
   skeleton?: ReactNode;
   children: (engagement: Engagement) => ReactNode;
 }

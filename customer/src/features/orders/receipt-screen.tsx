@@ -1,9 +1,9 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import { formatEngagementTitle, RefundNotice, StatusBadge } from '@chef-hire/kit/engagements';
-import { formatDateWithYear, joinFacts } from '@chef-hire/kit/format';
+import { formatDateWithYear } from '@chef-hire/kit/format';
 import { ChefAvatar } from '@chef-hire/kit/photos';
-import { ListRow, Row, Screen, TitleBlock } from '@chef-hire/kit/ui';
+import { Heading, ListRow, Row, Screen, Stack, Text } from '@chef-hire/kit/ui';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 import { BillCard } from './bill-card';
@@ -23,15 +23,18 @@ function ReceiptHeader({ engagement }: { engagement: Engagement }): ReactNode {
   const paidAt = timeline[0]?.at;
   return (
     <Row gap={12}>
-      <ChefAvatar chef={chef} />
-      <TitleBlock
-        title={chef.displayName}
-        subtitle={joinFacts([
-          formatEngagementTitle(engagement),
-          paidAt !== undefined && formatDateWithYear(paidAt),
-        ])}
-      />
-      <StatusBadge status={status} />
+      <ChefAvatar chef={chef} size={56} />
+      <Stack gap={4} grow>
+        <Heading>{chef.displayName}</Heading>
+        <Row wrap>
+          <StatusBadge status={status} />
+          {paidAt !== undefined && (
+            <Text size="small" color="muted">
+              {formatDateWithYear(paidAt)}
+            </Text>
+          )}
+        </Row>
+      </Stack>
     </Row>
   );
 }
@@ -41,6 +44,7 @@ function Receipt({ engagement }: { engagement: Engagement }): ReactNode {
   return (
     <Screen
       title="Receipt"
+      subtitle={formatEngagementTitle(engagement)}
       backHref={`/orders/${id}`}
       footer={order && isFinalStatus(status) && <OrderAgainButton orderId={id} />}
     >

@@ -34,7 +34,9 @@ function Identity({ me }: { me: Me }): ReactNode {
     <Row gap={16}>
       <Avatar name={me.name} size={72} />
       <Stack gap={2} grow>
-        <Heading size="medium">{me.name}</Heading>
+        <Heading size="medium" numberOfLines={2}>
+          {me.name}
+        </Heading>
         <Text size="small" color="muted">
           {joinFacts([me.authId, me.phone !== me.authId && me.phone])}
         </Text>
@@ -78,7 +80,7 @@ function FoodDetail({ title, badges, note }: FoodDetailProps): ReactNode {
 
 function FoodCard({ me }: { me: Me }): ReactNode {
   return (
-    <Card>
+    <Card href="/profile/edit">
       <FoodDetail
         title="Diet"
         badges={me.dietaryTags.map((diet) => (

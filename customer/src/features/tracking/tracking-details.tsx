@@ -1,14 +1,16 @@
 import { formatCount } from '@chef-hire/core/common/text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { formatEngagementTitle, formatItemCount } from '@chef-hire/kit/engagements';
+import { BookingSummary, VisitList } from '@chef-hire/kit/bookings';
+import { formatEngagementTitle, formatItemCount, MoveButtons } from '@chef-hire/kit/engagements';
 import { formatPrice } from '@chef-hire/kit/format';
-import { ChefAvatar } from '@chef-hire/kit/photos';
-import { ListGroup, ListRow } from '@chef-hire/kit/ui';
+import { HelpLinks } from '@chef-hire/kit/messages';
+import { Card, ListGroup, ListRow } from '@chef-hire/kit/ui';
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { AddressRow, DeliveryTimeRow } from '../orders/detail-rows';
 
-export function TrackingDetails({ engagement }: { engagement: Engagement }): ReactNode {
+function DetailRows({ engagement }: { engagement: Engagement }): ReactNode {
   const { id, chef, order, booking, address, total, currency } = engagement;
   const contents = order ? formatItemCount(order) : formatCount(booking?.repeatWeeks ?? 1, 'visit');
 
@@ -25,11 +27,23 @@ export function TrackingDetails({ engagement }: { engagement: Engagement }): Rea
         <DeliveryTimeRow windowStartAt={order.windowStartAt} timeZone={address?.timeZone} />
       ) : null}
       {address && <AddressRow address={address} />}
-      <ListRow
-        leading={<ChefAvatar chef={chef} size={20} />}
-        title={chef.displayName}
-        href={`/chefs/${chef.id}`}
-      />
+      <ListRow icon={ChefHat} title={chef.displayName} href={`/chefs/${chef.id}`} />
     </ListGroup>
+  );
+}
+
+export function TrackingDetails({ engagement }: { engagement: Engagement }): ReactNode {
+  return (
+    <>
+      <VisitList engagement={engagement} />
+      {engagement.booking && (
+        <Card>
+          <BookingSummary engagement={engagement} />
+        </Card>
+      )}
+      <DetailRows engagement={engagement} />
+      <MoveButtons engagement={engagement} />
+      <HelpLinks engagement={engagement} />
+    </>
   );
 }

@@ -1,20 +1,14 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { isServedStatus, STATUS_LABELS } from '@chef-hire/core/engagements/statuses';
-import { BookingSummary, VisitList } from '@chef-hire/kit/bookings';
+import { isFinalStatus, isServedStatus, STATUS_LABELS } from '@chef-hire/core/engagements/statuses';
 import { CourierMap } from '@chef-hire/kit/device/map';
-import {
-  formatEngagementTitle,
-  MoveButtons,
-  RefundNotice,
-  Timeline,
-} from '@chef-hire/kit/engagements';
+import { formatEngagementTitle, RefundNotice, Timeline } from '@chef-hire/kit/engagements';
 import { useNow } from '@chef-hire/kit/format';
-import { HelpLinks, MessageButton } from '@chef-hire/kit/messages';
+import { MessageButton } from '@chef-hire/kit/messages';
 import { ProblemReports } from '@chef-hire/kit/problems';
 import { useOwnReview } from '@chef-hire/kit/reviews';
 import {
   Button,
-  Card,
+  Columns,
   Heading,
   Screen,
   Skeleton,
@@ -27,11 +21,17 @@ import { useState, type ReactNode } from 'react';
 import { openDiscover } from '../discover/open-discover';
 import { PaidEngagementScreen } from '../orders/paid-engagement-screen';
 import { describeProgress } from './describe-progress';
+import { BANNER_HEIGHTS, FoodBanner } from './food-banner';
 import { TrackingDetails } from './tracking-details';
 import { AllergyNotice, DelayNotice } from './tracking-notices';
 
+interface ProgressProps {
+  engagement: Engagement;
+  hasMap: boolean;
+}
+
 /** The map replaces the screen's title, so the headline then becomes its first heading. */
-function Headline({ engagement, hasMap }: { engagement: Engagement; hasMap: boolean }): ReactNode {
+function Headline({ engagement, hasMap }: ProgressProps): ReactNode {
   const { headline, detail } = describeProgress(engagement, useNow());
   return (
     <Stack gap={4}>
@@ -60,8 +60,26 @@ function ReviewButton({ engagementId }: { engagementId: string }): ReactNode {
   );
 }
 
+function Progress({ engagement, hasMap }: ProgressProps): ReactNode {
+  const { id, status } = engagement;
+  const hasEndedEarly = isFinalStatus(status) && !isServedStatus(status);
+  return (
+    <>
+      {!hasMap && !hasEndedEarly && <FoodBanner engagement={engagement} />}
+      <Headline engagement={engagement} hasMap={hasMap} />
+      {isServedStatus(status) && <ReviewButton engagementId={id} />}
+      {hasEndedEarly && <Button label="Find another chef" onPress={openDiscover} />}
+      <DelayNotice engagement={engagement} />
+      <RefundNotice engagement={engagement} />
+      <AllergyNotice engagement={engagement} />
+      <ProblemReports engagementId={id} />
+      <Timeline engagement={engagement} />
+    </>
+  );
+}
+
 function Tracking({ engagement }: { engagement: Engagement }): ReactNode {
-  const { id, status, order, booking, address } = engagement;
+  const { status, order, address } = engagement;
   const title = formatEngagementTitle(engagement);
   const [hasMapFailed, setHasMapFailed] = useState(false);
   useAnnouncement(`${title}: ${STATUS_LABELS[status]}`);
@@ -78,46 +96,37 @@ function Tracking({ engagement }: { engagement: Engagement }): ReactNode {
     <Screen
       title={title}
       backHref="/orders"
+      width="wide"
       hero={map}
       footer={<MessageButton engagement={engagement} />}
     >
-      <Headline engagement={engagement} hasMap={Boolean(map)} />
-      {isServedStatus(status) && <ReviewButton engagementId={id} />}
-      {status === 'declined' && <Button label="Find another chef" onPress={openDiscover} />}
-      <DelayNotice engagement={engagement} />
-      <RefundNotice engagement={engagement} />
-      <AllergyNotice engagement={engagement} />
-      <ProblemReports engagementId={id} />
-      <Timeline engagement={engagement} />
-      {booking && (
-        <>
-          <VisitList engagement={engagement} />
-          <Card>
-            <BookingSummary engagement={engagement} />
-          </Card>
-        </>
-      )}
-      <TrackingDetails engagement={engagement} />
-      <MoveButtons engagement={engagement} />
-      <HelpLinks engagement={engagement} />
+      <Columns
+        left={<Progress engagement={engagement} hasMap={Boolean(map)} />}
+        right={<TrackingDetails engagement={engagement} />}
+      />
     </Screen>
   );
 }
 
 function TrackingSkeleton(): ReactNode {
   return (
-    <Stack gap={16}>
-      <Skeleton width="65%" height={32} />
-      <Skeleton width="85%" />
-      <Skeleton height={180} />
-      <Skeleton height={120} />
-    </Stack>
+    <Columns
+      left={
+        <>
+          <Skeleton height={BANNER_HEIGHTS.phone} />
+          <Skeleton width="65%" height={32} />
+          <Skeleton width="85%" />
+          <Skeleton height={180} />
+        </>
+      }
+      right={<Skeleton height={180} />}
+    />
   );
 }
 
 export function TrackingScreen(): ReactNode {
   return (
-    <PaidEngagementScreen title="Tracking" skeleton={<TrackingSkeleton />}>
+    <PaidEngagementScreen title="Tracking" width="wide" skeleton={<TrackingSkeleton />}>
       {(engagement) => <Tracking engagement={engagement} />}
     </PaidEngagementScreen>
   );
