@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createParties, makeMoves, placeBooking } from '../support/engagements';
 import { createAddress, createCustomer, createUser } from '../support/users';
 import { createKitchen } from '../support/kitchens';
-import { getVisitRow, selectOption, setStepper } from './steps/booking-steps';
+import { getVisitRow, selectMorningTime, selectOption, setStepper } from './steps/booking-steps';
 import { expectPriceLine, goToCheckout, payByCard } from './steps/customer-steps';
 import { confirmAllergies, openTicket, pressMoveButtons } from './steps/partner-steps';
 import { expectStatus } from './steps/tracking-steps';
@@ -31,7 +31,7 @@ test('check 7: 2 hours for 6 guests are estimated as 3 hours and 2 guest fees, a
   await expectPriceLine(page, 'Total', '$130.00');
 
   await selectOption(page, 'Saturday, February 13');
-  await selectOption(page, '4:00 AM, unavailable');
+  await selectMorningTime(page, '4:00 AM, unavailable');
 
   await expectRefusal(page, 'A booking must start at least 24 hours from now.');
 });
@@ -51,7 +51,7 @@ test('series: 8 weeks are booked, the chef confirms, the customer skips one and 
   await test.step('the customer books 8 Sundays', async () => {
     await selectOption(page, 'Meal prep');
     await selectOption(page, 'Sunday, February 21');
-    await selectOption(page, '10:00 AM');
+    await selectMorningTime(page, '10:00 AM');
     await setStepper(page, 'Guests', 6);
     await setStepper(page, 'Weeks', 8);
     await expectPriceLine(page, '8 visits × $130.00', '$1,040.00');
@@ -146,7 +146,7 @@ test('the booking form names each thing that it refuses', async ({ server, openC
 
   await test.step('a time that is taken', async () => {
     await selectOption(page, 'Sunday, February 28');
-    await selectOption(page, '10:00 AM, unavailable');
+    await selectMorningTime(page, '10:00 AM, unavailable');
     await expectRefusal(page, 'The chef is already booked at this time on Sun, Feb 28.');
   });
 

@@ -5,6 +5,12 @@ export async function selectOption(page: Page, name: string) {
   await page.getByRole('radio', { name, exact: true }).click();
 }
 
+/** The booking request opens on the evening's times. */
+export async function selectMorningTime(page: Page, name: string) {
+  await page.getByRole('tab', { name: 'Morning' }).click();
+  await selectOption(page, name);
+}
+
 export async function setStepper(page: Page, label: string, value: number) {
   const stepper = page.getByRole('group', { name: label, exact: true });
   const difference = value - Number(await stepper.getByRole('status').textContent());

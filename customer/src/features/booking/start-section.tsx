@@ -26,7 +26,7 @@ function ClosedDayNotice({ message }: { message: string }): ReactNode {
   );
 }
 
-/** The chosen time may have scrolled out of view, so it is repeated here with the visit's end. */
+/** The chosen time may be in another part of the day, so it is repeated here with the visit's end. */
 function VisitTime({
   booking: { values, timeZone, billedHours },
 }: {
