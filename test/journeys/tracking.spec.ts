@@ -93,6 +93,22 @@ test('messages arrive live and stay marked until they are read', async ({
   await expect(chefPage.getByRole('link', { name: 'Message the customer' })).toBeVisible();
 });
 
+test("a chef's consecutive messages share one caption", async ({ server, openCustomerApp }) => {
+  const parties = await createParties(server);
+  const order = await placeOrder(parties);
+  for (const text of ['Of course.', 'The chili oil is on the side.']) {
+    await parties.chef.post(`/api/engagements/${order.id}/messages`, {
+      id: crypto.randomUUID(),
+      text,
+    });
+  }
+
+  const page = await openCustomerApp(parties.customer, `/orders/${order.id}/messages`);
+
+  await expect(page.getByText('Of course.')).toBeVisible();
+  await expect(page.getByText('Test Kitchen ·')).toHaveCount(1);
+});
+
 test('changes made while the socket is down for 60 s appear once, in order, within 5 s of reconnecting', async ({
   server,
   openCustomerApp,
