@@ -19,6 +19,7 @@ function AddToCalendarButton({ engagement }: { engagement: Engagement }): ReactN
   return (
     <Button
       variant="outline"
+      grow
       size="small"
       icon={CalendarPlus}
       label="Add to calendar"
@@ -60,11 +61,12 @@ export function VisitList({
         ))}
       </ListGroup>
       {nextVisit && (
-        <Row wrap justify="space-between">
-          <AddToCalendarButton engagement={engagement} />
+        <Row wrap>
+          {engagement.viewerRole !== 'operator' && <AddToCalendarButton engagement={engagement} />}
           {cancellableVisits.length > 1 && (
             <Button
-              variant="plain"
+              variant="outline"
+              grow
               size="small"
               label="Cancel the rest"
               onPress={() => setVisitsToSkip(cancellableVisits)}

@@ -1,9 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import Camera from 'lucide-react-native/icons/camera';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import {
   CameraPermissionError,
   PHOTO_SOURCES,
@@ -11,29 +8,9 @@ import {
   type PhotoSource,
 } from '../device/photos';
 import { UserFacingError } from '../format';
-import {
-  Button,
-  createThemedStyles,
-  Field,
-  Icon,
-  MIN_TOUCH_SIZE,
-  RADII,
-  Row,
-  Spinner,
-  Text,
-  Touchable,
-  type FieldProps,
-} from '../ui';
-import { StoredPhoto } from './stored-photo';
+import { Button, Field, Row, type FieldProps } from '../ui';
+import { PhotoTile, SourceTile } from './photo-tiles';
 import { uploadPhoto } from './upload-photo';
-
-/** Three tiles fit side by side on a 320-point screen. */
-const TILE_SIZE = 88;
-
-const SOURCE_BUTTONS = {
-  camera: { text: 'Take photo', icon: Camera },
-  library: { text: 'Add photo', icon: ImagePlus },
-};
 
 function describePickError(error: Error): string {
   if (error instanceof UserFacingError) return error.message;
@@ -41,54 +18,6 @@ function describePickError(error: Error): string {
     return 'Allow the camera in Settings, or add a photo from your library.';
   }
   return "We couldn't open this photo. Try another one.";
-}
-
-interface PhotoTileProps {
-  photoId: string;
-  label: string;
-  isLocked: boolean;
-  onRemove: () => void;
-}
-
-function PhotoTile({ photoId, label, isLocked, onRemove }: PhotoTileProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View>
-      <StoredPhoto photoId={photoId} size="thumbnail" label={label} width={TILE_SIZE} />
-      {!isLocked && (
-        <Touchable aria-label={`Remove ${label}`} onPress={onRemove} style={styles.removeButton}>
-          <View style={styles.removeIcon}>
-            <Icon icon={X} size={16} />
-          </View>
-        </Touchable>
-      )}
-    </View>
-  );
-}
-
-interface SourceTileProps {
-  source: PhotoSource;
-  fieldLabel: string;
-  isBusy: boolean;
-  onPress: (() => void) | undefined;
-}
-
-function SourceTile({ source, fieldLabel, isBusy, onPress }: SourceTileProps): ReactNode {
-  const styles = useStyles();
-  const { text, icon } = SOURCE_BUTTONS[source];
-  return (
-    <Touchable
-      aria-label={`${text}: ${fieldLabel}`}
-      aria-busy={isBusy}
-      onPress={onPress}
-      style={styles.sourceTile}
-    >
-      {isBusy ? <Spinner label="Uploading" /> : <Icon icon={icon} size={24} color="brand" />}
-      <Text size="caption" bold align="center">
-        {isBusy ? 'Adding…' : text}
-      </Text>
-    </Touchable>
-  );
 }
 
 interface PhotoPickerProps extends FieldProps {
@@ -143,6 +72,7 @@ export function PhotoPicker({
               key={source}
               source={source}
               fieldLabel={fieldProps.label}
+              isReplacing={retainedIds.length < value.length}
               isBusy={upload.isPending && upload.variables === source}
               onPress={upload.isPending ? undefined : () => upload.mutate(source)}
             />
@@ -161,28 +91,3 @@ export function PhotoPicker({
     </Field>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  sourceTile: {
-    width: TILE_SIZE,
-    minHeight: TILE_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.fieldBorder,
-    borderRadius: RADII.control,
-    backgroundColor: colors.surface,
-  },
-  removeButton: {
-    position: 'absolute',
-    top: 0,
-    end: 0,
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'flex-end',
-    padding: 4,
-  },
-  removeIcon: { padding: 4, borderRadius: RADII.pill, backgroundColor: colors.surface },
-}));

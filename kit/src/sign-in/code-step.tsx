@@ -4,13 +4,11 @@ import {
   codeEntrySchema,
 } from '@chef-hire/core/accounts/sign-in';
 import { useMutation } from '@tanstack/react-query';
-import Mail from 'lucide-react-native/icons/mail';
-import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
 import { FormTextField, SubmitButton, useAppForm } from '../forms';
-import { Button, ListGroup, ListRow, Screen, showErrorToast, showToast } from '../ui';
+import { Button, Screen, showErrorToast, showToast, Stack, Text, TextLink } from '../ui';
 import { requestCode, signInWithCode, type Challenge } from './sign-in-requests';
 
 interface CodeStepProps {
@@ -62,15 +60,17 @@ export function CodeStep({ challenge, onCodeSent, onEditContact }: CodeStepProps
       header="large"
       footer={<SubmitButton form={form} label="Sign in" offlineReason={null} />}
     >
-      <ListGroup>
-        <ListRow
-          icon={isEmail ? Mail : MessageSquare}
-          title={challenge.contact}
-          subtitle={`We sent a ${CODE_LENGTH}-digit code`}
-          detail="Change"
+      <Stack gap={4}>
+        <Text color="muted">We sent a {CODE_LENGTH}-digit code to</Text>
+        <Text size="large" bold>
+          {challenge.contact}
+        </Text>
+        <TextLink
+          label={isEmail ? 'Change address' : 'Change number'}
+          color="brand"
           onPress={onEditContact}
         />
-      </ListGroup>
+      </Stack>
       <FormTextField
         control={form.control}
         name="code"

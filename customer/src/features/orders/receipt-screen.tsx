@@ -40,7 +40,7 @@ function ReceiptHeader({ engagement }: { engagement: Engagement }): ReactNode {
 }
 
 function Receipt({ engagement }: { engagement: Engagement }): ReactNode {
-  const { id, status, order, payment, currency } = engagement;
+  const { id, status, order, payment } = engagement;
   return (
     <Screen
       title="Receipt"

@@ -93,6 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: MIN_TOUCH_SIZE,
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: 14,
+    paddingVertical: 8,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADII.pill,
