@@ -12,27 +12,33 @@ export function waitForBlockedSessions({ db }: TestServer, sessionCount: number)
     .toHaveLength(sessionCount);
 }
 
+interface LockedRow {
+  table: 'chefs' | 'engagements';
+  id: string;
+}
+
+/** Returns the function that releases the lock. */
+export async function holdRowLock({ db }: TestServer, { table, id }: LockedRow) {
+  const transaction = await db.startTransaction().execute();
+  await transaction.selectFrom(table).select('id').where('id', '=', id).forUpdate().execute();
+  return () => transaction.rollback().execute();
+}
+
 /** Makes a race repeatable: holds a row's lock until every request, sent in turn, is blocked. Returns their statuses. */
 export async function queueBehindLock(
   server: TestServer,
-  lockedRow: { table: 'chefs' | 'engagements'; id: string },
+  lockedRow: LockedRow,
   requests: (() => Promise<{ status: number }>)[],
 ) {
-  const transaction = await server.db.startTransaction().execute();
+  const releaseLock = await holdRowLock(server, lockedRow);
   const responses = [];
   try {
-    await transaction
-      .selectFrom(lockedRow.table)
-      .select('id')
-      .where('id', '=', lockedRow.id)
-      .forUpdate()
-      .execute();
     for (const sendRequest of requests) {
       responses.push(sendRequest());
       await waitForBlockedSessions(server, responses.length);
     }
   } finally {
-    await transaction.rollback().execute();
+    await releaseLock();
   }
   return (await Promise.all(responses)).map(({ status }) => status);
 }
