@@ -35,12 +35,8 @@ export async function exportPersonalData({ db, clock }: Context, userId: string)
     exportEarningsData(db, userId).as('earnings'),
   ]);
 
-  return db.transaction().execute(async (transaction) => {
-    // With thousands of orders, JIT compilation takes twice as long as the statement itself.
-    await sql`set local jit = off`.execute(transaction);
-    const { json } = await transaction
-      .selectNoFrom(sql<string>`${jsonObjectFrom(sections)}::text`.as('json'))
-      .executeTakeFirstOrThrow();
-    return json;
-  });
+  const { json } = await db
+    .selectNoFrom(sql<string>`${jsonObjectFrom(sections)}::text`.as('json'))
+    .executeTakeFirstOrThrow();
+  return json;
 }

@@ -80,8 +80,9 @@ export function assertCanRequest(customerId: string, chef: RequestedChef): void 
     throw new ForbiddenError("You can't order from your own kitchen.", 'own_kitchen');
   }
   // The message does not say who made the block.
-  if (chef.isBlocked)
+  if (chef.isBlocked) {
     throw new ForbiddenError("You can't order from or book this chef.", 'blocked');
+  }
 }
 
 export async function getDraftParties(

@@ -10,7 +10,15 @@ import type { DB } from './tables.gen';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
-const IDLE_TRANSACTION_TIMEOUT_MS = 30 * SECOND_MS;
+
+type SessionSettings = Record<string, string>;
+
+const DEFAULT_SESSION_SETTINGS: SessionSettings = {
+  // Frees the locks of a server that drops off the network in the middle of a transaction.
+  idle_in_transaction_session_timeout: '30s',
+  // Compiling takes longer than running even the largest statement here.
+  jit: 'off',
+};
 
 // pg reads USER, which containers and service managers often leave unset.
 pg.defaults.user ??= userInfo().username;
@@ -27,21 +35,23 @@ export function createClient(databaseUrl: string): pg.Client {
   });
 }
 
+/** A query is used because connection poolers refuse most start-up parameters. */
+async function applySettings(client: pg.ClientBase, settings: SessionSettings): Promise<void> {
+  await client.query('select set_config(key, value, false) from json_each_text($1)', [settings]);
+}
+
 export function createPool(
   databaseUrl: string,
   maxSize: number,
   logger: Logger,
-  sessionOptions?: string,
+  sessionSettings: SessionSettings = {},
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxSize,
-    options: sessionOptions,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // An idle connection is kept, because it holds the prepared statements.
     idleTimeoutMillis: 0,
-    // Frees the locks of a server that drops off the network in the middle of a transaction.
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   });
   // Without a listener, a dropped connection would end the process.
@@ -49,7 +59,12 @@ export function createPool(
     logger.warn({ err: error }, 'Database connection lost');
   };
   pool.on('error', logConnectionError);
-  pool.on('connect', (client) => client.on('error', logConnectionError));
+  pool.on('connect', (client) => {
+    client.on('error', logConnectionError);
+    applySettings(client, { ...DEFAULT_SESSION_SETTINGS, ...sessionSettings }).catch(
+      logConnectionError,
+    );
+  });
   return pool;
 }
 
