@@ -53,18 +53,20 @@ export function createPool(
     // An idle connection is kept, because it holds the prepared statements.
     idleTimeoutMillis: 0,
     keepAlive: true,
+    // Runs once for each connection, before its first query.
+    verify(client, done) {
+      applySettings(client, { ...DEFAULT_SESSION_SETTINGS, ...sessionSettings }).then(
+        () => done(),
+        done,
+      );
+    },
   });
   // Without a listener, a dropped connection would end the process.
   const logConnectionError = (error: Error): void => {
     logger.warn({ err: error }, 'Database connection lost');
   };
   pool.on('error', logConnectionError);
-  pool.on('connect', (client) => {
-    client.on('error', logConnectionError);
-    applySettings(client, { ...DEFAULT_SESSION_SETTINGS, ...sessionSettings }).catch(
-      logConnectionError,
-    );
-  });
+  pool.on('connect', (client) => client.on('error', logConnectionError));
   return pool;
 }
 
