@@ -1,34 +1,17 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { gzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
 import { expect, test } from '../journeys/support/journey-test';
 import { createCustomer } from '../support/users';
 import { getProductionDirectory } from './production-builds';
-
-const FIRST_SCREEN_BUDGET_BYTES = 620_000;
+import { FIRST_SCREEN_BUDGET_BYTES, measureGzippedScriptBytes } from './script-size';
 
 const customerDirectory = getProductionDirectory('customer', 'web');
 const partnerDirectory = getProductionDirectory('partner', 'web');
 test.use({ webAppDirectories: { customerDirectory, partnerDirectory } });
 
-async function measureGzippedScriptBytes(page: Page) {
-  const urls = await page.evaluate(
-    () =>
-      new Promise<string[]>((resolve) => {
-        const observer = new PerformanceObserver((list) =>
-          resolve(list.getEntries().map(({ name }) => name)),
-        );
-        observer.observe({ type: 'resource', buffered: true });
-      }),
-  );
-  const byteCount = urls
-    .filter((url) => url.endsWith('.js'))
-    .map((url) => readFileSync(path.join(customerDirectory, new URL(url).pathname)))
-    .map((script) => gzipSync(script).length)
-    .reduce((sum, length) => sum + length);
+async function expectScriptsWithinBudget(page: Page) {
+  const byteCount = await measureGzippedScriptBytes(page, customerDirectory);
   console.log(`${new URL(page.url()).pathname} fetched ${byteCount} bytes of gzipped JavaScript`);
-  return byteCount;
+  expect(byteCount).toBeLessThanOrEqual(FIRST_SCREEN_BUDGET_BYTES);
 }
 
 async function waitForServiceWorker(page: Page) {
@@ -41,7 +24,7 @@ test('sign-in fetches at most 620 kB of gzipped JavaScript', async ({ openCustom
   const page = await openCustomerApp(null);
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
 
-  expect(await measureGzippedScriptBytes(page)).toBeLessThanOrEqual(FIRST_SCREEN_BUDGET_BYTES);
+  await expectScriptsWithinBudget(page);
 });
 
 test('Discover fetches at most 620 kB of gzipped JavaScript', async ({
@@ -51,7 +34,7 @@ test('Discover fetches at most 620 kB of gzipped JavaScript', async ({
   const page = await openCustomerApp(await createCustomer(server));
   await expect(page.getByRole('searchbox')).toBeVisible();
 
-  expect(await measureGzippedScriptBytes(page)).toBeLessThanOrEqual(FIRST_SCREEN_BUDGET_BYTES);
+  await expectScriptsWithinBudget(page);
 });
 
 test('Chromium accepts the manifest of a standalone app', async ({ openCustomerApp }) => {
