@@ -43,6 +43,24 @@ test('check 3: a specialty searched in another region finds only chefs who serve
   await expect(chefNames).toHaveText(['Austin Smokehouse']);
 });
 
+test('a region can be chosen when the saved addresses fail to load', async ({
+  server,
+  openCustomerApp,
+}) => {
+  await createKitchen(server, { displayName: 'Austin Smokehouse', ...AUSTIN });
+  const page = await openCustomerApp(await createUser(server), '/no-such-page', {
+    permissions: [],
+  });
+  // The first request is refused, and the retry is never answered.
+  await page.route('**/api/me/addresses', () => undefined);
+  await page.route('**/api/me/addresses', (route) => route.fulfill({ status: 429 }), { times: 1 });
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Texas' }).click();
+
+  await expect(page.getByRole('link', { name: 'Austin Smokehouse' })).toBeVisible();
+});
+
 test('a shared link opens without sign-in, and adding a meal leads through sign-in and back', async ({
   server,
   openCustomerApp,

@@ -54,7 +54,8 @@ export function useArea({ canRequestLocation = false } = {}): Area | null | unde
   const hasHydrated = useHasHydrated(useAreaStore);
   const choice = useAreaStore((state) => state.choice);
   const addressesQuery = useAddresses();
-  const isLoading = !hasHydrated || addressesQuery.isLoading;
+  // The region prompt retries a failed request when it mounts, which must not unmount it again.
+  const isLoading = !hasHydrated || (addressesQuery.isLoading && !addressesQuery.isFetched);
   const fixedArea = resolveFixedArea(choice, addressesQuery.data?.items ?? []);
 
   const needsPosition = canRequestLocation && !isLoading && !fixedArea;
