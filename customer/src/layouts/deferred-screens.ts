@@ -1,6 +1,6 @@
 // These screens form one chunk of the web build. With a chunk for each, Expo would move all the
-// code that they share into the first download. A screen that starts a visit, or that must open
-// offline, does not belong here.
+// code that they share into the first download. A tab, a screen that starts a visit, or one that
+// must open offline does not belong here.
 export { BlockedScreen, ConversationScreen } from '@chef-hire/kit/messages';
 export { ReportProblemScreen, ReportReviewScreen } from '@chef-hire/kit/problems';
 export { EditAddressScreen, NewAddressScreen } from '../features/addresses/address-screens';

@@ -19,8 +19,6 @@ import { ChefSummary } from './chef-summary';
 import { LatestReviews } from './latest-reviews';
 import { BookingTerms } from './service-terms';
 
-export const DESKTOP_CONTROL_WIDTH = 360;
-
 const TAB_OPTIONS = createOptions(['menu', 'book'], { menu: 'Menu', book: 'Book this chef' });
 
 interface ChefProps {
@@ -34,7 +32,7 @@ export function useProfileTab({ offersBooking, offersDelivery }: ChefProfile): '
 
 const BookingOffer = memo(function BookingOffer({ chef }: ChefProps): ReactNode {
   return (
-    <Stack paddingHorizontal={SCREEN_PADDING} paddingVertical={8}>
+    <Stack paddingHorizontal={SCREEN_PADDING} paddingVertical={8} style={styles.bookingOffer}>
       <BookingTerms chef={chef} />
       <BookingTab chef={chef} />
     </Stack>
@@ -92,6 +90,7 @@ export function ProfileFrame({ chef, menu }: ChefProps & { menu: ReactNode }): R
 }
 
 const styles = StyleSheet.create({
-  desktopTabs: { width: DESKTOP_CONTROL_WIDTH },
+  bookingOffer: { maxWidth: 640 },
+  desktopTabs: { width: 360 },
   summary: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 4 },
 });

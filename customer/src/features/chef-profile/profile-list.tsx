@@ -3,6 +3,7 @@ import { hasRestrictions } from '@chef-hire/core/discovery/meal-suitability';
 import { QueryView } from '@chef-hire/kit/data';
 import { List, Stack, SwitchRow, useIsDesktop } from '@chef-hire/kit/ui';
 import { memo, useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { CategoryChips } from '../menu/category-chips';
 import { EmptyMenu } from '../menu/empty-menu';
 import { MealSheet } from '../menu/meal-sheet';
@@ -12,7 +13,7 @@ import { MenuSkeleton } from '../menu/menu-skeleton';
 import { useDietaryProfile } from '../menu/use-dietary-profile';
 import { useMenu } from './chef-queries';
 import { PinnedHeader } from './pinned-header';
-import { DESKTOP_CONTROL_WIDTH, ProfileFrame } from './profile-frame';
+import { ProfileFrame } from './profile-frame';
 import { DeliveryTerms } from './service-terms';
 import { useProfileScroll } from './use-profile-scroll';
 
@@ -54,16 +55,16 @@ export const ProfileList = memo(function ProfileList({ chef }: { chef: ChefProfi
         renderFrame={(content) => <ProfileFrame chef={chef} menu={content} />}
         header={
           <>
-            {chef.offersDelivery && <DeliveryTerms chef={chef} />}
-            {canHideMeals && (
-              <Stack style={isDesktop && { width: DESKTOP_CONTROL_WIDTH }}>
+            <Stack gap={4} style={isDesktop && styles.desktopTerms}>
+              {chef.offersDelivery && <DeliveryTerms chef={chef} />}
+              {canHideMeals && (
                 <SwitchRow
                   label="Hide what I can't eat"
                   value={isHidingExcluded}
                   onChange={setIsHidingExcluded}
                 />
-              </Stack>
-            )}
+              )}
+            </Stack>
             {categoryChips}
           </>
         }
@@ -81,4 +82,8 @@ export const ProfileList = memo(function ProfileList({ chef }: { chef: ChefProfi
       )}
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  desktopTerms: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -2,17 +2,13 @@ import { Heading, Icon, Row, Sheet, Stack, Text, Touchable } from '@chef-hire/ki
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { AreaPicker } from './area-picker';
+import type { Area } from './area-store';
 
-interface AreaSelectorProps {
-  /** Undefined while the area loads. */
-  label: string | undefined;
-  isRegion: boolean;
-}
-
-export function AreaSelector({ label = 'Finding you…', isRegion }: AreaSelectorProps): ReactNode {
+export function AreaSelector({ area }: { area: Area | undefined }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
-  const preposition = isRegion ? 'Across' : 'Near';
+  const preposition = area?.region ? 'Across' : 'Near';
+  const label = area?.label ?? 'Finding you…';
 
   return (
     <Stack grow>

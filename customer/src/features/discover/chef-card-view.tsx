@@ -66,21 +66,19 @@ function FittingMeals({ chef: { fittingMealCount, mealCount } }: { chef: ChefCar
   );
 }
 
-export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps): ReactNode {
-  const { chef, mode } = props;
-  const formatAmount = useMoneyFormatter();
-  const distance = chef.distanceMeters === null ? null : formatDistance(chef.distanceMeters);
-  const facts = joinFacts([distance, formatOffer(props, formatAmount)]);
-
+/** The part of the card that is the same in both modes. */
+const ChefIdentity = memo(function ChefIdentity({ chef }: { chef: ChefCard }): ReactNode {
   return (
-    <Card padding={0} gap={0} href={getProfileHref(props)} style={styles.card}>
+    <>
+      {' '}
       <Photo
         uri={getPhotoUrl(chef.coverPhotoId, 'card')}
         seed={chef.id}
         aspectRatio={COVER_ASPECT_RATIO}
         isRounded={false}
       />
-      <Stack gap={4} padding={12}>
+      <Stack gap={4} style={styles.identity}>
+        {' '}
         <View style={styles.avatar}>
           <ChefAvatar chef={chef} size={AVATAR_SIZE} hasRing />
         </View>
@@ -93,6 +91,21 @@ export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps)
             {joinFacts(chef.specialties)}
           </Text>
         )}
+      </Stack>
+    </>
+  );
+});
+
+export const ChefCardView = memo(function ChefCardView(props: ChefCardViewProps): ReactNode {
+  const { chef, mode } = props;
+  const formatAmount = useMoneyFormatter();
+  const distance = chef.distanceMeters === null ? null : formatDistance(chef.distanceMeters);
+  const facts = joinFacts([distance, formatOffer(props, formatAmount)]);
+
+  return (
+    <Card padding={0} gap={0} href={getProfileHref(props)} style={styles.card}>
+      <ChefIdentity chef={chef} />
+      <Stack gap={4} style={styles.facts}>
         <Row wrap gap={4}>
           <Rating average={chef.ratingAvg} count={chef.ratingCount} emptyLabel="New" />
           {facts !== '' && (
@@ -120,6 +133,8 @@ const styles = StyleSheet.create({
   // Cards in one row of a grid have the same height.
   card: { flexGrow: 1 },
   avatar: { position: 'absolute', top: -AVATAR_SIZE * 0.8, end: 12 },
+  identity: { paddingHorizontal: 12, paddingTop: 12, paddingBottom: 4 },
   title: { rowGap: 2 },
+  facts: { paddingHorizontal: 12, paddingBottom: 12 },
   openState: { position: 'absolute', top: 0, width: '100%', padding: 8 },
 });

@@ -3,7 +3,7 @@ import { PagedList } from '@chef-hire/kit/data';
 import { DinnerTableIllustration } from '@chef-hire/kit/sign-in';
 import { IconButton, Row, Screen, SearchField, Text } from '@chef-hire/kit/ui';
 import Heart from 'lucide-react-native/icons/heart';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 import { CartBar } from '../cart/cart-bar';
 import { AreaPicker } from './area-picker';
@@ -18,8 +18,21 @@ import { useChefSearch } from './search-queries';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
+const AreaHeading = memo(function AreaHeading(): ReactNode {
+  return (
+    <Row paddingVertical={4}>
+      <AreaSelector area={useArea() ?? undefined} />
+      <IconButton icon={Heart} label="Favourites" variant="outline" href="/favourites" />
+    </Row>
+  );
+});
+
 /** Holds the typed text itself, so that a keystroke does not render the list again. */
-function ChefSearchField({ onSearch }: { onSearch: (text: string) => void }): ReactNode {
+const ChefSearchField = memo(function ChefSearchField({
+  onSearch,
+}: {
+  onSearch: (text: string) => void;
+}): ReactNode {
   const [typedText, setTypedText] = useState('');
   const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
   useEffect(() => onSearch(searchText), [onSearch, searchText]);
@@ -31,7 +44,7 @@ function ChefSearchField({ onSearch }: { onSearch: (text: string) => void }): Re
       onChangeText={setTypedText}
     />
   );
-}
+});
 
 function RegionPrompt(): ReactNode {
   return (
@@ -50,26 +63,6 @@ export function DiscoverScreen(): ReactNode {
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const search = useChefSearch(area, searchText, filters);
 
-  const areaLabel = area?.label;
-  const isRegion = area?.region !== undefined;
-  // New results must not render the controls again, because the next key is waiting.
-  const header = useMemo(
-    () => (
-      <>
-        <Row paddingVertical={4}>
-          <AreaSelector label={areaLabel} isRegion={isRegion} />
-          <IconButton icon={Heart} label="Favourites" variant="outline" href="/favourites" />
-        </Row>
-        <ChefSearchField key={clearCount} onSearch={setSearchText} />
-        <FilterBar
-          filters={filters}
-          onChange={(changes) => setFilters({ ...filters, ...changes })}
-        />
-      </>
-    ),
-    [areaLabel, isRegion, clearCount, filters],
-  );
-
   function clearSearch(): void {
     setSearchText('');
     setClearCount(clearCount + 1);
@@ -87,7 +80,13 @@ export function DiscoverScreen(): ReactNode {
           <ChefCardView chef={chef} mode={filters.mode} bookingDate={filters.freeOn} />
         )}
         desktopColumnCount={CHEF_COLUMN_COUNT}
-        header={header}
+        header={
+          <>
+            <AreaHeading />
+            <ChefSearchField key={clearCount} onSearch={setSearchText} />
+            <FilterBar filters={filters} onChange={setFilters} />
+          </>
+        }
         skeleton={<ChefCardSkeletons />}
         empty={isNarrowed ? <NoMatches onClear={clearSearch} /> : <NoChefsInArea />}
       />

@@ -8,7 +8,7 @@ import {
   Stack,
   useIsDesktop,
 } from '@chef-hire/kit/ui';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DateFilter } from './date-filter';
 import { ChoiceFilter } from './filter-chip';
@@ -26,10 +26,10 @@ const RATING_OPTIONS = [4.5, 4, 3.5, 3].map((value) => ({
 
 interface FilterBarProps {
   filters: SearchFilters;
-  onChange: (changes: Partial<SearchFilters>) => void;
+  onChange: (filters: SearchFilters) => void;
 }
 
-export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
+export const FilterBar = memo(function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
   const isDesktop = useIsDesktop();
   return (
     <Stack gap={isDesktop ? 16 : 8} style={isDesktop && styles.desktopBar}>
@@ -38,35 +38,38 @@ export function FilterBar({ filters, onChange }: FilterBarProps): ReactNode {
           label="Service"
           options={MODE_OPTIONS}
           value={filters.mode}
-          onChange={(mode) => onChange({ mode, freeOn: null })}
+          onChange={(mode) => onChange({ ...filters, mode, freeOn: null })}
         />
       </View>
       <ChipRow isScrollable={!isDesktop} role="group" aria-label="Filters">
         {filters.mode === 'booking' && (
-          <DateFilter value={filters.freeOn} onChange={(freeOn) => onChange({ freeOn })} />
+          <DateFilter
+            value={filters.freeOn}
+            onChange={(freeOn) => onChange({ ...filters, freeOn })}
+          />
         )}
         <Chip
           role="checkbox"
           label="Verified only"
           isSelected={filters.verifiedOnly}
-          onPress={() => onChange({ verifiedOnly: !filters.verifiedOnly })}
+          onPress={() => onChange({ ...filters, verifiedOnly: !filters.verifiedOnly })}
         />
         <ChoiceFilter
           label="Diet"
           options={DIET_OPTIONS}
           value={filters.diet}
-          onChange={(diet) => onChange({ diet })}
+          onChange={(diet) => onChange({ ...filters, diet })}
         />
         <ChoiceFilter
           label="Rating"
           options={RATING_OPTIONS}
           value={filters.minRating}
-          onChange={(minRating) => onChange({ minRating })}
+          onChange={(minRating) => onChange({ ...filters, minRating })}
         />
       </ChipRow>
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   desktopBar: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -56,8 +56,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: 0,
     overflow: 'hidden',
-    opacity: 0,
-    // On the web, the controls must also be out of the Tab key's reach.
-    ...(Platform.OS === 'web' ? { visibility: 'hidden' } : { pointerEvents: 'none' }),
+    // Only the web has `visibility`, which also takes the controls out of the Tab key's reach.
+    ...(Platform.OS === 'web' ? { visibility: 'hidden' } : { opacity: 0, pointerEvents: 'none' }),
   },
 });
