@@ -41,10 +41,10 @@ export function useProfileScroll(rows: MenuRow[]): ProfileScroll {
   }
 
   async function scrollToRow(index: number): Promise<void> {
-    const target = { index, viewOffset: -pinnedHeight };
+    const target = { index, viewOffset: -pinnedHeight, animated: false };
     // A long jump relies on estimated row heights. The second call corrects it with measured ones.
     await listRef.current?.scrollToIndex(target);
-    await listRef.current?.scrollToIndex({ ...target, animated: true });
+    await listRef.current?.scrollToIndex(target);
   }
 
   return {
