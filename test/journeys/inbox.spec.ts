@@ -1,11 +1,21 @@
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
+import { INBOX_PAGE_SIZE } from '@chef-hire/core/engagements/inbox';
 import { createParties, makeMoves, placeBooking, placeOrder } from '../support/engagements';
-import { createMeal } from '../support/kitchens';
+import { createCourier, createMeal } from '../support/kitchens';
+import { createCustomer } from '../support/users';
 import { getVisitRow, selectOption } from './steps/booking-steps';
+import { DESK_VIEWPORT } from './steps/desk-steps';
 import { openTab } from './steps/kitchen-steps';
-import { dismissAlert, getCard, openTicket, submitSheet, takeAction } from './steps/partner-steps';
+import {
+  dismissAlert,
+  getCard,
+  openTicket,
+  pressMoveButtons,
+  submitSheet,
+  takeAction,
+} from './steps/partner-steps';
 import { expectStatus } from './steps/tracking-steps';
-import { expect, test } from './support/journey-test';
+import { expect, expectAccessible, test } from './support/journey-test';
 
 test('a new request sounds on any tab, and shows its countdown until it is declined', async ({
   server,
@@ -65,6 +75,75 @@ test('a chef who was offline is alerted to each request that ended meanwhile', a
   await dismissAlert(page, `Booking ${booking.shortCode} was cancelled`);
 });
 
+test('a request beyond the first page is counted, and loads when the chef scrolls to it', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  await Promise.all(
+    Array.from({ length: INBOX_PAGE_SIZE }, async () =>
+      placeOrder({ ...parties, customer: await createCustomer(server) }),
+    ),
+  );
+  const booking = await placeBooking(parties);
+  const page = await openPartnerApp(parties.chef, '/orders');
+  await expect(page.getByRole('tab', { name: `New · ${INBOX_PAGE_SIZE + 1}` })).toBeVisible();
+
+  await getCard(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await getCard(page, booking.shortCode).isVisible()).toBe(true);
+  }).toPass();
+});
+
+test('a ticket opens offline from the inbox', async ({ server, openPartnerApp }) => {
+  const parties = await createParties(server);
+  await placeOrder(parties);
+  const page = await openPartnerApp(parties.chef, '/orders');
+  await expect(getCard(page)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await openTicket(page);
+
+  await expect(page.getByRole('main')).toContainText('Contains soy.');
+});
+
+test('a wide screen shows the work of every section at once', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  const booking = await placeBooking(parties);
+  await placeOrder(parties);
+  const page = await openPartnerApp(parties.chef, '/orders', DESK_VIEWPORT);
+
+  await pressMoveButtons(getCard(page, booking.shortCode), ['Accept']);
+
+  await expect(page.getByRole('heading', { name: 'Later · 1' })).toBeVisible();
+  await expect(getCard(page)).toHaveCount(2);
+  // The check of every route sees only the phone's layout.
+  await expectAccessible(page);
+});
+
+test('a courier is alerted when the chef takes a delivery back', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  const courier = await createCourier(server, parties.kitchen.id);
+  const order = await placeOrder(parties);
+  await makeMoves(server, parties.chef, order.id, ['accept']);
+  await parties.chef.put(`/api/orders/${order.id}/courier`, { courierId: courier.courierId });
+  const page = await openPartnerApp(courier, '/deliveries');
+  await expect(getCard(page)).toBeVisible();
+
+  await parties.chef.put(`/api/orders/${order.id}/courier`, { courierId: null });
+
+  await dismissAlert(page, `Order ${order.shortCode} was reassigned`);
+  await expect(getCard(page)).toBeHidden();
+});
+
 test('"Running late" in the inbox moves the customer\'s ETA', async ({
   server,
   openPartnerApp,
@@ -118,6 +197,21 @@ test('the calendar leads to the cook list of a day', async ({ server, openPartne
   await page.getByRole('link', { name: 'Cook list for Monday, February 15' }).click();
 
   await expect(page.getByRole('heading', { name: '4 × Mapo tofu' })).toBeVisible();
+});
+
+test("turning the calendar's page lists that month's visits", async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  await placeBooking(parties, { repeatWeeks: 3 });
+  const page = await openPartnerApp(parties.chef, '/calendar');
+  const visits = page.getByRole('link', { name: 'Meal prep' });
+  await expect(visits).toHaveCount(3);
+
+  await page.getByRole('button', { name: 'Next month' }).click();
+
+  await expect(visits).toHaveText([/week 3 of 3/]);
 });
 
 test('a chef opens a visit from the calendar and skips it', async ({ server, openPartnerApp }) => {

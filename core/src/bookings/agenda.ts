@@ -8,7 +8,6 @@ export const agendaEntrySchema = z.object({
   engagementId: idSchema,
   kind: engagementKindSchema,
   shortCode: z.string(),
-  description: z.string().describe('The meals, or the occasion and guests'),
   isUnanswered: z.boolean(),
   startAt: instantSchema,
   endAt: instantSchema,

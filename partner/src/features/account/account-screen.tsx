@@ -7,7 +7,14 @@ import type { ReactNode } from 'react';
 const DELETION_WARNING =
   'Any kitchen of yours closes, and its menu, address and photos are erased, with everything you saved as a customer.';
 
+const ROLE_BADGES = [
+  { role: 'isAdmittedChef', label: 'Chef' },
+  { role: 'isCourier', label: 'Courier' },
+  { role: 'isOperator', label: 'Operator' },
+] as const;
+
 function IdentityCard({ me: { authId, roles } }: { me: Me }): ReactNode {
+  const ownRoles = ROLE_BADGES.filter(({ role }) => roles[role]);
   return (
     <Card>
       <Stack gap={0}>
@@ -18,15 +25,13 @@ function IdentityCard({ me: { authId, roles } }: { me: Me }): ReactNode {
           {authId}
         </Text>
       </Stack>
-      <Row wrap>
-        {roles.isAdmittedChef ? (
-          <Badge tone="good" label="Chef" />
-        ) : (
-          <Badge label="No open kitchen" />
-        )}
-        {roles.isCourier && <Badge tone="good" label="Courier" />}
-        {roles.isOperator && <Badge tone="good" label="Operator" />}
-      </Row>
+      {ownRoles.length > 0 && (
+        <Row wrap>
+          {ownRoles.map(({ label }) => (
+            <Badge key={label} tone="good" label={label} />
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }

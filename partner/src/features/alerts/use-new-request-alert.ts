@@ -4,7 +4,7 @@ import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useUnansweredCount } from '../inbox/inbox-queries';
 import { playChime } from './chime';
-import { openTab } from './open-tab';
+import { openTab } from '../../layouts/open-tab';
 
 const CHIME_INTERVAL_MS = 8 * SECOND_MS;
 const NEW_REQUEST_MESSAGE = 'A new request is waiting for your answer.';

@@ -8,7 +8,7 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { findEngagement, useInboxEntries } from '../inbox/inbox-queries';
 import { playChime } from './chime';
-import { openTab } from './open-tab';
+import { openTab } from '../../layouts/open-tab';
 
 const MAX_RETRY_COUNT = 3;
 

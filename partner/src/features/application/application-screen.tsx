@@ -5,6 +5,7 @@ import {
 } from '@chef-hire/core/chefs/application';
 import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
 import {
+  Button,
   Icon,
   ListGroup,
   ListRow,
@@ -62,19 +63,25 @@ function StepRow({ kitchen, step }: { kitchen: Kitchen; step: ApplicationStep })
   );
 }
 
+/** Opens the next step, and sends the application once none is left. */
+function MainAction({ kitchen }: { kitchen: Kitchen }): ReactNode {
+  const [nextStep] = kitchen.incompleteSteps;
+  if (nextStep) {
+    const { title, href } = STEP_LINKS[nextStep];
+    return <Button label={`Next: ${title}`} href={href} />;
+  }
+  const label = kitchen.status === 'rejected' ? 'Send application again' : 'Send application';
+  return <SubmitApplicationButton label={label} />;
+}
+
 export function ApplicationScreen({ kitchen }: { kitchen: Kitchen }): ReactNode {
   const completeCount = APPLICATION_STEPS.length - kitchen.incompleteSteps.length;
-  const submitLabel = kitchen.status === 'rejected' ? 'Send application again' : 'Send application';
   return (
     <Screen
       title="Your application"
       subtitle={kitchen.displayName}
       header="large"
-      footer={
-        kitchen.status !== 'submitted' && (
-          <SubmitApplicationButton kitchen={kitchen} label={submitLabel} />
-        )
-      }
+      footer={kitchen.status !== 'submitted' && <MainAction kitchen={kitchen} />}
     >
       <DecisionNotice kitchen={kitchen} />
       <Section

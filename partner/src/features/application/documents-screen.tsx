@@ -3,7 +3,7 @@ import { FormScreen, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import { FormPhotoField } from '@chef-hire/kit/photos';
 import { Notice } from '@chef-hire/kit/ui';
 import Lock from 'lucide-react-native/icons/lock';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { saveDocuments } from '../kitchen/kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from '../kitchen/kitchen-setting';
 
@@ -22,7 +22,7 @@ function DocumentsForm({ kitchen, ...screenProps }: SettingFormProps): ReactNode
         control={form.control}
         name="permitNumber"
         label="Permit number"
-        hint="From your home kitchen or food permit. It is shown on your page."
+        hint="From your home kitchen or food permit. Customers don't see it."
         autoCapitalize="characters"
         autoCorrect={false}
       />

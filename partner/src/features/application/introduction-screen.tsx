@@ -1,4 +1,5 @@
-import { Button, ListGroup, ListRow, Photo, Screen, Text } from '@chef-hire/kit/ui';
+import { DinnerTableIllustration } from '@chef-hire/kit/sign-in';
+import { Button, ListGroup, ListRow, Screen, Text } from '@chef-hire/kit/ui';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -11,7 +12,7 @@ export function IntroductionScreen(): ReactNode {
       header="large"
       footer={<Button label="Start application" href="/kitchen/new" />}
     >
-      <Photo uri={undefined} aspectRatio={2.2} />
+      <DinnerTableIllustration />
       <Text size="large">Sell your home cooking to neighbors, or cook at their table.</Text>
       <ListGroup>
         <ListRow

@@ -1,6 +1,6 @@
 import { STEP_INSTRUCTIONS } from '@chef-hire/core/chefs/application';
 import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
-import { Button, Notice } from '@chef-hire/kit/ui';
+import { Button, Notice, Row } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { STEP_LINKS } from './application-steps';
 import { SubmitApplicationButton } from './submit-application-button';
@@ -21,7 +21,9 @@ export function VerificationNotice({ kitchen }: { kitchen: Kitchen }): ReactNode
         title={UNVERIFIED_TITLE}
         message={`${reason}\n${STEP_INSTRUCTIONS[nextStep]}`}
       >
-        <Button variant="outline" size="small" label={`Open ${title}`} href={href} />
+        <Row>
+          <Button variant="outline" size="small" label={`Open ${title}`} href={href} />
+        </Row>
       </Notice>
     );
   }
@@ -36,12 +38,9 @@ export function VerificationNotice({ kitchen }: { kitchen: Kitchen }): ReactNode
   }
   return (
     <Notice tone="caution" title={UNVERIFIED_TITLE} message={reason}>
-      <SubmitApplicationButton
-        kitchen={kitchen}
-        variant="outline"
-        size="small"
-        label="Ask for a check"
-      />
+      <Row>
+        <SubmitApplicationButton variant="outline" size="small" label="Ask for a check" />
+      </Row>
     </Notice>
   );
 }

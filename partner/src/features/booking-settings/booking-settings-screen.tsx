@@ -13,8 +13,8 @@ import {
 import { Card, Section } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { DistanceField } from '../fields/distance-field';
-import { MoneyField } from '../fields/money-field';
+import { DistanceField } from '../forms/distance-field';
+import { MoneyField } from '../forms/money-field';
 import { WeeklyHoursField } from '../hours/weekly-hours-field';
 import { saveBookingSettings, type BookingSettings } from '../kitchen/kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from '../kitchen/kitchen-setting';

@@ -16,20 +16,20 @@ interface AgendaDayProps {
   isDayOff: boolean;
 }
 
-function describeEntry(entry: AgendaEntry): string {
-  const { visit, description, customerFirstName, city } = entry;
-  if (!visit) return joinFacts([formatEngagementTitle(entry), description]);
+function describeWork(entry: AgendaEntry): string {
+  const { visit } = entry;
+  if (!visit) return formatEngagementTitle(entry);
   const week = visit.repeatWeeks > 1 && `week ${visit.weekNumber} of ${visit.repeatWeeks}`;
-  return `${joinFacts([describeOccasion(visit), week])}\n${joinFacts([customerFirstName, city])}`;
+  return joinFacts([describeOccasion(visit), week]);
 }
 
 function AgendaRow({ entry, timeZone }: { entry: AgendaEntry; timeZone: string }): ReactNode {
-  const { engagementId, visit, startAt, endAt, isUnanswered } = entry;
+  const { engagementId, visit, startAt, endAt, isUnanswered, customerFirstName, city } = entry;
   return (
     <ListRow
       icon={visit ? ChefHat : ShoppingBag}
       title={formatTimeRange(startAt, endAt, visit?.timeZone ?? timeZone)}
-      subtitle={describeEntry(entry)}
+      subtitle={`${describeWork(entry)}\n${joinFacts([customerFirstName, city])}`}
       trailing={isUnanswered && <Badge label="New" tone="caution" />}
       href={`/orders/${engagementId}`}
     />

@@ -18,7 +18,7 @@ const LATER_DAY_COUNT = 7;
 function EmptyAgendaNotice({ offersBooking }: { offersBooking: boolean }): ReactNode {
   return offersBooking ? (
     <Notice
-      title="No visits yet"
+      title="No visits ahead"
       message="Bookings and orders placed ahead appear here. Keep your hours and days off current in Settings."
     />
   ) : (
@@ -32,7 +32,8 @@ function EmptyAgendaNotice({ offersBooking }: { offersBooking: boolean }): React
 function Schedule({ kitchen }: { kitchen: Kitchen }): ReactNode {
   const { timeZone, daysOff } = kitchen;
   const today = getLocalDate(useNow(), timeZone);
-  const [selectedDate, setSelectedDate] = useState(today);
+  // The selection follows today's date until the chef makes one, as the tab can stay open overnight.
+  const [selectedDate = today, setSelectedDate] = useState<string>();
   const agendaQuery = useAgenda(getMonth(selectedDate));
 
   const agenda = new Map(
@@ -59,6 +60,7 @@ function Schedule({ kitchen }: { kitchen: Kitchen }): ReactNode {
     <Columns
       left={
         <MonthCalendar
+          key={getMonth(today)}
           minDate={boundaryDates.at(0) ?? today}
           maxDate={boundaryDates.at(-1) ?? today}
           selectedDates={[selectedDate]}

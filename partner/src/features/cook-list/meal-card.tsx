@@ -17,6 +17,7 @@ import {
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, type ReactNode } from 'react';
+import { formatLine } from '../ticket/ticket-texts';
 
 function LineRow({ line, timeZone }: { line: CookListLine; timeZone: string }): ReactNode {
   return (
@@ -30,7 +31,7 @@ function LineRow({ line, timeZone }: { line: CookListLine; timeZone: string }): 
             Order {line.shortCode}
             {!line.isAccepted && ' · not accepted yet'}
           </Text>
-          {line.note !== '' && <Text>“{line.note}”</Text>}
+          {line.note !== '' && <Text color="caution">“{line.note}”</Text>}
           {line.dietaryNote !== '' && <Text size="small">{line.dietaryNote}</Text>}
           {hasAllergies(line) && (
             <Badge tone="danger" icon={TriangleAlert} label={`Allergy: ${formatAllergies(line)}`} />
@@ -47,9 +48,7 @@ export function MealCard({ meal, timeZone }: { meal: CookListMeal; timeZone: str
   return (
     <Card role="article" aria-label={meal.name}>
       <Row wrap justify="space-between">
-        <Heading size="medium">
-          {meal.quantity} × {meal.name}
-        </Heading>
+        <Heading>{formatLine(meal)}</Heading>
         {unacceptedCount > 0 && (
           <Badge tone="caution" label={`${unacceptedCount} not accepted yet`} />
         )}

@@ -1,7 +1,6 @@
 import type { Courier } from '@chef-hire/core/chefs/couriers';
 import { QueryView } from '@chef-hire/kit/data';
 import {
-  Avatar,
   Button,
   EmptyState,
   IconButton,
@@ -9,6 +8,7 @@ import {
   ListRow,
   Screen,
   showErrorToast,
+  Text,
   useConfirm,
 } from '@chef-hire/kit/ui';
 import Bike from 'lucide-react-native/icons/bike';
@@ -35,7 +35,6 @@ function CourierRow({ courier }: { courier: Courier }): ReactNode {
     <ListRow
       title={courier.name}
       subtitle={courier.contact}
-      leading={<Avatar name={courier.name} />}
       trailing={
         <IconButton
           icon={Trash}
@@ -58,11 +57,14 @@ function CourierList({ couriers }: { couriers: Courier[] }): ReactNode {
     );
   }
   return (
-    <ListGroup>
-      {couriers.map((courier) => (
-        <CourierRow key={courier.id} courier={courier} />
-      ))}
-    </ListGroup>
+    <>
+      <Text color="muted">Give a courier a delivery from any order that you have accepted.</Text>
+      <ListGroup>
+        {couriers.map((courier) => (
+          <CourierRow key={courier.id} courier={courier} />
+        ))}
+      </ListGroup>
+    </>
   );
 }
 

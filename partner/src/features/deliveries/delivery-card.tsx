@@ -8,15 +8,14 @@ import {
 import { useNow } from '@chef-hire/kit/format';
 import { Card, Divider, Heading, Row, Stack, Text } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
-import { useCarriedOrderIds } from '../inbox/inbox-queries';
 import { describeSchedule } from '../ticket/ticket-texts';
 import { AddressBlock } from './address-block';
-import { DeliveryControls } from './delivery-controls';
+import { Destination } from './destination';
 
 export function DeliveryCard({ engagement }: { engagement: Engagement }): ReactNode {
-  const { id, shortCode, status, chef, customer, address, order } = engagement;
+  const { shortCode, status, chef, address, order } = engagement;
   const now = useNow();
-  const isPickedUp = useCarriedOrderIds().includes(id);
+  const isPickedUp = status === 'out_for_delivery' || status === 'delivered';
   if (!order) return null;
 
   return (
@@ -34,13 +33,8 @@ export function DeliveryCard({ engagement }: { engagement: Engagement }): ReactN
           <AddressBlock label={`Pickup from ${chef.displayName}`} address={order.pickupAddress} />
         </>
       )}
-      {address && (
-        <>
-          <Divider />
-          <AddressBlock label={`Drop-off for ${customer.firstName}`} address={address} />
-        </>
-      )}
-      <DeliveryControls engagement={engagement} />
+      {address && <Divider />}
+      <Destination engagement={engagement} />
       <MoveButtons engagement={engagement} />
     </Card>
   );

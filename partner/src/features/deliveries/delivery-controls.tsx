@@ -1,4 +1,3 @@
-import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import {
   COURIER_NOTICE_TEXTS,
   COURIER_NOTICES,
@@ -13,11 +12,11 @@ import {
   showErrorToast,
   showToast,
   SwitchRow,
+  useIsDesktop,
 } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
-import { useCarriedOrderIds } from '../inbox/inbox-queries';
 import { sendCourierNotice } from './delivery-queries';
 import { usePositionSharingStore } from './position-sharing';
 
@@ -60,16 +59,15 @@ function PositionSwitch(): ReactNode {
   );
 }
 
-/** Renders nothing unless the viewer is on the way with this order. */
-export function DeliveryControls({ engagement }: { engagement: Engagement }): ReactNode {
-  if (!useCarriedOrderIds().includes(engagement.id)) return null;
+export function DeliveryControls({ orderId }: { orderId: string }): ReactNode {
+  const isDesktop = useIsDesktop();
   return (
     <>
       <Divider />
-      <Field label={`Tell ${engagement.customer.firstName}`}>
-        <ChipRow>
+      <Field label="Tell the customer">
+        <ChipRow isScrollable={!isDesktop}>
           {COURIER_NOTICES.map((notice) => (
-            <NoticeChip key={notice} orderId={engagement.id} notice={notice} />
+            <NoticeChip key={notice} orderId={orderId} notice={notice} />
           ))}
         </ChipRow>
       </Field>

@@ -14,7 +14,13 @@ function getSubjectHref({ chefId, engagementId }: OperatorAction): string {
   return engagementId ? `/desk/engagements/${engagementId}` : `/desk/chefs/${chefId}`;
 }
 
-function ActionCard({ action, href }: { action: OperatorAction; href?: string }): ReactNode {
+interface ActionCardProps {
+  action: OperatorAction;
+  /** Names the kitchen and links to the case, for use outside that case. */
+  showsSubject?: boolean;
+}
+
+function ActionCard({ action, showsSubject }: ActionCardProps): ReactNode {
   const formatAmount = useMoneyFormatter();
   const { kind, amount, detail, reason, chefName, shortCode, operatorEmail, createdAt } = action;
   const title = joinFacts([
@@ -24,7 +30,7 @@ function ActionCard({ action, href }: { action: OperatorAction; href?: string })
   ]);
 
   return (
-    <Card href={href} gap={4}>
+    <Card href={showsSubject ? getSubjectHref(action) : undefined} gap={4}>
       <Row wrap gap={4} justify="space-between">
         <Text bold>{title}</Text>
         <Text
@@ -34,7 +40,7 @@ function ActionCard({ action, href }: { action: OperatorAction; href?: string })
       </Row>
       <Text>{reason || 'The reason was erased with a deleted account.'}</Text>
       <Text size="small" color="muted">
-        {joinFacts([`By ${operatorEmail}`, shortCode, chefName])}
+        {joinFacts([`By ${operatorEmail}`, shortCode, showsSubject && chefName])}
       </Text>
     </Card>
   );
@@ -45,7 +51,7 @@ export function LogSection(): ReactNode {
     <PagedList
       query={useActionLog({})}
       getKey={({ id }) => String(id)}
-      renderItem={(action) => <ActionCard action={action} href={getSubjectHref(action)} />}
+      renderItem={(action) => <ActionCard action={action} showsSubject />}
       empty={
         <EmptyState
           icon={ScrollText}

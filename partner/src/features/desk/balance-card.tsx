@@ -3,7 +3,7 @@ import { createId, useMoneyFormatter } from '@chef-hire/kit/data';
 import { FormSheet, FormTextField, useAppForm } from '@chef-hire/kit/forms';
 import { Button, Card, PriceLines, showToast, Text } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
-import { MoneyField } from '../fields/money-field';
+import { MoneyField } from '../forms/money-field';
 import { recordPayout } from './desk-mutations';
 
 function PayoutSheet({
@@ -27,11 +27,13 @@ function PayoutSheet({
   return (
     <FormSheet
       form={form}
-      title={`Payout to ${balance.displayName}`}
+      title="Record a payout"
       submitButton={{ label: 'Record payout' }}
       onClose={onClose}
     >
-      <Text color="muted">This sends no money. Pay the chef first, then record it here.</Text>
+      <Text color="muted">
+        This sends no money. Pay {balance.displayName} first, then record it here.
+      </Text>
       <MoneyField control={form.control} name="amount" label="Amount" />
       <FormTextField
         control={form.control}

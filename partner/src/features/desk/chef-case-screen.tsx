@@ -2,33 +2,17 @@ import { listChefDecisions, type ChefCase } from '@chef-hire/core/operations/che
 import { formatAddress } from '@chef-hire/core/places/format-address';
 import { QueryScreen } from '@chef-hire/kit/data';
 import { formatDateWithYear } from '@chef-hire/kit/format';
-import { ZoomablePhoto } from '@chef-hire/kit/photos';
-import { Columns, Notice, Row, Screen, Section, Stack, Text } from '@chef-hire/kit/ui';
+import { Columns, Notice, Screen, Section } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ActionHistory } from './action-log';
 import { BalanceCard } from './balance-card';
 import { ChefDecisions } from './chef-decisions';
-import { ChefStatusBadge } from './chef-status-badge';
 import { useChefCase } from './desk-queries';
 import { FactList } from './fact-list';
+import { IdentityPhotos } from './identity-photos';
 
 const SCREEN_PROPS = { width: 'wide', backHref: '/desk?section=chefs' } as const;
-
-function IdentityPhoto({ label, photoId }: { label: string; photoId: string | null }): ReactNode {
-  return (
-    <Stack gap={4} grow>
-      <Text bold>{label}</Text>
-      {photoId === null ? (
-        <Text size="small" color="muted">
-          Not on file
-        </Text>
-      ) : (
-        <ZoomablePhoto photoId={photoId} label={label} size="full" fit="contain" />
-      )}
-    </Stack>
-  );
-}
 
 function ChefFacts({ chef }: { chef: ChefCase }): ReactNode {
   return (
@@ -58,18 +42,13 @@ function ChefCaseView({ chef }: { chef: ChefCase }): ReactNode {
       title={chef.displayName}
       footer={hasDecisions && <ChefDecisions chef={chef} />}
     >
-      <ChefStatusBadge chef={chef} />
       {chef.suspensionReason !== null && (
         <Notice tone="danger" title="Why it was suspended" message={chef.suspensionReason} />
       )}
       {chef.rejectionReason !== null && (
         <Notice tone="caution" title="Why it was rejected" message={chef.rejectionReason} />
       )}
-      <Row align="flex-start">
-        <IdentityPhoto label="Photo ID" photoId={chef.idPhotoId} />
-        <IdentityPhoto label="Selfie" photoId={chef.selfiePhotoId} />
-        <IdentityPhoto label="Portrait" photoId={chef.portraitPhotoId} />
-      </Row>
+      <IdentityPhotos chef={chef} />
       <Columns
         left={<ChefFacts chef={chef} />}
         right={

@@ -3,7 +3,7 @@ import {
   type ChefCase,
   type ChefDecision,
 } from '@chef-hire/core/operations/chef-cases';
-import { Row, useIsDesktop } from '@chef-hire/kit/ui';
+import { Row } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
 import { ActionButton, type ActionDescription } from './action-button';
 import { decideChef } from './desk-mutations';
@@ -45,17 +45,16 @@ const DECISIONS: Record<ChefDecision, ActionDescription> = {
 };
 
 export function ChefDecisions({ chef }: { chef: ChefCase }): ReactNode {
-  const isDesktop = useIsDesktop();
   // The portrait on screen when the button was pressed. A refetch may replace it behind the open sheet.
   const [portraitPhotoId, setPortraitPhotoId] = useState<string | null>(null);
 
   return (
-    <Row wrap justify="flex-end">
+    <Row wrap>
       {listChefDecisions(chef).map((decision) => (
         <ActionButton
           key={decision}
           {...DECISIONS[decision]}
-          grow={!isDesktop}
+          grow
           onOpen={() => setPortraitPhotoId(chef.portraitPhotoId)}
           onSubmit={({ reason }) => decideChef(chef.id, { decision, reason, portraitPhotoId })}
         />

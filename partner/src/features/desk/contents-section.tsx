@@ -8,7 +8,7 @@ import type { EngagementCase } from '@chef-hire/core/operations/engagement-cases
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
 import { BookingSummary } from '@chef-hire/kit/bookings';
 import { formatDateTime } from '@chef-hire/kit/format';
-import { Badge, Card, Notice, Row, Section, Stack, Text } from '@chef-hire/kit/ui';
+import { Badge, Card, ListGroup, Notice, Row, Section, Stack, Text } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { formatLine } from '../ticket/ticket-texts';
 import { ActionButton } from './action-button';
@@ -41,7 +41,7 @@ interface LineRowProps {
 
 function LineRow({ engagementId, line, isListed }: LineRowProps): ReactNode {
   return (
-    <Stack gap={8}>
+    <Stack gap={8} paddingVertical={16}>
       <Stack gap={0}>
         <Text bold>{formatLine(line)}</Text>
         {line.note !== '' && <Text size="small">{line.note}</Text>}
@@ -77,17 +77,22 @@ export function ContentsSection({
   return (
     <Section title={order ? 'Meals' : 'Booking'}>
       <DietaryNotices dietary={dietary} />
-      <Card>
-        {order?.lines.map((line) => (
-          <LineRow
-            key={line.id}
-            engagementId={id}
-            line={line}
-            isListed={listedMealIds.includes(line.mealId)}
-          />
-        ))}
-        <BookingSummary engagement={engagement} />
-      </Card>
+      {order ? (
+        <ListGroup>
+          {order.lines.map((line) => (
+            <LineRow
+              key={line.id}
+              engagementId={id}
+              line={line}
+              isListed={listedMealIds.includes(line.mealId)}
+            />
+          ))}
+        </ListGroup>
+      ) : (
+        <Card>
+          <BookingSummary engagement={engagement} />
+        </Card>
+      )}
     </Section>
   );
 }

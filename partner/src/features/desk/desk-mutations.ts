@@ -31,13 +31,13 @@ export function recordPayout({ chefId, ...payout }: PayoutInput): Promise<void> 
     .then(refreshDesk);
 }
 
-export function moveEngagement(id: string, input: MoveRequest): Promise<void> {
+export function sendOperatorMove(id: string, input: MoveRequest): Promise<void> {
   return fetchClient
     .POST('/api/operator/engagements/{id}/moves', createRequest(id, input))
     .then(refreshDesk);
 }
 
-export function skipVisits(id: string, input: SkipRequest): Promise<void> {
+export function sendOperatorSkip(id: string, input: SkipRequest): Promise<void> {
   return fetchClient
     .POST('/api/operator/engagements/{id}/skips', createRequest(id, input))
     .then(refreshDesk);

@@ -1,6 +1,6 @@
 import { formatCount } from '@chef-hire/core/common/text';
 import type { QueueCounts } from '@chef-hire/core/operations/queue';
-import { ChipGroup, Screen, SCREEN_PADDING, Stack } from '@chef-hire/kit/ui';
+import { Screen, SCREEN_PADDING, Stack, Tabs, useIsDesktop } from '@chef-hire/kit/ui';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { LogSection } from './action-log';
@@ -19,6 +19,7 @@ const SECTIONS = [
 ] as const;
 
 function describeCounts({ itemCount, waitingChefCount }: QueueCounts): string {
+  if (itemCount + waitingChefCount === 0) return 'All caught up';
   return `${itemCount} in the queue · ${formatCount(waitingChefCount, 'chef')} to verify`;
 }
 
@@ -26,6 +27,7 @@ export function DeskScreen(): ReactNode {
   const params = useLocalSearchParams<{ section?: string }>();
   const section = SECTIONS.find(({ value }) => value === params.section) ?? SECTIONS[0];
   const counts = useQueueCounts().data;
+  const isDesktop = useIsDesktop();
 
   return (
     <Screen
@@ -35,11 +37,9 @@ export function DeskScreen(): ReactNode {
       width="wide"
       isScrollable={false}
     >
-      <Stack paddingHorizontal={SCREEN_PADDING} paddingVertical={8}>
-        <ChipGroup
+      <Stack paddingHorizontal={isDesktop ? SCREEN_PADDING : 0} paddingVertical={4}>
+        <Tabs
           label="Section"
-          isLabelHidden
-          isScrollable
           options={SECTIONS}
           value={section.value}
           onChange={(value) => router.setParams({ section: value })}

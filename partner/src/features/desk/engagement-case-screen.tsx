@@ -19,7 +19,12 @@ import type { ReactNode } from 'react';
 import { ActionButton } from './action-button';
 import { ActionHistory } from './action-log';
 import { ContentsSection } from './contents-section';
-import { moveEngagement, resolveProblem, retrySettlement, skipVisits } from './desk-mutations';
+import {
+  resolveProblem,
+  retrySettlement,
+  sendOperatorMove,
+  sendOperatorSkip,
+} from './desk-mutations';
 import { useEngagementCase } from './desk-queries';
 import { FactList } from './fact-list';
 import { MoneySection } from './money-section';
@@ -97,7 +102,7 @@ function Progress({ engagement }: EngagementCase): ReactNode {
         <Timeline engagement={engagement} />
         <MoveButtons
           engagement={engagement}
-          sendMove={(request) => moveEngagement(engagement.id, request)}
+          sendMove={(request) => sendOperatorMove(engagement.id, request)}
         />
       </Card>
     </Section>
@@ -121,7 +126,7 @@ function EngagementCaseView(engagementCase: EngagementCase): ReactNode {
             <MoneySection {...engagementCase} />
             <VisitList
               engagement={engagement}
-              sendSkip={(request) => skipVisits(engagement.id, request)}
+              sendSkip={(request) => sendOperatorSkip(engagement.id, request)}
             />
           </>
         }

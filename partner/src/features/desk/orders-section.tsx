@@ -21,7 +21,7 @@ function EngagementCard({ listing }: { listing: EngagementListing }): ReactNode 
         <StatusBadge status={status} viewerRole="operator" />
       </Row>
       <Text numberOfLines={1}>{description}</Text>
-      <Text size="small" color="muted">
+      <Text size="small" color="muted" numberOfLines={2}>
         {joinFacts([formatDateWithYear(paidAt), customerName, chefName])}
       </Text>
     </Card>
@@ -61,11 +61,13 @@ export function OrdersSection(): ReactNode {
     <>
       <SearchBar label="Code or contact" onSearch={setSearchText} />
       {searchText === '' ? (
-        <EmptyState
-          icon={Search}
-          title="Find an order or booking"
-          message={ENGAGEMENT_SEARCH_HINT}
-        />
+        <Stack paddingHorizontal={SCREEN_PADDING} paddingVertical={8}>
+          <EmptyState
+            icon={Search}
+            title="Find an order or booking"
+            message={ENGAGEMENT_SEARCH_HINT}
+          />
+        </Stack>
       ) : (
         <SearchResults searchText={searchText} />
       )}

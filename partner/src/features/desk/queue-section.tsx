@@ -34,7 +34,10 @@ function QueueCard({ item }: { item: QueueItem }): ReactNode {
           {item.kind === 'overdue' ? `Due ${time}` : time}
         </Text>
       </Row>
-      <Text bold>{`${formatEngagementTitle(item.engagement)} · ${item.chefName}`}</Text>
+      <Text
+        bold
+        numberOfLines={2}
+      >{`${formatEngagementTitle(item.engagement)} · ${item.chefName}`}</Text>
       {item.detail !== '' && (
         <Text color="muted" numberOfLines={2}>
           {item.detail}

@@ -12,7 +12,8 @@ import { FormSheet, FormStepper, FormTextField, useAppForm } from '@chef-hire/ki
 import { PriceLines, RadioRow, Stack } from '@chef-hire/kit/ui';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { MoneyField } from '../fields/money-field';
+import { MoneyField } from '../forms/money-field';
+import { formatLine } from '../ticket/ticket-texts';
 import { refundEngagement } from './desk-mutations';
 
 /** A number field shows NaN as empty. */
@@ -31,7 +32,7 @@ function TargetChoice({ basis, target, onChange }: TargetChoiceProps): ReactNode
       {refundableLines.map(({ id, name, quantity, refundedQuantity }) => (
         <RadioRow
           key={id}
-          label={`${quantity - refundedQuantity} × ${name}`}
+          label={formatLine({ name, quantity: quantity - refundedQuantity })}
           isSelected={target.scope === 'line' && target.lineId === id}
           onPress={() =>
             onChange({ scope: 'line', lineId: id, quantity: quantity - refundedQuantity })

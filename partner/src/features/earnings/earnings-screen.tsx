@@ -19,7 +19,7 @@ import type { ReactNode } from 'react';
 import { saveEarningsCsv, useEarnings } from './earnings-queries';
 import { WeekCard } from './week-card';
 
-function BalanceCard({ balance }: { balance: Balance }): ReactNode {
+function OwedCard({ balance }: { balance: Balance }): ReactNode {
   const formatAmount = useMoneyFormatter();
   return (
     <Card>
@@ -72,7 +72,7 @@ export function EarningsScreen(): ReactNode {
         query={earningsQuery}
         getKey={(week) => week.startDate}
         renderItem={(week) => <WeekCard week={week} />}
-        header={hasEarnings && <BalanceCard balance={firstPage.balance} />}
+        header={hasEarnings && <OwedCard balance={firstPage.balance} />}
         empty={
           <EmptyState
             icon={Wallet}

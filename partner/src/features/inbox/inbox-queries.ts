@@ -6,6 +6,7 @@ import {
   api,
   ApiError,
   fetchClient,
+  invalidatePaths,
   PAGING_OPTIONS,
   queryClient,
   readData,
@@ -15,7 +16,7 @@ import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tans
 type SectionPages = InfiniteData<Page<Engagement>>;
 export type SectionQuery = UseInfiniteQueryResult<SectionPages, ErrorBody>;
 
-const SECTION_PATH = '/api/engagements/inbox';
+const INBOX_PATH = '/api/engagements/inbox';
 const meta = { isPersisted: true, liveTopics: ['engagements'] } as const;
 
 /** Covers all of the user's active work, so counts and alerts read this and never a section's pages. */
@@ -28,7 +29,12 @@ export function useInboxEntries(): UseQueryResult<InboxEntry[], ErrorBody> {
 
 export function useInboxSection(section: InboxSection): SectionQuery {
   const params = { query: { section } };
-  return api.useInfiniteQuery('get', SECTION_PATH, { params }, { ...PAGING_OPTIONS, meta });
+  return api.useInfiniteQuery('get', INBOX_PATH, { params }, { ...PAGING_OPTIONS, meta });
+}
+
+/** Refetches the entries and every section. */
+export function refetchInbox(): Promise<void> {
+  return invalidatePaths(INBOX_PATH);
 }
 
 export function listSectionIds(entries: InboxEntry[], section: InboxSection): string[] {
@@ -48,7 +54,7 @@ export function useCarriedOrderIds(): string[] {
 /** The copies of an engagement in the cached sections. Two can hold it while it moves between them. */
 export function listInboxCopies(id: string): Engagement[] {
   return queryClient
-    .getQueriesData<SectionPages>({ queryKey: ['get', SECTION_PATH] })
+    .getQueriesData<SectionPages>({ queryKey: ['get', INBOX_PATH] })
     .flatMap(([, section]) => section?.pages ?? [])
     .flatMap((page) => page.items)
     .filter((engagement) => engagement.id === id);

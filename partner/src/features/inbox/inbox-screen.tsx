@@ -1,99 +1,38 @@
-import {
-  CHEF_SECTIONS,
-  type ChefSection,
-  type InboxEntry,
-} from '@chef-hire/core/engagements/inbox';
-import { PagedList, QueryScreen } from '@chef-hire/kit/data';
+import { QueryScreen } from '@chef-hire/kit/data';
 import { useUnreadCounts } from '@chef-hire/kit/engagements';
-import { joinFacts } from '@chef-hire/kit/format';
-import { EmptyState, IconButton, Row, Screen, SegmentedControl } from '@chef-hire/kit/ui';
+import { IconButton, Row, Screen } from '@chef-hire/kit/ui';
 import Archive from 'lucide-react-native/icons/archive';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CookingPot from 'lucide-react-native/icons/cooking-pot';
-import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useKitchen } from '../kitchen/kitchen-queries';
 import { PauseButton } from '../kitchen/pause-button';
 import { useMenu } from '../menu/menu-queries';
-import { InboxCard } from './inbox-card';
-import { InboxNotices } from './inbox-notices';
-import {
-  listSectionIds,
-  useInboxEntries,
-  useInboxSection,
-  type SectionQuery,
-} from './inbox-queries';
-import { useOpenSection } from './use-open-section';
+import { InboxBoard } from './inbox-board';
+import { refetchInbox, useInboxEntries, useInboxSection } from './inbox-queries';
+import { InboxTabs } from './inbox-tabs';
 
 const SCREEN_PROPS = { title: 'Orders', header: 'large', width: 'wide' } as const;
 
-const SECTION_LABELS: Record<ChefSection, string> = {
-  new: 'New',
-  cooking: 'Cooking',
-  later: 'Later',
-};
+/** The side bar and three columns, each as wide as a small phone. */
+const MIN_BOARD_WIDTH = 1180;
 
-const EMPTY_STATES = {
-  new: {
-    icon: Inbox,
-    title: 'No new requests',
-    message: "Keep this screen open and you'll hear each one arrive.",
-  },
-  cooking: {
-    icon: CookingPot,
-    title: 'Nothing on the stove',
-    message: 'What you take on shows here until it is served.',
-  },
-  later: {
-    icon: CalendarClock,
-    title: 'Nothing planned',
-    message: 'Orders placed ahead and bookings wait here until they are due.',
-  },
-};
-
-interface InboxListProps {
-  entries: InboxEntry[];
-  sectionQueries: Record<ChefSection, SectionQuery>;
-}
-
-function InboxList({ entries, sectionQueries }: InboxListProps): ReactNode {
-  const [section, chooseSection] = useOpenSection(entries);
-  const countEntries = (name: ChefSection): number => listSectionIds(entries, name).length;
-  const options = CHEF_SECTIONS.map((value) => ({
-    value,
-    label: joinFacts([
-      SECTION_LABELS[value],
-      countEntries(value) > 0 && String(countEntries(value)),
-    ]),
-  }));
-
-  // The entries can be newer than the pages. A section that has work must not look empty meanwhile.
-  const query = sectionQueries[section];
-  const isOutdated = countEntries(section) > 0 && query.data?.pages[0]?.items.length === 0;
-
+function HeaderActions(): ReactNode {
   return (
-    <PagedList
-      query={isOutdated ? { ...query, data: undefined } : query}
-      getKey={(engagement) => engagement.id}
-      renderItem={(engagement) => <InboxCard key={engagement.id} engagement={engagement} />}
-      desktopColumnCount={2}
-      header={
-        <>
-          <SegmentedControl
-            label="Orders"
-            options={options}
-            value={section}
-            onChange={chooseSection}
-          />
-          <InboxNotices entries={entries} />
-        </>
-      }
-      empty={<EmptyState {...EMPTY_STATES[section]} />}
-    />
+    <Row>
+      <IconButton
+        variant="outline"
+        icon={Archive}
+        iconSize={18}
+        label="Past orders"
+        href="/past-orders"
+      />
+      <PauseButton />
+    </Row>
   );
 }
 
 export function InboxScreen(): ReactNode {
+  const Layout = useWindowDimensions().width >= MIN_BOARD_WIDTH ? InboxBoard : InboxTabs;
   // Every section's first page stays loaded, so that it opens at once and offline.
   const sectionQueries = {
     new: useInboxSection('new'),
@@ -106,25 +45,10 @@ export function InboxScreen(): ReactNode {
   useUnreadCounts('partner');
 
   return (
-    <QueryScreen query={useInboxEntries()} {...SCREEN_PROPS}>
+    <QueryScreen query={{ ...useInboxEntries(), refetch: refetchInbox }} {...SCREEN_PROPS}>
       {(entries) => (
-        <Screen
-          {...SCREEN_PROPS}
-          isScrollable={false}
-          headerAction={
-            <Row>
-              <IconButton
-                variant="outline"
-                icon={Archive}
-                iconSize={18}
-                label="Past orders"
-                href="/past-orders"
-              />
-              <PauseButton />
-            </Row>
-          }
-        >
-          <InboxList entries={entries} sectionQueries={sectionQueries} />
+        <Screen {...SCREEN_PROPS} isScrollable={false} headerAction={<HeaderActions />}>
+          <Layout inbox={{ entries, sectionQueries }} />
         </Screen>
       )}
     </QueryScreen>

@@ -1,16 +1,17 @@
 import type { EngagementSummary } from '@chef-hire/core/engagements/schemas';
 import { PagedList } from '@chef-hire/kit/data';
 import { StatusBadge, UnreadBadge, useEngagementList } from '@chef-hire/kit/engagements';
-import { formatDateTime, formatPrice } from '@chef-hire/kit/format';
+import { formatDateTime } from '@chef-hire/kit/format';
 import { Card, EmptyState, Heading, Row, Screen, Text } from '@chef-hire/kit/ui';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
+import { formatCodeAndTotal } from '../ticket/ticket-texts';
 
 function PastOrderCard({ summary }: { summary: EngagementSummary }): ReactNode {
   return (
     <Card href={`/orders/${summary.id}`} gap={4}>
       <Row wrap justify="space-between">
-        <Heading>{`${summary.shortCode} · ${formatPrice(summary.total, summary.currency)}`}</Heading>
+        <Heading>{formatCodeAndTotal(summary)}</Heading>
         <StatusBadge status={summary.status} viewerRole="chef" />
       </Row>
       <Text numberOfLines={2}>{summary.description}</Text>

@@ -1,6 +1,6 @@
 import { formatTimestamp } from '@chef-hire/kit/engagements';
 import { formatOpenState, useNow } from '@chef-hire/kit/format';
-import { Button, Notice } from '@chef-hire/kit/ui';
+import { Button, Notice, Row } from '@chef-hire/kit/ui';
 import Moon from 'lucide-react-native/icons/moon';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
@@ -17,14 +17,18 @@ export function ClosedNotice(): ReactNode {
   if (kitchen.openingHours.length === 0) {
     return (
       <Notice tone="caution" title="Customers can't order yet">
-        <Button variant="outline" size="small" label="Set your hours" href="/kitchen/hours" />
+        <Row>
+          <Button variant="outline" size="small" label="Set your hours" href="/kitchen/hours" />
+        </Row>
       </Notice>
     );
   }
   if (menu?.categories.flatMap(({ meals }) => meals).every((meal) => !meal.available)) {
     return (
       <Notice tone="caution" title="You have no meal on sale">
-        <Button variant="outline" size="small" label="Open your menu" href="/menu" />
+        <Row>
+          <Button variant="outline" size="small" label="Open your menu" href="/menu" />
+        </Row>
       </Notice>
     );
   }

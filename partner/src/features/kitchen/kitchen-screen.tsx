@@ -7,7 +7,7 @@ import { OverviewScreen } from './overview-screen';
 
 function OwnKitchen(): ReactNode {
   return (
-    <QueryScreen query={useKitchen()} title="Kitchen" header="large">
+    <QueryScreen query={useKitchen()} title="Kitchen" header="large" width="wide">
       {(kitchen) =>
         kitchen.status === 'admitted' || kitchen.status === 'suspended' ? (
           <OverviewScreen kitchen={kitchen} />

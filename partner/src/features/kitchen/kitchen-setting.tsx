@@ -2,7 +2,7 @@ import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
 import { QueryScreen } from '@chef-hire/kit/data';
 import { navigateBack } from '@chef-hire/kit/ui';
 import type { ComponentType, ReactNode } from 'react';
-import { useFreshQuery } from '../fields/use-fresh-query';
+import { useFreshQuery } from '../forms/use-fresh-query';
 import { useKitchen } from './kitchen-queries';
 
 const KITCHEN_HREF = '/kitchen';

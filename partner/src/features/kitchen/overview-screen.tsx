@@ -3,23 +3,16 @@ import type { Kitchen } from '@chef-hire/core/chefs/kitchen';
 import { useConfig, useMoneyFormatter } from '@chef-hire/kit/data';
 import { shareLink } from '@chef-hire/kit/device/files';
 import { formatOpenState } from '@chef-hire/kit/format';
-import { ChefAvatar } from '@chef-hire/kit/photos';
 import {
-  Badge,
-  Card,
   Columns,
-  Heading,
   IconButton,
   ListGroup,
   ListRow,
   Notice,
-  Rating,
   Row,
   Screen,
   Section,
-  Stack,
 } from '@chef-hire/kit/ui';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Bike from 'lucide-react-native/icons/bike';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -31,6 +24,7 @@ import type { ReactNode } from 'react';
 import { STEP_LINKS } from '../application/application-steps';
 import { VerificationNotice } from '../application/verification-notice';
 import { ClosedNotice } from './closed-notice';
+import { KitchenCard } from './kitchen-card';
 import { PauseButton } from './pause-button';
 
 interface KitchenProps {
@@ -39,34 +33,16 @@ interface KitchenProps {
 
 function SharePageButton({ kitchen }: KitchenProps): ReactNode {
   const config = useConfig().data;
-  if (!config || kitchen.status !== 'admitted') return null;
+  if (!config) return null;
   const url = `${config.publicUrl}/chefs/${kitchen.id}`;
   return (
     <IconButton
+      variant="outline"
       icon={Share}
+      iconSize={18}
       label="Share your page"
       onPress={() => void shareLink({ title: kitchen.displayName, url })}
     />
-  );
-}
-
-function IdentityCard({ kitchen }: KitchenProps): ReactNode {
-  return (
-    <Card padding={12}>
-      <Row gap={12}>
-        <ChefAvatar chef={kitchen} size={56} />
-        <Stack gap={4} grow>
-          <Heading>{kitchen.displayName}</Heading>
-          <Row wrap>
-            <Rating average={kitchen.ratingAvg} count={kitchen.ratingCount} />
-            {kitchen.verifiedAt !== null && (
-              <Badge tone="good" icon={BadgeCheck} label="Verified" />
-            )}
-          </Row>
-        </Stack>
-        <SharePageButton kitchen={kitchen} />
-      </Row>
-    </Card>
   );
 }
 
@@ -90,16 +66,22 @@ function StatusNotices({ kitchen }: KitchenProps): ReactNode {
 
 function BusinessSection({ kitchen }: KitchenProps): ReactNode {
   const formatAmount = useMoneyFormatter();
-  const bookingSummary = kitchen.offersBooking
-    ? `${formatAmount(kitchen.hourlyRate)} an hour`
-    : 'Not taking bookings';
+  const isListed = kitchen.status === 'admitted';
+  const bookingSummary =
+    isListed && kitchen.offersBooking
+      ? `${formatAmount(kitchen.hourlyRate)} an hour`
+      : 'Not taking bookings';
   return (
     <Section title="Day to day">
       <ListGroup>
         <ListRow
           icon={Clock}
           title="Opening hours"
-          subtitle={formatOpenState(kitchen.openState)}
+          subtitle={
+            isListed && kitchen.offersDelivery
+              ? formatOpenState(kitchen.openState)
+              : 'Not taking orders'
+          }
           href="/kitchen/hours"
         />
         <ListRow
@@ -136,9 +118,16 @@ export function OverviewScreen({ kitchen }: KitchenProps): ReactNode {
       title="Kitchen"
       header="large"
       width="wide"
-      headerAction={kitchen.status === 'admitted' && <PauseButton />}
+      headerAction={
+        kitchen.status === 'admitted' && (
+          <Row>
+            <SharePageButton kitchen={kitchen} />
+            <PauseButton />
+          </Row>
+        )
+      }
     >
-      <IdentityCard kitchen={kitchen} />
+      <KitchenCard kitchen={kitchen} />
       <StatusNotices kitchen={kitchen} />
       <Columns
         left={<BusinessSection kitchen={kitchen} />}

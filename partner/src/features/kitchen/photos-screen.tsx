@@ -5,7 +5,7 @@ import {
 import { FormScreen, useAppForm } from '@chef-hire/kit/forms';
 import { FormPhotoField, FormPhotoListField } from '@chef-hire/kit/photos';
 import { Notice } from '@chef-hire/kit/ui';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { savePhotos } from './kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from './kitchen-setting';
 

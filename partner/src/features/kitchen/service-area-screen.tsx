@@ -6,8 +6,8 @@ import { Chip, ChipRow, Section } from '@chef-hire/kit/ui';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { DistanceField } from '../fields/distance-field';
-import { MoneyField } from '../fields/money-field';
+import { DistanceField } from '../forms/distance-field';
+import { MoneyField } from '../forms/money-field';
 import { saveServiceArea } from './kitchen-queries';
 import { KitchenSetting, returnToKitchen, type SettingFormProps } from './kitchen-setting';
 

@@ -4,16 +4,19 @@ import { NotFoundScreen } from '@chef-hire/kit/shell';
 import {
   Button,
   EmptyState,
+  IconButton,
   List,
   navigateBack,
   Photo,
   Row,
   Screen,
   showErrorToast,
-  TitleBlock,
+  Stack,
+  Text,
 } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
 import { CategoryNameSheet } from './category-name-sheet';
@@ -30,7 +33,13 @@ function RenameButton({ category }: CategoryProps): ReactNode {
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <>
-      <Button size="small" variant="outline" label="Rename" onPress={() => setIsRenaming(true)} />
+      <IconButton
+        variant="outline"
+        icon={Pencil}
+        iconSize={18}
+        label="Rename"
+        onPress={() => setIsRenaming(true)}
+      />
       {isRenaming && (
         <CategoryNameSheet
           title="Rename category"
@@ -52,6 +61,7 @@ function DeleteButton({ category }: CategoryProps): ReactNode {
   return (
     <Button
       variant="danger"
+      size="small"
       label="Delete category"
       isPending={deletion.isPending}
       disabledReason={category.meals.length > 0 ? 'Move or delete its meals first.' : undefined}
@@ -75,7 +85,9 @@ function CategoryEditor({ category }: CategoryProps): ReactNode {
         renderItem={(meal) => (
           <Row gap={12}>
             <Photo uri={getPhotoUrl(meal.photoId, 'thumbnail')} seed={meal.name} width={48} />
-            <TitleBlock title={meal.name} />
+            <Text bold grow numberOfLines={3}>
+              {meal.name}
+            </Text>
             <ReorderButtons
               item={meal}
               items={category.meals}
@@ -90,7 +102,11 @@ function CategoryEditor({ category }: CategoryProps): ReactNode {
             action={{ label: 'Add a meal', href: `/menu/meals/new?categoryId=${category.id}` }}
           />
         }
-        footer={<DeleteButton category={category} />}
+        footer={
+          <Stack align="center" paddingVertical={16}>
+            <DeleteButton category={category} />
+          </Stack>
+        }
       />
     </Screen>
   );

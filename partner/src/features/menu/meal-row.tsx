@@ -1,7 +1,17 @@
 import type { KitchenMeal } from '@chef-hire/core/menus/menu';
 import { getPhotoUrl, useMoneyFormatter } from '@chef-hire/kit/data';
 import { formatDuration } from '@chef-hire/kit/format';
-import { Badge, Chip, Photo, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
+import {
+  Badge,
+  Card,
+  Chip,
+  Photo,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useIsDesktop,
+} from '@chef-hire/kit/ui';
 import Square from 'lucide-react-native/icons/square';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
@@ -36,12 +46,17 @@ function SoldOutToggle({ meal }: { meal: KitchenMeal }): ReactNode {
 
 export function MealRow({ meal }: { meal: KitchenMeal }): ReactNode {
   const formatAmount = useMoneyFormatter();
-  return (
+  const isDesktop = useIsDesktop();
+  const row = (
     <Row>
       <Stack grow>
         <Touchable href={`/menu/meals/${meal.id}`}>
           <Row gap={12}>
-            <Photo uri={getPhotoUrl(meal.photoId, 'thumbnail')} seed={meal.name} width={52} />
+            <Photo
+              uri={getPhotoUrl(meal.photoId, 'thumbnail')}
+              seed={meal.name}
+              width={isDesktop ? 72 : 52}
+            />
             <Stack gap={2} grow>
               <Text
                 bold
@@ -62,4 +77,6 @@ export function MealRow({ meal }: { meal: KitchenMeal }): ReactNode {
       {meal.containsAllergens !== null && <SoldOutToggle meal={meal} />}
     </Row>
   );
+  // A phone has no width to spare for a frame, and a grid needs one.
+  return isDesktop ? <Card padding={12}>{row}</Card> : row;
 }

@@ -20,7 +20,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { MealRow } from './meal-row';
 import { useMenu } from './menu-queries';
 
-const SCREEN_PROPS = { title: 'Menu', header: 'large' } as const;
+const SCREEN_PROPS = { title: 'Menu', header: 'large', width: 'wide' } as const;
 const MIN_SEARCHABLE_MEAL_COUNT = 8;
 
 type MenuItem = KitchenCategory | KitchenMeal;
@@ -86,6 +86,10 @@ function MenuList({ menu }: { menu: KitchenMenu }): ReactNode {
         key={appliedSearchText}
         items={listMenuItems(menu, appliedSearchText)}
         getKey={(item) => item.id}
+        desktopColumnCount={2}
+        overrideItemLayout={(layout, item, _index, columnCount) => {
+          layout.span = isCategory(item) ? columnCount : 1;
+        }}
         getItemType={(item) => (isCategory(item) ? 'category' : 'meal')}
         renderItem={(item) =>
           isCategory(item) ? <CategoryHeader category={item} /> : <MealRow meal={item} />
@@ -104,13 +108,15 @@ export function MenuScreen(): ReactNode {
           {...SCREEN_PROPS}
           isScrollable={false}
           headerAction={
-            <Button
-              size="small"
-              variant="outline"
-              icon={ArrowUpDown}
-              label="Arrange"
-              href="/menu/categories"
-            />
+            menu.categories.length > 0 && (
+              <Button
+                size="small"
+                variant="outline"
+                icon={ArrowUpDown}
+                label="Arrange"
+                href="/menu/categories"
+              />
+            )
           }
           footer={<Button icon={Plus} label="Add a meal" href="/menu/meals/new" />}
         >

@@ -2,10 +2,10 @@ import type { PublicReview } from '@chef-hire/core/reviews/schemas';
 import { useMe } from '@chef-hire/kit/data';
 import { ReviewList } from '@chef-hire/kit/reviews';
 import { Button, EmptyState, Screen } from '@chef-hire/kit/ui';
-import { router } from 'expo-router';
 import Reply from 'lucide-react-native/icons/reply';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
+import { openTab } from '../../layouts/open-tab';
 import { ReplySheet } from './reply-sheet';
 
 export function ReviewsScreen(): ReactNode {
@@ -34,7 +34,7 @@ export function ReviewsScreen(): ReactNode {
         <EmptyState
           icon={Star}
           title="Reviews appear while your kitchen is listed"
-          action={{ label: 'Go to your kitchen', onPress: () => router.dismissTo('/kitchen') }}
+          action={{ label: 'Go to your kitchen', onPress: () => openTab('/kitchen') }}
         />
       )}
       {selectedReview && (

@@ -1,7 +1,7 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isServedStatus } from '@chef-hire/core/engagements/statuses';
 import { getStatusLabel } from '@chef-hire/core/tracking/timeline-steps';
-import { BookingSummary, VisitList } from '@chef-hire/kit/bookings';
+import { VisitList } from '@chef-hire/kit/bookings';
 import {
   EngagementPriceLines,
   formatEngagementTitle,
@@ -26,14 +26,13 @@ import {
 } from '@chef-hire/kit/ui';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
-import { AddressBlock } from '../deliveries/address-block';
-import { DeliveryControls } from '../deliveries/delivery-controls';
+import { Destination, useIsTravelling } from '../deliveries/destination';
 import { RateCustomerButton } from '../reviews/rate-customer-button';
 import { DietaryPanel } from './dietary-panel';
 import { OrderControls } from './order-controls';
-import { OrderLines } from './order-lines';
 import { printHtml } from './print-html';
 import { ProgressBadge } from './progress-badge';
+import { TicketContents } from './ticket-contents';
 import { renderTicketHtml } from './ticket-html';
 import { describeCustomer, describeSchedule } from './ticket-texts';
 
@@ -63,26 +62,18 @@ function Overview({ engagement }: TicketProps): ReactNode {
   );
 }
 
-function Contents({ engagement }: TicketProps): ReactNode {
-  const { order } = engagement;
+function PriceSection({ engagement }: TicketProps): ReactNode {
+  const isPaidOrder = engagement.kind === 'order' && engagement.refundTotal === 0;
   return (
-    <Card>
-      {order ? (
-        <OrderLines lines={order.lines} showsAllergens />
-      ) : (
-        <BookingSummary engagement={engagement} />
-      )}
-    </Card>
-  );
-}
-
-function Destination({ engagement }: TicketProps): ReactNode {
-  if (!engagement.address) return null;
-  return (
-    <Card>
-      <AddressBlock label={engagement.order ? 'Drop-off' : 'Venue'} address={engagement.address} />
-      <DeliveryControls engagement={engagement} />
-    </Card>
+    <Section
+      title="Price"
+      description={isPaidOrder ? 'You earn all but the service fee.' : undefined}
+    >
+      <Card>
+        <EngagementPriceLines engagement={engagement} />
+        <RefundNotice engagement={engagement} />
+      </Card>
+    </Section>
   );
 }
 
@@ -91,6 +82,13 @@ export function ChefTicket({ engagement }: TicketProps): ReactNode {
   const title = formatEngagementTitle(engagement);
   const [allergiesConfirmed, setAllergiesConfirmed] = useState(false);
   useAnnouncement(`${title}: ${getStatusLabel(status, viewerRole)}`);
+
+  const isTravelling = useIsTravelling(engagement);
+  const destinationCard = engagement.address && (
+    <Card>
+      <Destination engagement={engagement} />
+    </Card>
+  );
 
   function renderMainAction(): ReactNode {
     if (isServedStatus(status)) return <RateCustomerButton engagementId={id} />;
@@ -113,27 +111,29 @@ export function ChefTicket({ engagement }: TicketProps): ReactNode {
           <>
             <Overview engagement={engagement} />
             <ProblemReports engagementId={id} />
+            {isTravelling && destinationCard}
             <DietaryPanel
               engagement={engagement}
               isConfirmed={allergiesConfirmed}
               onConfirmedChange={setAllergiesConfirmed}
             />
-            <Contents engagement={engagement} />
+            <Card>
+              <TicketContents engagement={engagement} showsAllergens />
+            </Card>
             <OrderControls engagement={engagement} />
             <MessageButton engagement={engagement} />
-            <Destination engagement={engagement} />
+            {!isTravelling && destinationCard}
           </>
         }
         right={
           <>
             <VisitList engagement={engagement} />
             <Section title="Timeline">
-              <Timeline engagement={engagement} />
+              <Card>
+                <Timeline engagement={engagement} />
+              </Card>
             </Section>
-            <Section title="Price">
-              <EngagementPriceLines engagement={engagement} />
-              <RefundNotice engagement={engagement} />
-            </Section>
+            <PriceSection engagement={engagement} />
             <HelpLinks engagement={engagement} />
           </>
         }

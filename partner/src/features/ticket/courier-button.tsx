@@ -52,7 +52,7 @@ function CourierSheet({
 
 export function CourierButton({ orderId, courier }: CourierButtonProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const label = courier?.firstName ?? 'I deliver';
+  const label = courier ? `By ${courier.firstName}` : 'I deliver';
   return (
     <>
       <Button

@@ -27,7 +27,7 @@ function renderForRole(engagement: Engagement): ReactNode {
 
 /** The inbox's copy lets a ticket open at once, and offline, where its own cached copy may be older. */
 function selectNewestCopy(id: string, ownCopy: Engagement | undefined): Engagement | undefined {
-  const copies = ownCopy ? [ownCopy, ...listInboxCopies(id)] : listInboxCopies(id);
+  const copies = [ownCopy, ...listInboxCopies(id)].filter((copy) => copy !== undefined);
   return copies.sort((first, second) => second.sequence - first.sequence)[0];
 }
 

@@ -4,7 +4,16 @@ import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
 import { getDueAt } from '@chef-hire/core/tracking/schedule';
 import { formatDeliveryWindow, formatTimestamp } from '@chef-hire/kit/engagements';
-import { formatNumber, joinFacts } from '@chef-hire/kit/format';
+import { formatNumber, formatPrice, joinFacts } from '@chef-hire/kit/format';
+
+/** "K7M2Q · $44.10". */
+export function formatCodeAndTotal({
+  shortCode,
+  total,
+  currency,
+}: Pick<Engagement, 'shortCode' | 'total' | 'currency'>): string {
+  return joinFacts([shortCode, formatPrice(total, currency)]);
+}
 
 /** "As soon as possible", "Due 7:05 PM" or "Tomorrow, 6:00 PM – 6:30 PM". */
 export function describeSchedule(engagement: Engagement, now: Date): string {
@@ -16,16 +25,16 @@ export function describeSchedule(engagement: Engagement, now: Date): string {
 
   const dueAt = getDueAt(engagement);
   if (!dueAt || (order && deadlineAt)) return 'As soon as possible';
-  return `Due ${formatTimestamp(dueAt, now, timeZone)}`;
+  return `${booking ? 'Visit' : 'Due'} ${formatTimestamp(dueAt, now, timeZone)}`;
 }
 
-/** "Pat · rated 4.9 · Chicago 60622". */
+/** "For Pat · rated 4.9 · Chicago 60622". A right-to-left name at the start would reverse the line. */
 export function describeCustomer({ customer: { firstName, ratingAvg, area } }: Engagement): string {
-  const rating = ratingAvg === null ? 'not rated yet' : `rated ${formatNumber(ratingAvg, 1)}`;
-  return joinFacts([firstName, rating, area]);
+  const rating = ratingAvg === null ? 'unrated' : `rated ${formatNumber(ratingAvg, 1)}`;
+  return joinFacts([`For ${firstName}`, rating, area]);
 }
 
-export function formatLine({ quantity, name }: OrderLine): string {
+export function formatLine({ quantity, name }: Pick<OrderLine, 'quantity' | 'name'>): string {
   return `${quantity} × ${name}`;
 }
 

@@ -46,7 +46,7 @@ const selectAgenda = precompileQuery(
       (select * from slots where start_at >= ${rangeEnd} order by start_at limit ${sql.lit(LATER_ENTRY_COUNT)})
     )
     select
-      engagement_id, kind, short_code, description, start_at, end_at,
+      engagement_id, kind, short_code, start_at, end_at,
       address ->> 'city' as city,
       deadline_at is not null as is_unanswered,
       (select name from users where id = customer_id) as customer_name,
