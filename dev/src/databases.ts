@@ -7,8 +7,12 @@ const UNDEFINED_DATABASE_CODE = '3D000';
 
 export const DEV_DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost/chefhire_dev';
 
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 function getQuotedDatabaseName(databaseUrl: string): string {
-  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
@@ -53,9 +57,15 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   return databaseUrl;
 }
 
+/** `drop database with (force)` fails for a role that is no superuser whenever autovacuum is at work. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceStatement(
     databaseUrl,
-    `drop database if exists ${getQuotedDatabaseName(databaseUrl)} with (force)`,
+    `select pg_terminate_backend(pid) from pg_stat_activity
+    where usename = current_user and datname = ${pg.escapeLiteral(getDatabaseName(databaseUrl))}`,
+  );
+  await runMaintenanceStatement(
+    databaseUrl,
+    `drop database if exists ${getQuotedDatabaseName(databaseUrl)}`,
   );
 }
