@@ -12,7 +12,6 @@ import {
   showErrorToast,
   showToast,
   SwitchRow,
-  useIsDesktop,
 } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
@@ -60,12 +59,11 @@ function PositionSwitch(): ReactNode {
 }
 
 export function DeliveryControls({ orderId }: { orderId: string }): ReactNode {
-  const isDesktop = useIsDesktop();
   return (
     <>
       <Divider />
       <Field label="Tell the customer">
-        <ChipRow isScrollable={!isDesktop}>
+        <ChipRow isScrollable>
           {COURIER_NOTICES.map((notice) => (
             <NoticeChip key={notice} orderId={orderId} notice={notice} />
           ))}

@@ -10,7 +10,7 @@ import { QueryScreen } from '@chef-hire/kit/data';
 import { formatEngagementTitle, useEngagement } from '@chef-hire/kit/engagements';
 import { FormScreen, FormStarInput, useAppForm } from '@chef-hire/kit/forms';
 import { saveReview, useOwnReview } from '@chef-hire/kit/reviews';
-import { Avatar, Card, Divider, navigateBack, Row, showToast, TitleBlock } from '@chef-hire/kit/ui';
+import { Avatar, navigateBack, Row, showToast, TitleBlock } from '@chef-hire/kit/ui';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -47,19 +47,16 @@ function RatingForm({ engagement, review }: RatingFormProps): ReactNode {
       submitLabel="Save rating"
       disabledReason={getDisabledReason({ engagement, review })}
     >
-      <Card gap={16}>
-        <Row gap={12}>
-          <Avatar name={firstName} size={56} />
-          <TitleBlock title={firstName} subtitle={formatEngagementTitle(engagement)} />
-        </Row>
-        <Divider />
-        <FormStarInput
-          control={form.control}
-          name="stars"
-          label={`How was cooking for ${firstName}?`}
-          hint={`The customer and other chefs see only the average. You can change your rating for ${REVIEW_EDIT_DAYS} days.`}
-        />
-      </Card>
+      <Row gap={12}>
+        <Avatar name={firstName} size={56} />
+        <TitleBlock title={firstName} subtitle={formatEngagementTitle(engagement)} />
+      </Row>
+      <FormStarInput
+        control={form.control}
+        name="stars"
+        label={`How was cooking for ${firstName}?`}
+        hint={`The customer and other chefs see only the average. You can change your rating for ${REVIEW_EDIT_DAYS} days.`}
+      />
     </FormScreen>
   );
 }
