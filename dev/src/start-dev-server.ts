@@ -4,7 +4,7 @@ import { createPool } from '@chef-hire/server/platform/database/connection';
 import { createLogger } from '@chef-hire/server/platform/logger';
 import { startServer, type RunningServer } from '@chef-hire/server/server';
 import { DEV_DATABASE_URL } from './databases';
-import { chicagoMapFeature, MAP_STYLE_PATH } from './demo/map-feature';
+import { chicagoMapFeature, MAP_DARK_STYLE_PATH, MAP_STYLE_PATH } from './demo/map-feature';
 import { seedDemo } from './demo/seed-demo';
 import type { DevAddresses } from './dev-addresses';
 import { createLocalSettings } from './local-settings';
@@ -25,6 +25,7 @@ export async function startDevServer(addresses: DevAddresses): Promise<RunningSe
     DATABASE_URL: DEV_DATABASE_URL,
     SMTP_URL: await startSmtpServer(inbox),
     MAP_STYLE_URL: serverUrl + MAP_STYLE_PATH,
+    MAP_DARK_STYLE_URL: serverUrl + MAP_DARK_STYLE_PATH,
     ALLOWED_ORIGINS: `${customerUrl},${partnerUrl}`,
     // The apps, the demo kitchens and the developer's own scripts all share one address.
     REQUESTS_PER_MINUTE: '1000000',

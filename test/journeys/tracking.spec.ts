@@ -69,6 +69,21 @@ test('a map that cannot load is hidden and the timeline stays', async ({
   await expectStatus(page, 'Out for delivery');
 });
 
+test('an open map follows a change to the dark theme', async ({ server, openCustomerApp }) => {
+  const parties = await createParties(server);
+  const order = await placeOrder(parties);
+  await makeMoves(server, parties.chef, order.id, ['accept', 'prepare', 'pick_up']);
+  const page = await openCustomerApp(parties.customer, `/orders/${order.id}`);
+  const homePin = page.getByRole('img', { name: 'Your address' });
+  await expect(homePin).toBeVisible();
+  const darkStyleResponse = page.waitForResponse(/style\.json\?theme=dark$/);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  expect((await darkStyleResponse).ok()).toBe(true);
+  await expect(homePin).toBeVisible();
+});
+
 test('messages arrive live and stay marked until they are read', async ({
   server,
   openCustomerApp,

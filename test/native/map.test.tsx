@@ -5,9 +5,11 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { isRunningInExpoGo } from 'expo';
 import type { ReactElement } from 'react';
+import { IsDarkThemeContext } from '../../kit/src/ui/theme';
 
 const HOME = { lat: 41.9088, lng: -87.6775 };
 const COURIER_POSITION = { lat: 41.9105, lng: -87.665 };
+const DARK_STYLE_URL = 'https://server.invalid/dark-style.json';
 
 function renderMap(map: ReactElement) {
   render(<QueryClientProvider client={queryClient}>{map}</QueryClientProvider>);
@@ -22,6 +24,7 @@ beforeEach(() => {
   jest.mocked(isRunningInExpoGo).mockReturnValue(false);
   queryClient.setQueryData(['get', '/api/config'], {
     mapStyleUrl: 'https://server.invalid/style.json',
+    mapDarkStyleUrl: DARK_STYLE_URL,
   });
 });
 afterEach(() => queryClient.clear());
@@ -60,6 +63,16 @@ test("the camera's own animation does not move the pin", async () => {
   await moveAddressMap(false);
 
   expect(onChange).not.toHaveBeenCalled();
+});
+
+test('the map takes the dark style in the dark theme', async () => {
+  renderMap(
+    <IsDarkThemeContext value>
+      <PinMap point={HOME} onChange={jest.fn()} />
+    </IsDarkThemeContext>,
+  );
+
+  expect((await screen.findByLabelText('Address map')).props.mapStyle).toBe(DARK_STYLE_URL);
 });
 
 test('the map is hidden when its style fails to load', async () => {

@@ -10,6 +10,7 @@ export const clientConfigSchema = z
     isPaymentEnabled: z.boolean(),
     publicUrl: z.string(),
     mapStyleUrl: z.string(),
+    mapDarkStyleUrl: z.string(),
     termsUrl: z.string().nullable(),
     privacyUrl: z.string().nullable(),
   })

@@ -55,6 +55,7 @@ const settingsSchema = z.object({
   expoAccessToken: z.string().optional(),
   osrmUrl: baseUrlSchema.optional(),
   mapStyleUrl: httpUrlSchema.optional(),
+  mapDarkStyleUrl: httpUrlSchema.optional(),
   mapOrigins: createCommaListSchema(baseUrlSchema).default([]),
 
   allowedOrigins: createCommaListSchema(baseUrlSchema).default([]),

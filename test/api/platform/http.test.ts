@@ -147,6 +147,9 @@ describe('live events', () => {
 });
 
 describe('map files', () => {
+  const MAP_STYLE_URL = 'https://light.invalid/style.json';
+  const MAP_DARK_STYLE_URL = 'https://dark.invalid/style.json';
+
   test('without a configured style, the apps get one that needs no other server', async ({
     server,
   }) => {
@@ -159,6 +162,41 @@ describe('map files', () => {
       sources: {},
       layers: [expect.objectContaining({ type: 'background' })],
     });
+  });
+
+  test('without a configured style, the dark theme gets a dark background', async ({ server }) => {
+    const { mapDarkStyleUrl } = await server.anonymous.get('/api/config');
+    const { pathname, search } = new URL(mapDarkStyleUrl);
+
+    const { layers } = await server.anonymous.get(pathname + search);
+
+    expect(layers[0].paint).toEqual({ 'background-color': '#2F2722' });
+  });
+
+  test('the dark theme gets its configured style', async ({ server }) => {
+    const { anonymous } = await startPeerServer(server, {
+      variables: { MAP_STYLE_URL, MAP_DARK_STYLE_URL },
+    });
+
+    expect((await anonymous.get('/api/config')).mapDarkStyleUrl).toBe(MAP_DARK_STYLE_URL);
+  });
+
+  test('the dark theme falls back to the configured light style', async ({ server }) => {
+    const { anonymous } = await startPeerServer(server, { variables: { MAP_STYLE_URL } });
+
+    expect((await anonymous.get('/api/config')).mapDarkStyleUrl).toBe(MAP_STYLE_URL);
+  });
+
+  test('the content policy allows the origins of both styles', async ({ server }) => {
+    const { anonymous } = await startPeerServer(server, {
+      variables: { MAP_STYLE_URL, MAP_DARK_STYLE_URL },
+    });
+
+    const { headers } = await anonymous.send('GET', '/api/health');
+
+    expect(headers.get('content-security-policy')).toContain(
+      'https://light.invalid https://dark.invalid',
+    );
   });
 
   test("MapLibre's worker is served as JavaScript without a token", async ({ server }) => {

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { isRunningInExpoGo } from 'expo';
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { use, useEffect, type ComponentType, type ReactNode } from 'react';
 import { useConfig } from '../../data';
+import { IsDarkThemeContext } from '../../ui/theme';
 import type { MapCanvasProps } from './map-canvas-props';
 
 async function importMapCanvas(): Promise<{ MapCanvas: ComponentType<MapCanvasProps> }> {
@@ -14,7 +15,8 @@ async function importMapCanvas(): Promise<{ MapCanvas: ComponentType<MapCanvasPr
 /** Fills its parent. MapLibre is loaded only when this first renders. */
 export function LazyMap(props: Omit<MapCanvasProps, 'styleUrl'>): ReactNode {
   const { onLoadError } = props;
-  const styleUrl = useConfig().data?.mapStyleUrl;
+  const config = useConfig().data;
+  const styleUrl = use(IsDarkThemeContext) ? config?.mapDarkStyleUrl : config?.mapStyleUrl;
   const { data: mapModule, isError } = useQuery({
     queryKey: ['map-canvas'],
     queryFn: importMapCanvas,
@@ -27,5 +29,6 @@ export function LazyMap(props: Omit<MapCanvasProps, 'styleUrl'>): ReactNode {
   }, [isError, onLoadError]);
 
   if (!mapModule || !styleUrl) return null;
-  return <mapModule.MapCanvas {...props} styleUrl={styleUrl} />;
+  // The web canvas reads its style once, so a change of theme remounts it.
+  return <mapModule.MapCanvas key={styleUrl} {...props} styleUrl={styleUrl} />;
 }

@@ -12,12 +12,20 @@ const WORKER_FILE_PATH = createRequire(import.meta.url).resolve(
   'maplibre-gl/dist/maplibre-gl-worker.mjs',
 );
 
+const styleSchema = z.looseObject({ version: z.int() });
+
+const BACKGROUND_COLORS = { light: '#F1EADF', dark: '#2F2722' };
+
 /** A background alone, so that pins still show in a deployment without MAP_STYLE_URL. */
-const PLAIN_STYLE = {
-  version: 8,
-  sources: {},
-  layers: [{ id: 'background', type: 'background', paint: { 'background-color': '#F1EADF' } }],
-};
+function createPlainStyle(backgroundColor: string): z.infer<typeof styleSchema> {
+  return {
+    version: 8,
+    sources: {},
+    layers: [
+      { id: 'background', type: 'background', paint: { 'background-color': backgroundColor } },
+    ],
+  };
+}
 
 export function registerMapRoutes(api: Api): void {
   api.get(
@@ -28,12 +36,13 @@ export function registerMapRoutes(api: Api): void {
         operationId: 'getMapStyle',
         summary: 'Get the plain MapLibre style that is used when no other is configured',
         tags,
-        response: { 200: z.looseObject({ version: z.int() }) },
+        querystring: z.object({ theme: z.enum(['light', 'dark']).default('light') }),
+        response: { 200: styleSchema },
       },
     },
-    (_request, reply) => {
+    (request, reply) => {
       reply.header('cache-control', CACHE_CONTROL);
-      return PLAIN_STYLE;
+      return createPlainStyle(BACKGROUND_COLORS[request.query.theme]);
     },
   );
 

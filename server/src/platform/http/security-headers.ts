@@ -5,9 +5,12 @@ import type { Settings } from '../settings';
 
 /** The headers are the same for every reply, so helmet runs once, on a response that is never sent. */
 export function computeSecurityHeaders(settings: Settings): OutgoingHttpHeaders {
-  const { publicUrl, mapStyleUrl, allowedOrigins } = settings;
+  const { publicUrl, mapStyleUrl, mapDarkStyleUrl, allowedOrigins } = settings;
   const socketOrigin = new URL(publicUrl).origin.replace(/^http/, 'ws');
-  const mapOrigins = mapStyleUrl ? [new URL(mapStyleUrl).origin, ...settings.mapOrigins] : [];
+  const styleOrigins = [mapStyleUrl, mapDarkStyleUrl].flatMap((url) =>
+    url ? [new URL(url).origin] : [],
+  );
+  const mapOrigins = new Set([...styleOrigins, ...settings.mapOrigins]);
 
   const setHeaders = helmet({
     contentSecurityPolicy: {

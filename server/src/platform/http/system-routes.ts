@@ -50,6 +50,10 @@ export function registerSystemRoutes(api: Api, { db, settings, sms, payments }: 
       isPaymentEnabled: payments !== null,
       publicUrl: settings.publicUrl,
       mapStyleUrl: settings.mapStyleUrl ?? `${settings.publicUrl}/api/map/style.json`,
+      mapDarkStyleUrl:
+        settings.mapDarkStyleUrl ??
+        settings.mapStyleUrl ??
+        `${settings.publicUrl}/api/map/style.json?theme=dark`,
       termsUrl: settings.termsUrl ?? null,
       privacyUrl: settings.privacyUrl ?? null,
     }),
