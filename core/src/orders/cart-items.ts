@@ -1,3 +1,4 @@
+import { isolateText } from '../common/isolate-text';
 import type { Menu, MenuMeal } from '../menus/menu';
 import type { CartLine } from './cart-lines';
 import { createMealSnapshot, describeMealChange } from './meal-changes';
@@ -42,7 +43,7 @@ export function listCartChanges(
   const descriptions = items.map(({ line, meal }) =>
     meal?.available
       ? describeMealChange(line, createMealSnapshot(meal), formatAmount)
-      : `${line.name} is no longer available.`,
+      : `${isolateText(line.name)} is no longer available.`,
   );
   return [...new Set(descriptions)].filter(Boolean);
 }

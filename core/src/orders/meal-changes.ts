@@ -1,3 +1,4 @@
+import { isolateText } from '../common/isolate-text';
 import { formatAllergenDeclaration } from '../diet/allergen-matches';
 import type { OrderLine } from './schemas';
 
@@ -23,12 +24,12 @@ export function describeMealChange(
   const sentences: string[] = [];
   if (seen.unitPrice !== current.unitPrice) {
     sentences.push(
-      `${current.name} is now ${formatAmount(current.unitPrice)} (was ${formatAmount(seen.unitPrice)}).`,
+      `${isolateText(current.name)} is now ${formatAmount(current.unitPrice)} (was ${formatAmount(seen.unitPrice)}).`,
     );
   }
   if (formatAllergenDeclaration(seen) !== formatAllergenDeclaration(current)) {
     sentences.push(
-      `The allergens of ${current.name} have changed. ${formatAllergenDeclaration(current)}`,
+      `The allergens of ${isolateText(current.name)} have changed. ${formatAllergenDeclaration(current)}`,
     );
   }
   return sentences.join(' ');

@@ -11,7 +11,6 @@ export {
 } from './dates';
 export { formatCountdown, formatDuration } from './durations';
 export { getErrorMessage, UNEXPECTED_ERROR_MESSAGE, UserFacingError } from './error-message';
-export { isolateText } from './isolate-text';
 export { joinFacts } from './join-facts';
 export { DEVICE_LOCALE, DEVICE_TIME_ZONE } from './locale';
 export { DISTANCE_UNIT, formatDistance, formatNumber, formatPrice } from './numbers';

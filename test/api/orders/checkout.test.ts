@@ -30,6 +30,16 @@ async function createOutdatedDraft(
   };
 }
 
+test("a right-to-left meal name is isolated in the order's description", async ({ server }) => {
+  const parties = await createParties(server);
+  await updateMeal(server, parties.kitchen.main.id, { name: 'كبسة' });
+  await placeOrder(parties);
+
+  const { items } = await parties.customer.get('/api/engagements?state=active');
+
+  expect(items[0].description).toBe(`2 × \u200E\u2068كبسة\u2069, 1 × ${parties.kitchen.side.name}`);
+});
+
 describe('when 1,500 becomes 1,700 before paying', () => {
   test('nothing is charged and the new total is shown', async ({ server }) => {
     const peer = await startPeerServer(server, { roads: FIXED_ROAD_ROUTER });

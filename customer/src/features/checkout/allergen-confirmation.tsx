@@ -1,7 +1,7 @@
 import { groupItems } from '@chef-hire/core/common/group-items';
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatAllergens } from '@chef-hire/core/diet/allergen-matches';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
-import { isolateText } from '@chef-hire/kit/format';
 import { Checkbox, Notice } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 

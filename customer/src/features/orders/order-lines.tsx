@@ -1,6 +1,7 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatAllergenDeclaration, formatAllergens } from '@chef-hire/core/diet/allergen-matches';
 import type { OrderLine } from '@chef-hire/core/orders/schemas';
-import { formatPrice, isolateText } from '@chef-hire/kit/format';
+import { formatPrice } from '@chef-hire/kit/format';
 import { Badge, FieldError, Row, Stack, Text } from '@chef-hire/kit/ui';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { getDueAt } from '@chef-hire/core/tracking/schedule';
 import { formatDeliveryWindow, formatTimestamp } from '@chef-hire/kit/engagements';
-import { formatDateTime, formatDuration, isolateText } from '@chef-hire/kit/format';
+import { formatDateTime, formatDuration } from '@chef-hire/kit/format';
 
 interface Progress {
   headline: string;

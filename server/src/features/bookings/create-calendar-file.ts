@@ -1,5 +1,6 @@
 import { describeOccasion } from '@chef-hire/core/bookings/descriptions';
 import type { BookingDetails, Visit } from '@chef-hire/core/bookings/schemas';
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { formatAddress } from '@chef-hire/core/places/format-address';
 import { createEvents, type EventAttributes, type EventStatus } from 'ics';
@@ -22,7 +23,7 @@ function getEventTitle(
   booking: BookingDetails,
 ): string {
   const otherPartyName = viewerRole === 'chef' ? customer.firstName : chef.displayName;
-  return `${otherPartyName}: ${describeOccasion(booking)}`;
+  return `${isolateText(otherPartyName)}: ${describeOccasion(booking)}`;
 }
 
 /** Calendars are shared and synced to third parties, so allergies and door instructions are left out. */

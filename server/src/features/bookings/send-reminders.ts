@@ -1,6 +1,7 @@
 import { formatVisitStart } from '@chef-hire/core/bookings/series';
 import { CONFIRMED_STATUSES } from '@chef-hire/core/bookings/skipping';
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { Status } from '@chef-hire/core/engagements/statuses';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
@@ -54,7 +55,7 @@ function notifyOfVisit(tx: Transaction, visit: DueVisit): void {
 
   notifyParty(tx, engagement, visit.customerId, {
     ...notice,
-    body: `${visit.chefName} cooks for you on ${start}.`,
+    body: `${isolateText(visit.chefName)} cooks for you on ${start}.`,
   });
   notifyParty(tx, engagement, visit.chefUserId, {
     ...notice,

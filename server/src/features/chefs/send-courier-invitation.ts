@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { idSchema } from '@chef-hire/core/common/scalars';
 import * as z from 'zod';
 import type { Context } from '../../platform/context';
@@ -25,7 +26,7 @@ export async function sendCourierInvitation(
   const { to, displayName } = invitation;
   await sendToContact(context, {
     to,
-    subject: `${displayName} invited you to deliver on Chef Hire`,
+    subject: `${isolateText(displayName)} invited you to deliver on Chef Hire`,
     text: `Sign in as ${to} to see your deliveries: ${context.settings.publicUrl}/partner/deliveries`,
   });
 }

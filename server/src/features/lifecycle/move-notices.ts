@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { Action } from '@chef-hire/core/engagements/move-tables';
 import { isEarlyEnd } from '@chef-hire/core/engagements/moves';
 import type { Actor } from '@chef-hire/core/engagements/statuses';
@@ -5,10 +6,9 @@ import { formatMoney } from '@chef-hire/core/money/format-money';
 import type { Transaction } from '../../platform/database/transaction';
 import { notifyParty, type EngagementRecord, type PartyNotice } from '../engagements';
 
-function getCustomerNotice(
-  { kind, status, chefName }: EngagementRecord,
-  action: Action,
-): PartyNotice | null {
+function getCustomerNotice(engagement: EngagementRecord, action: Action): PartyNotice | null {
+  const { kind, status } = engagement;
+  const chefName = isolateText(engagement.chefName);
   if (isEarlyEnd(action) && status === 'completed') {
     return {
       title: 'Your remaining visits were cancelled',

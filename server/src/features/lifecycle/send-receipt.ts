@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import {
   formatAllergenDeclaration,
   formatAllergies,
@@ -12,7 +13,7 @@ import type { EngagementJobPayload } from './jobs';
 function listItemLines({ order, currency }: Engagement, description: string): string[] {
   if (!order) return [description];
   return order.lines.flatMap((line) => [
-    `${line.quantity} × ${line.name}: ${formatMoney(line.unitPrice * line.quantity, currency)}`,
+    `${line.quantity} × ${isolateText(line.name)}: ${formatMoney(line.unitPrice * line.quantity, currency)}`,
     `    ${formatAllergenDeclaration(line)}`,
   ]);
 }
@@ -28,7 +29,10 @@ function listMoneyLines({ priceLines, total, refunds, currency }: Engagement): s
   return [
     ...priceLines,
     { label: 'Total', amount: total },
-    ...refunds.map(({ reason, amount }) => ({ label: `Refund (${reason})`, amount: -amount })),
+    ...refunds.map(({ reason, amount }) => ({
+      label: `Refund (${isolateText(reason)})`,
+      amount: -amount,
+    })),
   ].map(({ label, amount }) => `${label}: ${formatMoney(amount, currency)}`);
 }
 

@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import {
   COURIER_NOTICE_TEXTS,
   type CourierNoticeInput,
@@ -39,7 +40,7 @@ function getPushBody({ chefName, shortCode }: EngagementRecord, message: NewMess
     case 'customer':
       return `Your customer wrote about ${shortCode}.`;
     case 'chef':
-      return `${chefName} sent you a message.`;
+      return `${isolateText(chefName)} sent you a message.`;
     case 'courier':
       return `Your courier says: ${message.text}.`;
   }

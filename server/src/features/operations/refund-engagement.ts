@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatCount } from '@chef-hire/core/common/text';
 import { formatMoney } from '@chef-hire/core/money/format-money';
 import {
@@ -105,6 +106,8 @@ export async function refundEngagement(
   }
 
   const detail =
-    target.scope === 'line' ? `${target.quantity} × ${getLine(basis, target).name}` : '';
+    target.scope === 'line'
+      ? `${target.quantity} × ${isolateText(getLine(basis, target).name)}`
+      : '';
   await logEngagementAction(tx, operator, engagement, { kind: 'refund', detail, amount, reason });
 }

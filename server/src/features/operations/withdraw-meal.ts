@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { MealWithdrawal } from '@chef-hire/core/operations/engagement-cases';
 import type { Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
@@ -29,7 +30,7 @@ export async function withdrawMeal(
   });
   notifyParty(tx, engagement, engagement.chefUserId, {
     title: 'We took a meal off sale',
-    body: `${line.name} is off sale after a report. Check its ingredients, and confirm them in your menu to sell it again.`,
+    body: `${isolateText(line.name)} is off sale after a report. Check its ingredients, and confirm them in your menu to sell it again.`,
     isImportant: true,
   });
 }

@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { Transaction } from '../../platform/database/transaction';
 import { InvalidFieldError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
@@ -53,6 +54,6 @@ export async function assignCourier(
   publishChange(tx, engagement, [courierUserId]);
   notifyParty(tx, engagement, courierUserId, {
     title: 'New delivery',
-    body: `${engagement.chefName} has given you order ${engagement.shortCode}.`,
+    body: `${isolateText(engagement.chefName)} has given you order ${engagement.shortCode}.`,
   });
 }

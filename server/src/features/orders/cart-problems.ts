@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatCount } from '@chef-hire/core/common/text';
 import type { DraftProblem } from '@chef-hire/core/engagements/draft';
 import { formatMoney } from '@chef-hire/core/money/format-money';
@@ -35,8 +36,8 @@ function findLineProblem(cart: PricedCart, mealId: string, lineIndex: number): D
   const day = cart.windowStartAt ? 'that day' : 'today';
   const message =
     portionsLeft === 0
-      ? `${meal.name} is sold out for ${day}.`
-      : `${meal.name} has only ${formatCount(portionsLeft, 'portion')} left for ${day}.`;
+      ? `${isolateText(meal.name)} is sold out for ${day}.`
+      : `${isolateText(meal.name)} has only ${formatCount(portionsLeft, 'portion')} left for ${day}.`;
   return { code: 'not_enough_portions', field, message };
 }
 

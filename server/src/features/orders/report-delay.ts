@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatCount } from '@chef-hire/core/common/text';
 import { sql } from 'kysely';
 import type { Transaction } from '../../platform/database/transaction';
@@ -31,7 +32,7 @@ export async function reportDelay(
     title: 'New arrival time',
     body:
       delayMinutes > 0
-        ? `${engagement.chefName} is running ${formatCount(delayMinutes, 'minute')} late.`
-        : `${engagement.chefName} is back on time.`,
+        ? `${isolateText(engagement.chefName)} is running ${formatCount(delayMinutes, 'minute')} late.`
+        : `${isolateText(engagement.chefName)} is back on time.`,
   });
 }

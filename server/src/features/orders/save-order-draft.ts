@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { OrderDraft } from '@chef-hire/core/orders/schemas';
 import { sql, type Insertable } from 'kysely';
 import type { Context } from '../../platform/context';
@@ -77,7 +78,9 @@ export async function saveOrderDraft(
       kind: 'order',
       customerId,
       chefId: cart.chef.id,
-      description: cart.snapshots.map(({ quantity, name }) => `${quantity} × ${name}`).join(', '),
+      description: cart.snapshots
+        .map(({ quantity, name }) => `${quantity} × ${isolateText(name)}`)
+        .join(', '),
       total: cart.totals.total,
       address,
       dietaryNote: draft.dietaryNote,

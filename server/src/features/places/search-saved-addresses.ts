@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatAddress } from '@chef-hire/core/places/format-address';
 import type { Place } from '@chef-hire/core/places/place';
 import type { Database } from '../../platform/database/connection';
@@ -27,7 +28,7 @@ export async function searchSavedAddresses(
     .filter((address) => hasEveryPrefix(`${address.label} ${formatAddress(address)}`, queryWords))
     .map(({ id, label, line1, city, region, postcode, lat, lng }) => ({
       kind: 'address',
-      label: `${label}: ${line1}, ${city}`,
+      label: `${isolateText(label)}: ${line1}, ${city}`,
       addressId: id,
       city,
       region,
