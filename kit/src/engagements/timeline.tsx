@@ -41,12 +41,12 @@ export function Timeline({ engagement }: { engagement: Engagement }): ReactNode 
               {hasNextStep && <View style={styles.connector} />}
             </Stack>
             <Stack gap={0} grow style={hasNextStep && styles.spacedText}>
-              <Row align="baseline" justify="space-between">
+              <Row wrap gap={0} align="baseline" justify="space-between" style={styles.heading}>
                 <Text bold={state === 'current'} color={state === 'upcoming' ? 'muted' : 'text'}>
                   {label}
                 </Text>
                 {at !== null && (
-                  <Text size="small" color="muted" align="right">
+                  <Text size="small" color="muted">
                     {formatTimestamp(at, now)}
                   </Text>
                 )}
@@ -77,5 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
   upcoming: { borderWidth: 2, borderColor: colors.fieldBorder },
   failed: { backgroundColor: colors.danger },
   connector: { flex: 1, width: 2, backgroundColor: colors.divider },
+  heading: { columnGap: 8 },
   spacedText: { paddingBottom: 16 },
 }));

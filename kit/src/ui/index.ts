@@ -41,6 +41,7 @@ export {
   createThemedStyles,
   HeadingFontContext,
   IsDarkThemeContext,
+  MAX_FONT_SCALE,
   MIN_TOUCH_SIZE,
   RADII,
   SCREEN_PADDING,

@@ -5,6 +5,9 @@ import { createThemedStyles, MIN_TOUCH_SIZE, RADII } from '../theme';
 import type { OptionValue, SingleChoiceProps } from './option';
 import { Touchable } from './touchable';
 
+/** Three labels share a row, and a larger one would break in the middle of a word. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 interface TabListProps<Value extends OptionValue> extends SingleChoiceProps<Value> {
   styles: Record<'list' | 'tab' | 'selectedTab', ViewStyle>;
 }
@@ -28,7 +31,7 @@ function TabList<Value extends OptionValue>({
             onPress={() => onChange(option.value)}
             style={[TAB_LAYOUT, styles.tab, isSelected && styles.selectedTab]}
           >
-            <Text bold={isSelected} align="center">
+            <Text bold={isSelected} align="center" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {option.label}
             </Text>
           </Touchable>

@@ -8,6 +8,9 @@ import { Row, Stack } from '../layout';
 import { Heading, Text } from '../text';
 import { createThemedStyles, HEADER_HEIGHT, SCREEN_PADDING } from '../theme';
 
+/** The title is large already, does not scroll away, and shares its row with an action. */
+const MAX_TITLE_FONT_SCALE = 1.5;
+
 /** Opens `fallbackHref` when there is no history, as after a deep link or a reload. */
 export function navigateBack(fallbackHref: Href = '/'): void {
   if (router.canGoBack()) router.back();
@@ -61,7 +64,12 @@ export function ScreenHeader({
     <Row gap={4} style={[style, styles.header, hasBackButton && styles.withBackButton]}>
       {hasBackButton && <IconButton {...backProps} />}
       <Stack gap={0} grow>
-        <Heading level={1} size={hasBackButton ? 'medium' : 'large'} numberOfLines={2}>
+        <Heading
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          level={1}
+          size={hasBackButton ? 'medium' : 'large'}
+          numberOfLines={2}
+        >
           {title}
         </Heading>
         {subtitle ? (
