@@ -12,26 +12,59 @@ import type { CartQuote } from './order-queries';
 
 const PHOTO_SIZE = 68;
 
-function QuantityControl({ item: { line, meal } }: { item: CartItem }): ReactNode {
-  if (!meal?.available) {
-    return (
+function UnavailableMeal({ line, name }: { line: CartLine; name: string }): ReactNode {
+  return (
+    <Row wrap grow justify="space-between">
+      <Text bold color="muted" decoration="line-through">
+        {name}
+      </Text>
       <Button
         label="Remove"
-        accessibilityLabel={`Remove ${meal?.name ?? line.name}`}
+        accessibilityLabel={`Remove ${name}`}
         variant="danger"
         size="small"
         onPress={() => setCartLineQuantity(line, 0)}
       />
-    );
-  }
+    </Row>
+  );
+}
+
+interface AvailableMealProps {
+  line: CartLine;
+  meal: NonNullable<CartItem['meal']>;
+  onEditNote: () => void;
+}
+
+function AvailableMeal({ line, meal, onEditNote }: AvailableMealProps): ReactNode {
+  const formatAmount = useMoneyFormatter();
+  const noteLabel = line.note === '' ? 'Add a note' : 'Edit note';
   return (
-    <Stepper
-      label={meal.name}
-      value={line.quantity}
-      min={0}
-      max={MAX_QUANTITY}
-      onChange={(quantity) => setCartLineQuantity(line, quantity)}
-    />
+    <Stack gap={4} grow>
+      <Row align="flex-start">
+        <Text bold grow>
+          {meal.name}
+        </Text>
+        <Text>{formatAmount(meal.price * line.quantity)}</Text>
+      </Row>
+      <Row wrap gap={4}>
+        <DietaryBadges meal={meal} />
+      </Row>
+      {line.note !== '' && <Text size="small">“{line.note}”</Text>}
+      <Row justify="space-between">
+        <TextLink
+          label={noteLabel}
+          accessibilityLabel={`${noteLabel} for ${meal.name}`}
+          onPress={onEditNote}
+        />
+        <Stepper
+          label={meal.name}
+          value={line.quantity}
+          min={0}
+          max={MAX_QUANTITY}
+          onChange={(quantity) => setCartLineQuantity(line, quantity)}
+        />
+      </Row>
+    </Stack>
   );
 }
 
@@ -41,35 +74,20 @@ interface CartItemRowProps {
   onEditNote: () => void;
 }
 
-function CartItemRow({ item, error, onEditNote }: CartItemRowProps): ReactNode {
-  const { line, meal } = item;
-  const formatAmount = useMoneyFormatter();
+function CartItemRow({ item: { line, meal }, error, onEditNote }: CartItemRowProps): ReactNode {
   const name = meal?.name ?? line.name;
-  const noteLabel = line.note === '' ? 'Add a note' : 'Edit note';
-
   return (
-    <Row role="article" aria-label={name} gap={12} align="flex-start">
-      <Photo uri={getPhotoUrl(meal?.photoId, 'thumbnail')} seed={name} width={PHOTO_SIZE} />
-      <Stack gap={4} grow>
-        <Text bold>{name}</Text>
-        {line.note !== '' && <Text size="small">“{line.note}”</Text>}
-        <Row>
-          <Stack gap={2} grow>
-            <TextLink
-              label={noteLabel}
-              accessibilityLabel={`${noteLabel} for ${name}`}
-              onPress={onEditNote}
-            />
-            {meal?.available && <Text>{formatAmount(meal.price * line.quantity)}</Text>}
-          </Stack>
-          <QuantityControl item={item} />
-        </Row>
-        <Row wrap gap={4}>
-          {meal && <DietaryBadges meal={meal} />}
-        </Row>
-        <FieldError message={error} />
-      </Stack>
-    </Row>
+    <Stack role="article" aria-label={name} gap={8}>
+      <Row gap={12} align={meal?.available ? 'flex-start' : 'center'}>
+        <Photo uri={getPhotoUrl(meal?.photoId, 'thumbnail')} seed={name} width={PHOTO_SIZE} />
+        {meal?.available ? (
+          <AvailableMeal line={line} meal={meal} onEditNote={onEditNote} />
+        ) : (
+          <UnavailableMeal line={line} name={name} />
+        )}
+      </Row>
+      <FieldError message={error} />
+    </Stack>
   );
 }
 

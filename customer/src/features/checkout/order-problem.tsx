@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatList } from '@chef-hire/core/common/text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { scaleAmount } from '@chef-hire/core/money/amounts';
@@ -44,7 +45,7 @@ export function OrderProblem({ draft, order, request, quote }: OrderProblemProps
     ({ mealId }) => quote.problemsByMealId[mealId]?.code === 'meal_unavailable',
   );
   if (unavailableLines.length > 0) {
-    const names = formatList([...new Set(unavailableLines.map(({ name }) => name))]);
+    const names = formatList([...new Set(unavailableLines.map(({ name }) => isolateText(name)))]);
     const lines = order.lines.filter((line) => !unavailableLines.includes(line));
     const tip = scaleAmount(order.tip, computeSubtotal(lines), order.subtotal);
     return (
