@@ -84,6 +84,20 @@ test('an open map follows a change to the dark theme', async ({ server, openCust
   await expect(homePin).toBeVisible();
 });
 
+test('a cancelled order can be ordered again from its own screen', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const parties = await createParties(server);
+  const order = await placeOrder(parties);
+  await makeMoves(server, parties.customer, order.id, ['cancel']);
+  const page = await openCustomerApp(parties.customer, `/orders/${order.id}`);
+
+  await page.getByRole('button', { name: 'Order again' }).click();
+
+  await expect(page.getByRole('article', { name: parties.kitchen.main.name })).toBeVisible();
+});
+
 test('messages arrive live and stay marked until they are read', async ({
   server,
   openCustomerApp,

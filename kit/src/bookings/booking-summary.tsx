@@ -34,9 +34,7 @@ function describeDates({ repeatWeeks, timeZone }: BookingDetails, firstVisit: Vi
 
 function describeTimes({ hours, minHours, timeZone }: BookingDetails, visit: Visit): string {
   const timeRange = formatTimeRange(visit.startAt, visit.endAt, timeZone);
-  return hours < minHours
-    ? `${timeRange} · ${hours} h requested, ${minHours} h minimum`
-    : timeRange;
+  return hours < minHours ? `${timeRange}\n${hours} h requested, ${minHours} h minimum` : timeRange;
 }
 
 /** When, for whom and what to cook. It has no frame, address, allergies or price. */

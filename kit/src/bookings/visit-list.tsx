@@ -41,6 +41,7 @@ export function VisitList({
   const isSeries = booking.visits.length > 1;
   const nextVisit = booking.visits.find(({ status }) => status === 'planned');
   const visitInProgress = engagement.status === 'confirmed' ? undefined : nextVisit;
+  const hasSetOut = engagement.status === 'chef_en_route' || engagement.status === 'in_service';
   const cancellableVisits = booking.visits.filter(
     (visit) => visit.canSkip && visit !== visitInProgress,
   );
@@ -56,6 +57,7 @@ export function VisitList({
             timeZone={booking.timeZone}
             isInSeries={isSeries}
             isNext={visit === nextVisit}
+            isInProgress={visit === nextVisit && hasSetOut}
             onSkip={() => setVisitsToSkip([visit])}
           />
         ))}

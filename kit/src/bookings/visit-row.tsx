@@ -12,6 +12,8 @@ interface VisitRowProps {
   timeZone: string;
   isInSeries: boolean;
   isNext: boolean;
+  /** The chef has set out for this visit. */
+  isInProgress: boolean;
   onSkip: () => void;
 }
 
@@ -29,10 +31,11 @@ function describeDeadline({ engagement, visit, timeZone, isInSeries }: VisitRowP
 }
 
 export function VisitRow(props: VisitRowProps): ReactNode {
-  const { engagement, visit, timeZone, isInSeries, isNext, onSkip } = props;
+  const { engagement, visit, timeZone, isInSeries, isNext, isInProgress, onSkip } = props;
   const date = formatDate(visit.startAt, timeZone);
   const isSkipped = visit.status === 'skipped';
-  const hasDeadline = visit.status === 'planned' && engagement.viewerRole === 'customer';
+  const hasDeadline =
+    visit.status === 'planned' && !isInProgress && engagement.viewerRole === 'customer';
 
   return (
     <Row role="group" aria-label={`Visit on ${date}`} gap={12} paddingVertical={12}>
@@ -45,7 +48,9 @@ export function VisitRow(props: VisitRowProps): ReactNode {
           >
             {date}
           </Text>
-          {isInSeries && isNext && <Badge label="Next visit" tone="caution" />}
+          {isInSeries && isNext && (
+            <Badge label={isInProgress ? 'Now' : 'Next visit'} tone="caution" />
+          )}
         </Row>
         {isNext && (
           <Text size="small">{formatTimeRange(visit.startAt, visit.endAt, timeZone)}</Text>

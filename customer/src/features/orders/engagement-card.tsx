@@ -4,10 +4,9 @@ import { formatTimestamp, StatusBadge, UnreadBadge } from '@chef-hire/kit/engage
 import { formatDateTime, formatDateWithYear, formatPrice } from '@chef-hire/kit/format';
 import { ChefAvatar } from '@chef-hire/kit/photos';
 import { Button, Card, Heading, Row, Stack, Text, Touchable } from '@chef-hire/kit/ui';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
-import { OrderAgainButton } from './order-again-button';
+import { RepeatButton } from './repeat-button';
 import { StatusProgress } from './status-progress';
 
 function describeSchedule(
@@ -24,28 +23,20 @@ function describeSchedule(
 }
 
 function PastActions({ engagement }: { engagement: EngagementSummary }): ReactNode {
-  const { id, kind, chef, isReviewable, reviewStars } = engagement;
-  const buttonProps = { size: 'small', variant: 'secondary', grow: true } as const;
+  const { id, isReviewable, reviewStars } = engagement;
   return (
     <Row wrap>
       {isReviewable && (
         <Button
-          {...buttonProps}
+          grow
+          size="small"
           variant="outline"
           icon={Star}
           label={reviewStars === null ? 'Review' : `Rated ${reviewStars}`}
           href={`/orders/${id}/review`}
         />
       )}
-      {kind === 'order' ? (
-        <OrderAgainButton
-          {...buttonProps}
-          orderId={id}
-          accessibilityLabel={`Order again from ${chef.displayName}`}
-        />
-      ) : (
-        <Button {...buttonProps} icon={CalendarPlus} label="Book again" href={`/book/${chef.id}`} />
-      )}
+      <RepeatButton engagement={engagement} size="small" />
     </Row>
   );
 }

@@ -33,10 +33,14 @@ function DetailRows({ engagement }: { engagement: Engagement }): ReactNode {
 }
 
 export function TrackingDetails({ engagement }: { engagement: Engagement }): ReactNode {
+  const { status, booking } = engagement;
+  const isUpcoming = status === 'requested' || status === 'confirmed';
+  // Once a single visit can no longer change, its list would only repeat the summary's date.
+  const hasVisitList = booking && (booking.repeatWeeks > 1 || isUpcoming);
   return (
     <>
-      <VisitList engagement={engagement} />
-      {engagement.booking && (
+      {hasVisitList && <VisitList engagement={engagement} />}
+      {booking && (
         <Card>
           <BookingSummary engagement={engagement} />
         </Card>

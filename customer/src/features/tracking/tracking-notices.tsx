@@ -2,7 +2,7 @@ import { formatAllergies, hasAllergies } from '@chef-hire/core/diet/allergen-mat
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
 import { formatTimestamp } from '@chef-hire/kit/engagements';
-import { formatDuration, useNow } from '@chef-hire/kit/format';
+import { formatDate, formatDuration, useNow } from '@chef-hire/kit/format';
 import { Notice } from '@chef-hire/kit/ui';
 import Clock from 'lucide-react-native/icons/clock';
 import Shield from 'lucide-react-native/icons/shield';
@@ -16,12 +16,13 @@ export function AllergyNotice({ engagement }: { engagement: Engagement }): React
 
   const allergies = `your allergies (${formatAllergies(dietary)})`;
   if (dietary.confirmedAt) {
+    const preposition = formatDate(dietary.confirmedAt) === formatDate(now) ? 'at' : 'on';
     const confirmedAt = formatTimestamp(dietary.confirmedAt, now);
     return (
       <Notice
         tone="good"
         icon={ShieldCheck}
-        message={`The chef confirmed ${allergies} at ${confirmedAt}.`}
+        message={`The chef confirmed ${allergies} ${preposition} ${confirmedAt}.`}
       />
     );
   }

@@ -10,6 +10,7 @@ import {
   Button,
   Columns,
   Heading,
+  Row,
   Screen,
   Skeleton,
   Stack,
@@ -20,6 +21,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { openDiscover } from '../discover/open-discover';
 import { PaidEngagementScreen } from '../orders/paid-engagement-screen';
+import { RepeatButton } from '../orders/repeat-button';
 import { describeProgress } from './describe-progress';
 import { BANNER_HEIGHTS, FoodBanner } from './food-banner';
 import { TrackingDetails } from './tracking-details';
@@ -52,11 +54,26 @@ function ReviewButton({ engagementId }: { engagementId: string }): ReactNode {
   const hasReview = Boolean(useOwnReview(engagementId).data?.review);
   return (
     <Button
+      grow
       icon={Star}
       variant={hasReview ? 'secondary' : 'primary'}
       label={hasReview ? 'Your review' : 'Rate and review'}
       href={`/orders/${engagementId}/review`}
     />
+  );
+}
+
+function FinalActions({ engagement }: { engagement: Engagement }): ReactNode {
+  const { id, status } = engagement;
+  return (
+    <Row wrap>
+      {isServedStatus(status) ? (
+        <ReviewButton engagementId={id} />
+      ) : (
+        <Button grow label="Find another chef" onPress={openDiscover} />
+      )}
+      {status !== 'declined' && <RepeatButton engagement={engagement} />}
+    </Row>
   );
 }
 
@@ -67,13 +84,12 @@ function Progress({ engagement, hasMap }: ProgressProps): ReactNode {
     <>
       {!hasMap && !hasEndedEarly && <FoodBanner engagement={engagement} />}
       <Headline engagement={engagement} hasMap={hasMap} />
-      {isServedStatus(status) && <ReviewButton engagementId={id} />}
-      {hasEndedEarly && <Button label="Find another chef" onPress={openDiscover} />}
+      {isFinalStatus(status) && <FinalActions engagement={engagement} />}
       <DelayNotice engagement={engagement} />
       <RefundNotice engagement={engagement} />
       <AllergyNotice engagement={engagement} />
-      <ProblemReports engagementId={id} />
       <Timeline engagement={engagement} />
+      <ProblemReports engagementId={id} />
     </>
   );
 }
