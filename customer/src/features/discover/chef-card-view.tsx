@@ -70,7 +70,6 @@ function FittingMeals({ chef: { fittingMealCount, mealCount } }: { chef: ChefCar
 const ChefIdentity = memo(function ChefIdentity({ chef }: { chef: ChefCard }): ReactNode {
   return (
     <>
-      {' '}
       <Photo
         uri={getPhotoUrl(chef.coverPhotoId, 'card')}
         seed={chef.id}
@@ -78,7 +77,6 @@ const ChefIdentity = memo(function ChefIdentity({ chef }: { chef: ChefCard }): R
         isRounded={false}
       />
       <Stack gap={4} style={styles.identity}>
-        {' '}
         <View style={styles.avatar}>
           <ChefAvatar chef={chef} size={AVATAR_SIZE} hasRing />
         </View>
