@@ -11,6 +11,7 @@ export const clientConfigSchema = z
     publicUrl: z.string(),
     mapStyleUrl: z.string(),
     mapDarkStyleUrl: z.string(),
+    supportUrl: z.string().nullable(),
     termsUrl: z.string().nullable(),
     privacyUrl: z.string().nullable(),
   })

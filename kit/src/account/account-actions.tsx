@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { signOut } from '../data';
 import { ListGroup, ListRow, showErrorToast, showToast, Spinner, useConfirm } from '../ui';
 import { deleteAccount, downloadAccountData } from './account-requests';
-import { useLegalLinks } from './use-legal-links';
+import { useInfoLinks } from './use-info-links';
 
 function DownloadRow(): ReactNode {
   const download = useMutation({ mutationFn: downloadAccountData, onError: showErrorToast });
@@ -55,7 +55,7 @@ function DeleteAccountRow({ warning }: { warning: string }): ReactNode {
 export function AccountActions({ deletionWarning }: { deletionWarning: string }): ReactNode {
   return (
     <ListGroup>
-      {useLegalLinks().map(({ label, onPress }) => (
+      {useInfoLinks().map(({ label, onPress }) => (
         <ListRow key={label} icon={FileText} title={label} onPress={onPress} />
       ))}
       <DownloadRow />

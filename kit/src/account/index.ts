@@ -1,2 +1,2 @@
 export { AccountActions } from './account-actions';
-export { useLegalLinks } from './use-legal-links';
+export { useInfoLinks } from './use-info-links';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useConfig } from '../data';
 import { FormTextField, SubmitButton, useAppForm } from '../forms';
 import { Heading, Row, Screen, Stack, Text, TextLink } from '../ui';
-import { useLegalLinks } from '../account';
+import { useInfoLinks } from '../account';
 import { DinnerTableIllustration } from './dinner-table-illustration';
 import { requestCode, type Challenge } from './sign-in-requests';
 
@@ -13,10 +13,10 @@ export interface Greeting {
   tagline: string;
 }
 
-function LegalLinks(): ReactNode {
+function InfoLinks(): ReactNode {
   return (
-    <Row gap={24} wrap>
-      {useLegalLinks().map((link) => (
+    <Row gap={24} wrap style={{ rowGap: 0 }}>
+      {useInfoLinks().map((link) => (
         <TextLink key={link.label} {...link} />
       ))}
     </Row>
@@ -65,7 +65,7 @@ export function ContactStep({
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
-      <LegalLinks />
+      <InfoLinks />
     </Screen>
   );
 }

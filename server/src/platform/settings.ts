@@ -43,6 +43,7 @@ const settingsSchema = z.object({
   deliveryBaseFee: feeSchema.default(300),
   deliveryFeePerKm: feeSchema.default(80),
   postcodesFile: z.string().optional(),
+  supportUrl: httpUrlSchema.optional(),
   termsUrl: httpUrlSchema.optional(),
   privacyUrl: httpUrlSchema.optional(),
 

@@ -17,6 +17,7 @@ import { createCourier, createKitchen } from '../../support/kitchens';
 import { startTestServer, type TestServer } from '../../support/test-server';
 import { createOperator, createUser, type TestCustomer } from '../../support/users';
 
+const SUPPORT_URL = 'https://server.invalid/support';
 const TERMS_URL = 'https://server.invalid/terms';
 const PRIVACY_URL = 'https://server.invalid/privacy';
 
@@ -80,6 +81,7 @@ async function seedDatabase(server: TestServer) {
   return {
     ...parties,
     serverUrl: server.url,
+    supportUrl: SUPPORT_URL,
     termsUrl: TERMS_URL,
     privacyUrl: PRIVACY_URL,
     courier,
@@ -101,7 +103,9 @@ export type Seed = Awaited<ReturnType<typeof seedDatabase>>;
 const disconnection = once(process, 'disconnect');
 const databaseUrl = await createTemporaryDatabase();
 try {
-  const server = await startTestServer(databaseUrl, { variables: { TERMS_URL, PRIVACY_URL } });
+  const server = await startTestServer(databaseUrl, {
+    variables: { SUPPORT_URL, TERMS_URL, PRIVACY_URL },
+  });
   process.send?.(await seedDatabase(server));
   await disconnection;
   await server.stop();

@@ -4,6 +4,7 @@ import { useConfig, useMoneyFormatter } from '@chef-hire/kit/data';
 import { shareLink } from '@chef-hire/kit/device/files';
 import { formatOpenState } from '@chef-hire/kit/format';
 import {
+  Button,
   Columns,
   IconButton,
   ListGroup,
@@ -21,6 +22,7 @@ import Share from 'lucide-react-native/icons/share';
 import Star from 'lucide-react-native/icons/star';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { STEP_LINKS } from '../application/application-steps';
 import { VerificationNotice } from '../application/verification-notice';
 import { ClosedNotice } from './closed-notice';
@@ -47,13 +49,23 @@ function SharePageButton({ kitchen }: KitchenProps): ReactNode {
 }
 
 function StatusNotices({ kitchen }: KitchenProps): ReactNode {
+  const supportUrl = useConfig().data?.supportUrl;
   if (kitchen.suspensionReason !== null) {
     return (
       <Notice
         tone="danger"
         title="Your kitchen is suspended and hidden from customers"
         message={kitchen.suspensionReason}
-      />
+      >
+        {supportUrl ? (
+          <Button
+            label="Contact us about this"
+            variant="outline"
+            size="small"
+            onPress={() => void Linking.openURL(supportUrl)}
+          />
+        ) : null}
+      </Notice>
     );
   }
   return (

@@ -54,6 +54,7 @@ export function registerSystemRoutes(api: Api, { db, settings, sms, payments }: 
         settings.mapDarkStyleUrl ??
         settings.mapStyleUrl ??
         `${settings.publicUrl}/api/map/style.json?theme=dark`,
+      supportUrl: settings.supportUrl ?? null,
       termsUrl: settings.termsUrl ?? null,
       privacyUrl: settings.privacyUrl ?? null,
     }),

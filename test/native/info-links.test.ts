@@ -8,6 +8,7 @@ describe.each([
   { app: 'partner', user: seed.chef, settingsUrl: '/account' },
 ] as const)("the $app app's settings", ({ app, user, settingsUrl }) => {
   test.each([
+    ['Help and contact', seed.supportUrl],
     ['Terms of service', seed.termsUrl],
     ['Privacy policy', seed.privacyUrl],
   ])('"%s" opens %s', async (label, url) => {

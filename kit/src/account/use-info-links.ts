@@ -1,10 +1,11 @@
 import { Linking } from 'react-native';
 import { useConfig } from '../data';
 
-/** The documents that the deployment's settings name. */
-export function useLegalLinks(): { label: string; onPress: () => void }[] {
+/** The web pages that the deployment's settings name. */
+export function useInfoLinks(): { label: string; onPress: () => void }[] {
   const config = useConfig().data;
   return [
+    { label: 'Help and contact', url: config?.supportUrl },
     { label: 'Terms of service', url: config?.termsUrl },
     { label: 'Privacy policy', url: config?.privacyUrl },
   ].flatMap(({ label, url }) => (url ? [{ label, onPress: () => void Linking.openURL(url) }] : []));
