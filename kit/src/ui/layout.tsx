@@ -1,5 +1,6 @@
+import { memoize } from '@chef-hire/core/common/memoize';
 import type { ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { Heading, Text } from './text';
 import { createThemedStyles, useIsDesktop, type Space } from './theme';
 
@@ -14,13 +15,22 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
+/** On the web, a style sheet is compiled once, whereas an inline style is compiled on each render. */
+const getStackStyle = memoize(
+  (
+    gap: Space,
+    alignItems: NonNullable<StackProps['align']>,
+    justifyContent: NonNullable<StackProps['justify']>,
+  ) => StyleSheet.create({ stack: { gap, alignItems, justifyContent } }).stack,
+);
+
 export function Stack({
   gap = 12,
   padding,
   paddingHorizontal,
   paddingVertical,
-  align,
-  justify,
+  align = 'stretch',
+  justify = 'flex-start',
   grow,
   style,
   ...viewProps
@@ -29,8 +39,8 @@ export function Stack({
   return (
     <View
       style={[
-        { gap, padding, paddingHorizontal, paddingVertical },
-        { alignItems: align, justifyContent: justify },
+        getStackStyle(gap, align, justify),
+        { padding, paddingHorizontal, paddingVertical },
         grow && styles.grow,
         style,
       ]}

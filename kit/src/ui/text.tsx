@@ -1,3 +1,4 @@
+import { memoize } from '@chef-hire/core/common/memoize';
 import { use, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
@@ -23,6 +24,12 @@ interface TextProps extends CommonTextProps {
   decoration?: 'underline' | 'line-through';
 }
 
+/** On the web, a style sheet is compiled once, whereas an inline style is compiled on each render. */
+const getTextStyle = memoize(
+  (size: keyof typeof TEXT_SIZES, color: string, textAlign: NonNullable<TextProps['align']>) =>
+    StyleSheet.create({ text: { ...TEXT_SIZES[size], color, textAlign } }).text,
+);
+
 export function Text({
   size = 'body',
   color = 'text',
@@ -39,8 +46,8 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
-        TEXT_SIZES[size],
-        { color: colors[color], textAlign: align, textDecorationLine: decoration },
+        getTextStyle(size, colors[color], align),
+        decoration && { textDecorationLine: decoration },
         bold && styles.bold,
         grow && styles.grow,
         style,

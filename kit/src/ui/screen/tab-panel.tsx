@@ -9,7 +9,7 @@ interface TabPanelProps {
   isSelected: boolean;
   /** Mounts at once. The rows in a List's frame need this, because the List measures them on mount. */
   isEager?: boolean;
-  /** Takes the free space of its parent. */
+  /** Fills its parent, rather than taking the height of its content. */
   grow?: boolean;
   children: ReactNode;
 }
@@ -43,7 +43,7 @@ export function TabPanel({
     <View
       aria-hidden={!isSelected}
       collapsable={false}
-      style={[grow && styles.grow, !isSelected && styles.hidden]}
+      style={[(grow || !isSelected) && styles.fill, !isSelected && styles.hidden]}
     >
       <IsLaidOutContext value={isLaidOut}>{isMounted && children}</IsLaidOutContext>
     </View>
@@ -51,12 +51,7 @@ export function TabPanel({
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
-  hidden: {
-    position: 'absolute',
-    inset: 0,
-    overflow: 'hidden',
-    // Only the web has `visibility`, which also takes the controls out of the Tab key's reach.
-    ...(Platform.OS === 'web' ? { visibility: 'hidden' } : { opacity: 0, pointerEvents: 'none' }),
-  },
+  fill: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // Only the web has `visibility`, which also takes the controls out of the Tab key's reach.
+  hidden: Platform.OS === 'web' ? { visibility: 'hidden' } : { opacity: 0, pointerEvents: 'none' },
 });
