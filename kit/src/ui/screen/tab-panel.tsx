@@ -21,7 +21,7 @@ interface TabPanelProps {
 export function TabPanel({
   isSelected,
   isEager = false,
-  grow,
+  grow = false,
   children,
 }: TabPanelProps): ReactNode {
   const isParentLaidOut = useIsLaidOut();
