@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import type { Transaction } from '../../platform/database/transaction';
-import type { Job } from '../../platform/jobs/job';
+import type { BatchResult, Job } from '../../platform/jobs/job';
 import { deliverySchema, type Delivery, type Notice } from './notice';
+import { findRecipient } from './recipient';
 import { sendContactNotice } from './send-contact-notice';
 import { sendPush } from './send-push';
 
@@ -29,6 +30,9 @@ export function notifyUser(tx: Transaction, userId: string, notice: Notice): voi
 }
 
 /** This is a batch job, so retrying one channel never repeats another. */
-export function sendNotice(context: Context, deliveries: Delivery[]): Promise<void>[] {
-  return deliveries.map((delivery) => SENDERS_BY_CHANNEL[delivery.channel](context, delivery));
+export async function sendNotice(context: Context, deliveries: Delivery[]): Promise<BatchResult> {
+  const recipient = deliveries[0] && (await findRecipient(context, deliveries[0]));
+  return deliveries.map(async (delivery) => {
+    if (recipient) await SENDERS_BY_CHANNEL[delivery.channel](context, recipient, delivery);
+  });
 }

@@ -1,7 +1,5 @@
-import type { AppName, PushRegistration } from '@chef-hire/core/notifications/schemas';
-import type { Context } from '../../platform/context';
+import type { PushRegistration } from '@chef-hire/core/notifications/schemas';
 import type { Database } from '../../platform/database/connection';
-import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
 import { UnauthorizedError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
@@ -40,25 +38,6 @@ export async function registerPushToken(
         ),
     )
     .execute();
-}
-
-const selectLiveTokens = precompileQuery(
-  (db, { userId, app, now }: Placeholders<{ userId: string; app: AppName; now: Date }>) =>
-    db
-      .selectFrom('pushTokens')
-      .innerJoin('sessions', 'sessions.id', 'pushTokens.sessionId')
-      .select(['pushTokens.id', 'pushTokens.token'])
-      .where('sessions.userId', '=', userId)
-      .where('sessions.expiresAt', '>', now)
-      .where('pushTokens.app', '=', app),
-);
-
-export function listPushTokens(
-  { db, clock }: Context,
-  userId: string,
-  app: AppName,
-): Promise<{ id: string; token: string }[]> {
-  return selectLiveTokens(db, { userId, app, now: clock.now() });
 }
 
 export async function deletePushToken(db: Database, tokenId: string): Promise<void> {

@@ -4,7 +4,8 @@ import type { Context } from '../../platform/context';
 import { createJobRequest, insertJobs, type Job } from '../../platform/jobs/job';
 import type { PushFailure } from '../../ports/push-sender';
 import type { Delivery } from './notice';
-import { deletePushToken, listPushTokens } from './push-tokens';
+import { deletePushToken } from './push-tokens';
+import type { Recipient } from './recipient';
 
 /** Expo has receipts ready after 15 minutes, and discards them after 24 hours. */
 const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
@@ -31,9 +32,9 @@ async function handlePushFailure(
 
 export async function sendPush(
   context: Context,
-  { userId, app, title, body, data }: Delivery,
+  { pushTokens: tokens }: Recipient,
+  { title, body, data }: Delivery,
 ): Promise<void> {
-  const tokens = await listPushTokens(context, userId, app);
   if (tokens.length === 0) return;
 
   const tickets = await context.push.sendMessages(

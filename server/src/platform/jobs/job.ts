@@ -20,7 +20,9 @@ export interface JobRequest {
 }
 
 /** A batch job has an array as its payload and returns a promise for each entry. Only the entries that fail are retried. */
-type JobResult = Promise<void> | Promise<void>[];
+export type BatchResult = Promise<void>[];
+
+type JobResult = Promise<void> | Promise<BatchResult>;
 
 export interface JobHandler {
   name: string;
