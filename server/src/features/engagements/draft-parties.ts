@@ -3,6 +3,7 @@ import { sql, type Expression, type SelectQueryBuilder, type ShallowDehydrateObj
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import { reviveDates } from '../../platform/database/revive-dates';
 import type { DB } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import {
@@ -31,7 +32,6 @@ interface DraftPartyIds {
   addressId: string;
 }
 
-/** The chef is read as one JSON column, because the driver spends more on each column than on parsing. */
 function selectRequestedChef(
   db: Database,
   customerId: Expression<string>,
@@ -45,7 +45,7 @@ function selectRequestedChef(
 }
 
 function parseChef(chef: ShallowDehydrateObject<RequestedChef>): RequestedChef {
-  return { ...chef, pausedUntil: chef.pausedUntil === null ? null : new Date(chef.pausedUntil) };
+  return reviveDates<RequestedChef>(chef, { pausedUntil: true });
 }
 
 const selectChefAndAddress = precompileQuery(

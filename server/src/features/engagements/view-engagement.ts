@@ -1,8 +1,10 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { Role } from '@chef-hire/core/engagements/statuses';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import { reviveDates } from '../../platform/database/revive-dates';
 import type { Viewer } from '../../platform/viewer';
 import { selectEngagementDetails, type EngagementDetailRow } from './detail-query';
 import { createEngagementNotFoundError, getViewerRole } from './engagement-record';
@@ -10,7 +12,11 @@ import { presentEngagement } from './present-engagement';
 
 const selectDetailsById = precompileQuery(
   (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
-    selectEngagementDetails(db).where('engagements.id', '=', engagementId),
+    db.selectNoFrom(
+      jsonObjectFrom(selectEngagementDetails(db).where('engagements.id', '=', engagementId)).as(
+        'details',
+      ),
+    ),
 );
 
 async function getEngagementDetails(
@@ -18,8 +24,17 @@ async function getEngagementDetails(
   engagementId: string,
 ): Promise<EngagementDetailRow> {
   const [row] = await selectDetailsById(db, { engagementId });
-  if (!row) throw createEngagementNotFoundError();
-  return row;
+  if (!row?.details) throw createEngagementNotFoundError();
+  return reviveDates<EngagementDetailRow>(row.details, {
+    allergiesConfirmedAt: true,
+    deadlineAt: true,
+    createdAt: true,
+    updatedAt: true,
+    paidAt: true,
+    acceptedAt: true,
+    capturedAt: true,
+    endedAt: true,
+  });
 }
 
 export async function viewEngagement(
