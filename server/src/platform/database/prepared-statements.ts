@@ -11,6 +11,7 @@ const CHANGED_RESULT_TYPE_CODE = '0A000';
 /** Names each distinct statement, so that PostgreSQL parses and plans it once for each connection. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
   const namesByText = new Map<string, string>();
+  const wrappersByClient = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   let issuedNameCount = 0;
 
   function getStatementName(text: string, parameterCount: number): string | undefined {
@@ -37,14 +38,20 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     }
   }
 
+  function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+    const wrapper: PostgresPoolClient = {
+      // The cast drops the cursor overload, which only streaming queries use.
+      query: runQuery.bind(null, client) as PostgresPoolClient['query'],
+      release: (shouldDestroy?: boolean | Error) => client.release(shouldDestroy),
+    };
+    wrappersByClient.set(client, wrapper);
+    return wrapper;
+  }
+
   return {
     async connect() {
       const client = await pool.connect();
-      return {
-        // The cast drops the cursor overload, which only streaming queries use.
-        query: runQuery.bind(null, client) as PostgresPoolClient['query'],
-        release: client.release.bind(client),
-      };
+      return wrappersByClient.get(client) ?? wrapClient(client);
     },
     end: () => pool.end(),
   };
