@@ -212,3 +212,14 @@ describe('when the request to the provider is still in flight', () => {
     expect(await listPaymentStatuses()).toEqual(['released']);
   });
 });
+
+test('an order has an ETA only once it is paid', async ({ server }) => {
+  const { customer, draft } = await createDraft(server);
+
+  await sendPayment(customer, draft, { card: DECLINED_CARD });
+  const unpaidOrder = await customer.get(`/api/engagements/${draft.id}`);
+  const { body: paidOrder } = await sendPayment(customer, draft);
+
+  expect(unpaidOrder.order.etaAt).toBeNull();
+  expect(Date.parse(paidOrder.order.etaAt)).toBeGreaterThan(server.clock.now().getTime());
+});

@@ -109,22 +109,3 @@ export async function lockDraftAndChef(
   if (!row) throw createEngagementNotFoundError();
   return { draft: row, chef: parseChef(row.chef), hasPaymentAttempts: row.hasPaymentAttempts };
 }
-
-const lockIfChefActive = precompileQuery(
-  (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
-    db
-      .selectFrom('engagements')
-      .select('id')
-      .where('id', '=', engagementId)
-      .where(sql<boolean>`(select active from chefs where id = engagements.chef_id for share)`)
-      .forNoKeyUpdate(),
-);
-
-/** Returns whether the chef is active. If so, they stay active and the draft is locked until the transaction ends. */
-export async function lockDraftIfChefActive(
-  tx: Transaction,
-  engagementId: string,
-): Promise<boolean> {
-  const lockedRows = await lockIfChefActive(tx.db, { engagementId });
-  return lockedRows.length > 0;
-}

@@ -3,12 +3,7 @@ import { deleteExpiredDrafts } from './drafts';
 import { registerInboxRoutes } from './inbox-routes';
 import { registerEngagementRoutes } from './routes';
 
-export {
-  assertCanRequest,
-  getDraftParties,
-  lockDraftAndChef,
-  lockDraftIfChefActive,
-} from './draft-parties';
+export { assertCanRequest, getDraftParties, lockDraftAndChef } from './draft-parties';
 export {
   assertNoProblems,
   createPaymentPendingError,

@@ -22,7 +22,8 @@ export function presentOrder(row: EngagementDetailRow, role: Role, now: Date): O
   return {
     lines: presentLines(row, role),
     windowStartAt: windowStartAt && formatInstant(windowStartAt),
-    etaAt: etaAt && formatInstant(etaAt),
+    // A draft can keep the ETA of a payment that failed.
+    etaAt: etaAt && row.status !== 'draft' ? formatInstant(etaAt) : null,
     courier: courierId ? { id: courierId, firstName: getFirstName(courierName ?? '') } : null,
     courierPosition:
       courierLat === null || courierLng === null ? null : { lat: courierLat, lng: courierLng },

@@ -3,8 +3,7 @@ import type { Context } from '../../platform/context';
 import { runTransaction, type Transaction } from '../../platform/database/transaction';
 import { ConflictError, PaymentError } from '../../platform/errors';
 import type { Card } from '../../ports/payment-provider';
-import { lockDraftIfChefActive } from '../engagements';
-import { assertPaymentsConfigured, placeHold, readCard, updatePendingAttempt } from '../payments';
+import { assertPaymentsConfigured, markAttemptSucceeded, placeHold, readCard } from '../payments';
 import { abandonAttempt } from './abandon-attempt';
 import { applyMove } from './apply-move';
 import { startPayment, type StartedPayment } from './start-payment';
@@ -14,8 +13,7 @@ async function completePayment(
   tx: Transaction,
   { attempt, draft, answerPeriodStart }: StartedPayment,
 ): Promise<boolean> {
-  if (!(await lockDraftIfChefActive(tx, draft.id))) return false;
-  if (!(await updatePendingAttempt(tx.db, attempt.id, { state: 'succeeded' }))) return false;
+  if (!(await markAttemptSucceeded(tx, attempt.id))) return false;
 
   await applyMove(tx, draft, {
     action: 'pay',

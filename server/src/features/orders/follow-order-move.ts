@@ -3,6 +3,7 @@ import { isEarlyEnd } from '@chef-hire/core/engagements/moves';
 import { sql } from 'kysely';
 import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
 import type { Transaction } from '../../platform/database/transaction';
+import { selectKitchenEta } from './kitchen-eta';
 import { releasePortions } from './reserve-order';
 
 type OrderAtTime = Placeholders<{ engagementId: string; now: Date }>;
@@ -10,9 +11,7 @@ type OrderAtTime = Placeholders<{ engagementId: string; now: Date }>;
 const estimateFromKitchen = precompileQuery((db, { engagementId, now }: OrderAtTime) =>
   db
     .updateTable('orders')
-    .set({
-      etaAt: sql`greatest(window_start_at, ${now}::timestamptz + make_interval(mins => prep_minutes + travel_minutes))`,
-    })
+    .set({ etaAt: selectKitchenEta(now) })
     .where('engagementId', '=', engagementId),
 );
 
@@ -34,7 +33,7 @@ export async function followOrderMove(
   action: Action,
 ): Promise<void> {
   const { db, now } = tx;
-  if (action === 'pay' || action === 'accept') await estimateFromKitchen(db, { engagementId, now });
+  if (action === 'accept') await estimateFromKitchen(db, { engagementId, now });
   if (action === 'pick_up') await estimateFromRoad(db, { engagementId, now });
   if (action === 'deliver' || isEarlyEnd(action)) {
     await db

@@ -9,6 +9,7 @@ import type { ChefTerms } from '../chefs';
 import { assertNoProblems, type DraftRecheck, type PayableDraft } from '../engagements';
 import { getMenuScope, selectMealsOnSale, type MenuScope } from './cart-meals';
 import { listCartProblems } from './cart-problems';
+import { selectKitchenEta } from './kitchen-eta';
 import { priceCart, type LineSnapshot, type PricedCart } from './price-cart';
 import { replaceOrder } from './save-order-draft';
 
@@ -33,16 +34,18 @@ interface Reservation {
   prepMinutes: number;
   mealIds: string[];
   quantities: number[];
+  now: Date;
 }
 
 /** The day and the prep time can differ from the draft's, and need no consent. */
 const insertReservation = precompileQuery(
   (
     _db,
-    { engagementId, serviceDate, prepMinutes, mealIds, quantities }: Placeholders<Reservation>,
+    { engagementId, serviceDate, prepMinutes, mealIds, quantities, now }: Placeholders<Reservation>,
   ) => sql`
     with updated_order as (
-      update orders set service_date = ${serviceDate}, prep_minutes = ${prepMinutes}
+      update orders
+      set service_date = ${serviceDate}, prep_minutes = ${prepMinutes}, eta_at = ${selectKitchenEta(now, prepMinutes)}
       where engagement_id = ${engagementId} returning engagement_id, service_date
     )
     insert into portion_reservations (engagement_id, service_date, meal_id, quantity)
@@ -52,7 +55,7 @@ const insertReservation = precompileQuery(
 
 /** Meals without a daily limit are reserved too, so that a limit which the chef sets later counts them. */
 async function reservePortions(
-  { db }: Transaction,
+  { db, now }: Transaction,
   engagementId: string,
   { meals, serviceDate, timing }: PricedCart,
 ): Promise<void> {
@@ -62,6 +65,7 @@ async function reservePortions(
     prepMinutes: timing.prepMinutes,
     mealIds: meals.map(({ id }) => id),
     quantities: meals.map(({ cartQuantity }) => cartQuantity),
+    now,
   });
 }
 

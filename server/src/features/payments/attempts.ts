@@ -92,3 +92,25 @@ export async function updatePendingAttempt(
   const updatedRows = await updateIfPending(db, { id: attemptId, ...changes });
   return updatedRows.length > 0;
 }
+
+/** The subqueries run from the inside out, which keeps the lock order: chef, engagement, attempt. */
+const succeedIfPending = precompileQuery(
+  (_db, { attemptId }: Placeholders<{ attemptId: string }>) => sql`
+    update payment_attempts set state = 'succeeded'
+    where id = ${attemptId} and state = 'pending' and exists (
+      select from engagements
+      where id = engagement_id and (select active from chefs where id = chef_id for share)
+      for no key update
+    )
+    returning id
+  `,
+);
+
+/**
+ * Returns false, and changes nothing, when the attempt has already been decided or the chef is suspended.
+ * Otherwise the engagement is locked, and the chef stays active, until the transaction ends.
+ */
+export async function markAttemptSucceeded(tx: Transaction, attemptId: string): Promise<boolean> {
+  const updatedRows = await succeedIfPending(tx.db, { attemptId });
+  return updatedRows.length > 0;
+}

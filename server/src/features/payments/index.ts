@@ -3,6 +3,7 @@ export {
   insertAttempt,
   listAttempts,
   listTimedOutAttempts,
+  markAttemptSucceeded,
   updatePendingAttempt,
   type AttemptKey,
 } from './attempts';
