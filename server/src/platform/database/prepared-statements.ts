@@ -10,16 +10,18 @@ const CHANGED_RESULT_TYPE_CODE = '0A000';
 
 /** Names each distinct statement, so that PostgreSQL parses and plans it once for each connection. */
 export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
-  const namesByText = new Map<string, string>();
+  const statementsByText = new Map<string, pg.QueryConfig>();
   const wrappersByClient = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   let issuedNameCount = 0;
 
-  function getStatementName(text: string, parameterCount: number): string | undefined {
-    if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return undefined;
-    if (!namesByText.has(text) && namesByText.size < MAX_STATEMENT_COUNT) {
-      namesByText.set(text, `statement_${issuedNameCount++}`);
+  function getStatement(text: string, parameterCount: number): pg.QueryConfig | string {
+    if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT) return text;
+    if (!statementsByText.has(text) && statementsByText.size < MAX_STATEMENT_COUNT) {
+      // The properties are inherited, because pg copies own ones slowly on every call.
+      const statement = { name: `statement_${issuedNameCount++}`, text };
+      statementsByText.set(text, Object.create(statement) as pg.QueryConfig);
     }
-    return namesByText.get(text);
+    return statementsByText.get(text) ?? text;
   }
 
   async function runQuery(
@@ -27,12 +29,11 @@ export function enablePreparedStatements(pool: pg.Pool): PostgresPool {
     text: string,
     values: unknown[],
   ): Promise<unknown> {
-    const name = getStatementName(text, values.length);
     try {
-      return await client.query(name ? { name, text } : text, values);
+      return await client.query(getStatement(text, values.length), values);
     } catch (error) {
       if (error instanceof pg.DatabaseError && error.code === CHANGED_RESULT_TYPE_CODE) {
-        namesByText.clear();
+        statementsByText.clear();
       }
       throw error;
     }

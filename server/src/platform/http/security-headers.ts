@@ -30,6 +30,10 @@ export function computeSecurityHeaders(settings: Settings): OutgoingHttpHeaders 
         connectSrc: ["'self'", 'blob:', 'data:', socketOrigin, ...mapOrigins],
       },
     },
+    // These three address Internet Explorer, Flash and XSS filters that browsers have removed.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
     xFrameOptions: { action: 'deny' },
     crossOriginResourcePolicy: {
       policy: allowedOrigins.length > 0 ? 'cross-origin' : 'same-origin',
