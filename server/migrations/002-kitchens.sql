@@ -99,5 +99,6 @@ create table meals (
   check (not available or contains_allergens is not null)
 );
 create index on meals (chef_id);
+create index meals_limited on meals (chef_id, id) where daily_portions is not null;
 create index on meals (category_id);
 create index on meals (photo_id);

@@ -25,8 +25,8 @@ create table chef_search (
   -- Parallel arrays over the meals on sale.
   dish_names text[] not null,
   dish_documents tsvector[] not null,
-  -- JSON that is stored as text, so that reading it costs no conversion. meal_compositions has one
-  -- line for each meal on sale.
+  -- JSON arrays, which parse faster than objects. They are stored as text, so that reading them costs
+  -- no conversion. meal_compositions has one line for each meal on sale.
   summary text not null,
   schedule text not null,
   meal_compositions text not null
@@ -183,25 +183,29 @@ begin
       || array_to_tsvector(list_filter_words(chefs)),
     coalesce(menu.dish_names, '{}'),
     coalesce(menu.dish_documents, '{}'),
-    jsonb_build_object(
-      'id', chefs.id,
-      'displayName', display_name,
-      'specialties', specialties,
-      'coverPhotoId', coalesce(photo_ids[1], menu.meal_photo_ids[1]),
-      'portraitPhotoId', portrait_photo_id,
-      'isVerified', verified_at is not null,
-      'ratingAvg', rating_avg,
-      'ratingCount', rating_count,
-      'hourlyRate', case when offers_booking then hourly_rate end,
-      'minHours', min_hours,
-      'mealCount', menu.meal_count,
-      'offersDelivery', offers_delivery,
-      'deliveryRadiusMeters', delivery_radius_meters,
-      'baseLat', base_lat,
-      'baseLng', base_lng,
-      'pausedUntilMs', coalesce(floor(extract(epoch from paused_until) * 1000), 0)
+    -- The type ChefSummary, in server/src/features/discovery/chef-cards.ts, names these positions.
+    json_build_array(
+      chefs.id,
+      display_name,
+      specialties,
+      coalesce(photo_ids[1], menu.meal_photo_ids[1]),
+      portrait_photo_id,
+      verified_at is not null,
+      rating_avg,
+      rating_count,
+      case when offers_booking then hourly_rate end,
+      min_hours,
+      menu.meal_count,
+      offers_delivery,
+      delivery_radius_meters,
+      base_lat,
+      base_lng,
+      coalesce(floor(extract(epoch from paused_until) * 1000), 0)
     ),
-    jsonb_build_object('openingHours', opening_hours, 'timeZone', time_zone, 'daysOff', days_off),
+    json_build_array(time_zone, days_off, array(
+      select array[period -> 'weekday', period -> 'startMinute', period -> 'endMinute']
+      from jsonb_array_elements(opening_hours) as period
+    )),
     coalesce(menu.meal_compositions, '')
   from chefs, lateral (
     select

@@ -14,11 +14,15 @@ export interface KitchenSchedule extends ChefCalendar {
 }
 
 /** When the kitchen is open in the coming week, from `now` or the end of its pause. */
-export function listOpenIntervals(kitchen: KitchenSchedule, now: Date): Interval[] {
+export function listOpenIntervals(
+  kitchen: KitchenSchedule,
+  now: Date,
+  lookaheadMs = LOOKAHEAD_MS,
+): Interval[] {
   const fromMs = Math.max(now.getTime(), kitchen.pausedUntil?.getTime() ?? 0);
   const periods = listWeeklyPeriods(kitchen.openingHours, kitchen, {
     startMs: fromMs,
-    endMs: now.getTime() + LOOKAHEAD_MS,
+    endMs: now.getTime() + lookaheadMs,
   });
   return mergeIntervals(periods)
     .filter(({ endMs }) => endMs > fromMs)
@@ -27,7 +31,8 @@ export function listOpenIntervals(kitchen: KitchenSchedule, now: Date): Interval
 
 /** `now` while the kitchen is open. Null when it stays closed for the whole coming week. */
 export function getNextOpenTime(kitchen: KitchenSchedule, now: Date): Date | null {
-  const [interval] = listOpenIntervals(kitchen, now);
+  // Most kitchens open within a day, which saves expanding the week.
+  const interval = listOpenIntervals(kitchen, now, DAY_MS)[0] ?? listOpenIntervals(kitchen, now)[0];
   return interval ? new Date(interval.startMs) : null;
 }
 

@@ -4,7 +4,7 @@ import { memoize } from '@chef-hire/core/common/memoize';
 import { previewDeliveryFee } from '@chef-hire/core/discovery/delivery-preview';
 import type { DietaryProfile } from '@chef-hire/core/discovery/meal-suitability';
 import type { ChefCard, DestinationQuery } from '@chef-hire/core/discovery/schemas';
-import { getOpenState, type KitchenSchedule } from '@chef-hire/core/hours/opening';
+import { getOpenState } from '@chef-hire/core/hours/opening';
 import { getPublicPoint } from '@chef-hire/core/orders/delivery-area';
 import { computeDistanceMeters } from '@chef-hire/core/places/geometry';
 import { sql, type RawBuilder } from 'kysely';
@@ -22,22 +22,42 @@ export interface CardRow {
   matchingDishes?: string | null;
 }
 
-type DerivedField =
-  'openState' | 'distanceMeters' | 'deliveryFee' | 'fittingMealCount' | 'matchingDishes';
+type ChefSummary = [
+  id: string,
+  displayName: string,
+  specialties: string[],
+  coverPhotoId: string | null,
+  portraitPhotoId: string | null,
+  isVerified: boolean,
+  ratingAvg: number | null,
+  ratingCount: number,
+  hourlyRate: number | null,
+  minHours: number,
+  mealCount: number,
+  offersDelivery: boolean,
+  deliveryRadiusMeters: number,
+  baseLat: number,
+  baseLng: number,
+  pausedUntilMs: number,
+];
 
-interface ChefSummary extends Omit<ChefCard, DerivedField> {
-  deliveryRadiusMeters: number;
-  baseLat: number;
-  baseLng: number;
-  pausedUntilMs: number;
-}
+type Schedule = [
+  timeZone: string,
+  daysOff: string[],
+  periods: [weekday: number, startMinute: number, endMinute: number][],
+];
 
 /** It is keyed by the content that it reads, so a result cannot go stale. */
 const getOpenStateOfMinute = memoize(
   (epochMinute: number, pausedUntilMs: number, scheduleJson: string) => {
-    const schedule = JSON.parse(scheduleJson) as Omit<KitchenSchedule, 'pausedUntil'>;
-    const pausedUntil = new Date(pausedUntilMs);
-    return getOpenState({ ...schedule, pausedUntil }, new Date(epochMinute * MINUTE_MS));
+    const [timeZone, daysOff, periods] = JSON.parse(scheduleJson) as Schedule;
+    const openingHours = periods.map(([weekday, startMinute, endMinute]) => ({
+      weekday,
+      startMinute,
+      endMinute,
+    }));
+    const schedule = { timeZone, daysOff, openingHours, pausedUntil: new Date(pausedUntilMs) };
+    return getOpenState(schedule, new Date(epochMinute * MINUTE_MS));
   },
 );
 
@@ -67,15 +87,48 @@ export function presentChefCards(
   const countFittingMeals = profile && createFittingMealCounter(profile);
 
   return rows.map((row) => {
-    const chef = JSON.parse(row.summary) as ChefSummary;
-    const pausedUntilMs = chef.pausedUntilMs > nowMs ? chef.pausedUntilMs : 0;
-    return Object.assign(chef, {
-      openState: getOpenStateOfMinute(Math.floor(nowMs / MINUTE_MS), pausedUntilMs, row.schedule),
+    const [
+      id,
+      displayName,
+      specialties,
+      coverPhotoId,
+      portraitPhotoId,
+      isVerified,
+      ratingAvg,
+      ratingCount,
+      hourlyRate,
+      minHours,
+      mealCount,
+      offersDelivery,
+      deliveryRadiusMeters,
+      baseLat,
+      baseLng,
+      pausedUntilMs,
+    ] = JSON.parse(row.summary) as ChefSummary;
+    const area = { offersDelivery, deliveryRadiusMeters, baseLat, baseLng };
+    return {
+      id,
+      displayName,
+      specialties,
+      coverPhotoId,
+      portraitPhotoId,
+      isVerified,
+      ratingAvg,
+      ratingCount,
+      hourlyRate,
+      minHours,
+      mealCount,
+      offersDelivery,
+      openState: getOpenStateOfMinute(
+        Math.floor(nowMs / MINUTE_MS),
+        pausedUntilMs > nowMs ? pausedUntilMs : 0,
+        row.schedule,
+      ),
       distanceMeters:
-        destination && Math.round(computeDistanceMeters(getPublicPoint(chef), destination)),
-      deliveryFee: destination && previewDeliveryFee(chef, destination, rates),
+        destination && Math.round(computeDistanceMeters(getPublicPoint(area), destination)),
+      deliveryFee: destination && previewDeliveryFee(area, destination, rates),
       fittingMealCount: countFittingMeals?.(row.mealCompositions) ?? null,
       matchingDishes: row.matchingDishes?.split('\n') ?? [],
-    });
+    };
   });
 }

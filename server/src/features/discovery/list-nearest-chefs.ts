@@ -35,17 +35,17 @@ const FIRST_PAGE_SORT_KEY = [-1, '00000000-0000-0000-0000-000000000000'] as cons
 const RADIUS = sql.lit(NEARBY_RADIUS_METERS);
 const LIMIT = sql.lit(PAGE_QUERY_LIMIT);
 
-/** The dishes that hold every typed word, or else those that hold any. */
-const MATCHING_DISHES = sql`
-  array_to_string((
-    select coalesce(
-      array_agg(name) filter (where words @@ (select all_words from terms)),
-      array_agg(name)
-    )
-    from (select unnest(dish_names) as name, unnest(dish_documents) as words) as dishes
-    where words @@ (select any_word from terms)
-  )[1:3], e'\n')
-`;
+function selectDishNames(termsColumn: 'all_words' | 'any_word'): RawBuilder<string | null> {
+  return sql`(
+    select string_agg(name, e'\n') from (
+      select name from (select unnest(dish_names) as name, unnest(dish_documents) as words) as dishes
+      where words @@ (select ${sql.ref(termsColumn)} from terms)
+      limit 3
+    ) as first_dishes
+  )`;
+}
+
+const MATCHING_DISHES = sql`coalesce(${selectDishNames('all_words')}, ${selectDishNames('any_word')})`;
 
 /**
  * One nearest-first scan of the index chef_search_nearest. Its inputs are subqueries, which hides

@@ -22,6 +22,9 @@ const SCHEDULED_AT = sql<Date | null>`case
   when engagements.ended_at is null then (select eta_at from orders where engagement_id = engagements.id)
 end`;
 
+/** As `toISOString` writes it. Parsing and formatting a page of dates would take 7% of the request. */
+const PAID_AT = sql<string>`to_char(paid_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 const getPageQuery = memoize(
   (role: EngagementListQuery['role'], state: EngagementListQuery['state']) =>
     precompileQuery(
@@ -37,7 +40,7 @@ const getPageQuery = memoize(
             'total',
             'currency',
             'description',
-            'paidAt',
+            PAID_AT.as('paidAt'),
             'chefId',
             'displayName',
             'portraitPhotoId',
@@ -51,8 +54,7 @@ const getPageQuery = memoize(
           .where('paidAt', 'is not', null)
           .where('endedAt', state === 'active' ? 'is' : 'is not', null)
           .where(sql<boolean>`(paid_at, engagements.id) < (${paidAt}, ${id})`)
-          .$narrowType<{ paidAt: Date }>()
-          .orderBy('paidAt', 'desc')
+          .orderBy('engagements.paidAt', 'desc')
           .orderBy('engagements.id', 'desc')
           .limit(sql.lit(PAGE_QUERY_LIMIT)),
     ),
@@ -76,7 +78,7 @@ export async function listEngagements(
     currency: row.currency,
     description: row.description,
     chef: { id: row.chefId, displayName: row.displayName, portraitPhotoId: row.portraitPhotoId },
-    paidAt: row.paidAt.toISOString(),
+    paidAt: row.paidAt,
     scheduledAt: row.scheduledAt?.toISOString() ?? null,
     timeZone: row.timeZone,
     isReviewable: isServedStatus(row.status),

@@ -1,4 +1,8 @@
-import { getOpenState, getServiceDate, type KitchenSchedule } from '@chef-hire/core/hours/opening';
+import {
+  getNextOpenTime,
+  getServiceDate,
+  type KitchenSchedule,
+} from '@chef-hire/core/hours/opening';
 import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import type {
   KitchenCategory,
@@ -72,8 +76,7 @@ function getEarliestServiceDate(now: Date): string {
 
 /** A closed kitchen shows the portions of the day on which it next opens. */
 function getNextServiceDate(schedule: KitchenSchedule, now: Date): string {
-  const { opensAt } = getOpenState(schedule, now);
-  return getServiceDate(schedule, opensAt ? new Date(opensAt) : now);
+  return getServiceDate(schedule, getNextOpenTime(schedule, now) ?? now);
 }
 
 function subtractPortions(meal: KitchenMeal, reservedCount: number | undefined): KitchenMeal {
