@@ -2,7 +2,7 @@ import { DAY_MS } from '../common/durations';
 import { mergeIntervals, type Interval } from './intervals';
 import type { OpenState } from './open-state';
 import type { WeeklyHours } from './schemas';
-import { getLocalDate } from './calendar-dates';
+import { addDays, getLocalDate } from './calendar-dates';
 import { listWeeklyPeriods, type ChefCalendar } from './weekly-periods';
 
 /** Covers the 7 days of ordering ahead. */
@@ -66,4 +66,9 @@ export function getServiceDate(kitchen: KitchenSchedule, instant: Date): string 
   });
   const period = periods.find(({ startMs, endMs }) => startMs <= instantMs && instantMs < endMs);
   return period?.date ?? getLocalDate(instant, kitchen.timeZone);
+}
+
+/** No kitchen is serving an earlier date. A zone behind UTC and hours past midnight each take off a day. */
+export function getEarliestServiceDate(now: Date): string {
+  return addDays(getLocalDate(now, 'UTC'), -2);
 }

@@ -17,7 +17,7 @@ export async function saveBookingDraft(
   draft: BookingDraft,
 ): Promise<void> {
   const { chefId, addressId, dietaryNote, ...request } = draft;
-  const { chef, address } = await getDraftParties(context.db, customerId, { chefId, addressId });
+  const { chef, address } = await getDraftParties(context.db, { customerId, chefId, addressId });
   const { total, terms, problems } = await quoteBooking(
     context.db,
     { ...request, chef, venue: address },

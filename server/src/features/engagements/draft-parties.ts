@@ -27,9 +27,20 @@ interface RequestedChef extends ChefTerms {
   isBlocked: boolean;
 }
 
-interface DraftPartyIds {
+export interface DraftPartyIds {
+  customerId: string;
   chefId: string;
   addressId: string;
+}
+
+interface DraftPartiesRow {
+  chef: ShallowDehydrateObject<RequestedChef> | null;
+  address: PostalAddress | null;
+}
+
+interface DraftParties {
+  chef: ChefTerms;
+  address: PostalAddress;
 }
 
 function selectRequestedChef(
@@ -48,13 +59,18 @@ function parseChef(chef: ShallowDehydrateObject<RequestedChef>): RequestedChef {
   return reviveDates<RequestedChef>(chef, { pausedUntil: true });
 }
 
-const selectChefAndAddress = precompileQuery(
-  (db, { customerId, chefId, addressId }: Placeholders<DraftPartyIds & { customerId: string }>) =>
-    db.selectNoFrom([
-      jsonObjectFrom(selectRequestedChef(db, customerId, chefId)).as('chef'),
-      jsonObjectFrom(selectOwnAddress(db, customerId, addressId)).as('address'),
-    ]),
-);
+/** A caller can add columns of its own, and passes the row to `checkDraftParties`. */
+export function selectDraftParties(
+  db: Database,
+  { customerId, chefId, addressId }: Placeholders<DraftPartyIds>,
+): SelectQueryBuilder<DB, never, DraftPartiesRow> {
+  return db.selectNoFrom([
+    jsonObjectFrom(selectRequestedChef(db, customerId, chefId)).as('chef'),
+    jsonObjectFrom(selectOwnAddress(db, customerId, addressId)).as('address'),
+  ]);
+}
+
+const selectPartiesAlone = precompileQuery(selectDraftParties);
 
 /** The subquery runs before the outer row is locked, which keeps the lock order: chef, then engagement. */
 const lockChefAndEngagement = precompileQuery(
@@ -85,12 +101,10 @@ export function assertCanRequest(customerId: string, chef: RequestedChef): void 
   }
 }
 
-export async function getDraftParties(
-  db: Database,
+export function checkDraftParties(
   customerId: string,
-  { chefId, addressId }: DraftPartyIds,
-): Promise<{ chef: ChefTerms; address: PostalAddress }> {
-  const [row] = await selectChefAndAddress(db, { customerId, chefId, addressId });
+  row: DraftPartiesRow | undefined,
+): DraftParties {
   if (!row?.chef?.active) throw new NotFoundError('chef');
   if (!row.address) throw new InvalidFieldError('addressId', 'Choose one of your saved addresses.');
 
@@ -99,7 +113,15 @@ export async function getDraftParties(
   return { chef, address: row.address };
 }
 
-/** Locks the customer's own engagement and its chef. The caller holds the customer's lock, which editing a draft and starting an attempt both take. */
+export async function getDraftParties(db: Database, ids: DraftPartyIds): Promise<DraftParties> {
+  const [row] = await selectPartiesAlone(db, ids);
+  return checkDraftParties(ids.customerId, row);
+}
+
+/**
+ * Locks the customer's own engagement and its chef. The caller holds the customer's lock, which
+ * editing a draft and starting an attempt both take.
+ */
 export async function lockDraftAndChef(
   tx: Transaction,
   customerId: string,

@@ -3,7 +3,14 @@ import { deleteExpiredDrafts } from './drafts';
 import { registerInboxRoutes } from './inbox-routes';
 import { registerEngagementRoutes } from './routes';
 
-export { assertCanRequest, getDraftParties, lockDraftAndChef } from './draft-parties';
+export {
+  assertCanRequest,
+  checkDraftParties,
+  getDraftParties,
+  lockDraftAndChef,
+  selectDraftParties,
+  type DraftPartyIds,
+} from './draft-parties';
 export {
   assertNoProblems,
   createPaymentPendingError,

@@ -1,9 +1,9 @@
 import {
+  getEarliestServiceDate,
   getNextOpenTime,
   getServiceDate,
   type KitchenSchedule,
 } from '@chef-hire/core/hours/opening';
-import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import type {
   KitchenCategory,
   KitchenMeal,
@@ -22,9 +22,6 @@ interface MenuRow extends KitchenSchedule {
   categories: KitchenCategory[];
   reservations: { mealId: string; serviceDate: string; quantity: number }[];
 }
-
-/** A zone behind UTC and hours past midnight each put the service date one day before the UTC date. */
-const MAX_SERVICE_DATE_LAG_DAYS = 2;
 
 /**
  * Reads the whole menu in one round trip. The service date depends on the chef's hours, which this
@@ -68,10 +65,6 @@ async function findMenuRow(
   // The query names its own keys, because CamelCasePlugin would copy every meal in order to rename them.
   const [row] = await selectMenu(db.withoutPlugins(), { chefId, firstDate });
   return row;
-}
-
-function getEarliestServiceDate(now: Date): string {
-  return addDays(getLocalDate(now, 'UTC'), -MAX_SERVICE_DATE_LAG_DAYS);
 }
 
 /** A closed kitchen shows the portions of the day on which it next opens. */

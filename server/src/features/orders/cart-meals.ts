@@ -1,10 +1,8 @@
 import type { Allergen } from '@chef-hire/core/diet/vocabulary';
-import { addDays, getLocalDate } from '@chef-hire/core/hours/calendar-dates';
 import { sql, type Expression, type NotNull, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
-import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
-import type { ChefTerms } from '../chefs';
+import type { Placeholders } from '../../platform/database/precompile-query';
 
 /** A meal that is on sale, with what other orders have reserved of it. */
 export interface MealOnSale {
@@ -28,10 +26,6 @@ export interface CartMeal extends MealOnSale {
 export interface MenuScope {
   chefId: string;
   earliestServiceDate: string;
-}
-
-export function getMenuScope(chef: ChefTerms, now: Date): MenuScope {
-  return { chefId: chef.id, earliestServiceDate: addDays(getLocalDate(now, chef.timeZone), -1) };
 }
 
 export function selectMealsOnSale(
@@ -68,20 +62,6 @@ export function selectMealsOnSale(
       .where('available', '=', true)
       .$narrowType<{ containsAllergens: NotNull }>(),
   );
-}
-
-const selectMealsById = precompileQuery(
-  (db, { mealIds, ...scope }: Placeholders<MenuScope & { mealIds: string[] }>) =>
-    db.selectNoFrom(selectMealsOnSale(db, scope, mealIds).as('meals')),
-);
-
-export async function listMealsOnSale(
-  db: Database,
-  scope: MenuScope,
-  mealIds: string[],
-): Promise<MealOnSale[]> {
-  const [row] = await selectMealsById(db, { mealIds, ...scope });
-  return row?.meals ?? [];
 }
 
 export function countPortionsLeft(meal: MealOnSale, serviceDate: string): number {

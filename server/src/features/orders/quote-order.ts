@@ -1,4 +1,4 @@
-import { getServiceDate } from '@chef-hire/core/hours/opening';
+import { getEarliestServiceDate, getServiceDate } from '@chef-hire/core/hours/opening';
 import { getPublicPoint } from '@chef-hire/core/orders/delivery-area';
 import {
   canCookNow,
@@ -8,11 +8,19 @@ import {
 import type { OrderDraft, OrderQuote } from '@chef-hire/core/orders/schemas';
 import type { PostalAddress } from '@chef-hire/core/places/address';
 import type { Context } from '../../platform/context';
-import { getDraftParties } from '../engagements';
-import { countPortionsLeft, getMenuScope, listMealsOnSale } from './cart-meals';
+import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import { checkDraftParties, selectDraftParties, type DraftPartyIds } from '../engagements';
+import { countPortionsLeft, selectMealsOnSale, type MenuScope } from './cart-meals';
 import { listCartProblems } from './cart-problems';
 import { measureTravel } from './measure-travel';
 import { priceCart, type PricedCart } from './price-cart';
+
+const selectPartiesAndMeals = precompileQuery(
+  (db, values: Placeholders<DraftPartyIds & MenuScope & { mealIds: string[] }>) =>
+    selectDraftParties(db, values).select(
+      selectMealsOnSale(db, values, values.mealIds).as('meals'),
+    ),
+);
 
 export async function priceOrderDraft(
   context: Context,
@@ -20,15 +28,21 @@ export async function priceOrderDraft(
   draft: OrderDraft,
 ): Promise<{ cart: PricedCart; address: PostalAddress }> {
   const { db, clock, settings } = context;
-  const { chef, address } = await getDraftParties(db, customerId, draft);
+  const now = clock.now();
+  const [row] = await selectPartiesAndMeals(db, {
+    customerId,
+    chefId: draft.chefId,
+    addressId: draft.addressId,
+    mealIds: draft.lines.map(({ mealId }) => mealId),
+    earliestServiceDate: getEarliestServiceDate(now),
+  });
+  const { chef, address } = checkDraftParties(customerId, row);
   const travel = await measureTravel(context, getPublicPoint(chef), address);
   const windowStartAt = draft.windowStartAt === null ? null : new Date(draft.windowStartAt);
-  const now = clock.now();
-  const mealIds = draft.lines.map(({ mealId }) => mealId);
   const cart = priceCart(
     { now, settings },
     { chef, destination: address, travel, lines: draft.lines, tip: draft.tip, windowStartAt },
-    await listMealsOnSale(db, getMenuScope(chef, now), mealIds),
+    row?.meals ?? [],
   );
   return { cart, address };
 }

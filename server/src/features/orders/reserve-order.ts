@@ -1,3 +1,4 @@
+import { getEarliestServiceDate } from '@chef-hire/core/hours/opening';
 import { formatMoney } from '@chef-hire/core/money/format-money';
 import { describeMealChange } from '@chef-hire/core/orders/meal-changes';
 import { sql } from 'kysely';
@@ -7,7 +8,7 @@ import type { Transaction } from '../../platform/database/transaction';
 import { NotFoundError } from '../../platform/errors';
 import type { ChefTerms } from '../chefs';
 import { assertNoProblems, type DraftRecheck, type PayableDraft } from '../engagements';
-import { getMenuScope, selectMealsOnSale, type MenuScope } from './cart-meals';
+import { selectMealsOnSale, type MenuScope } from './cart-meals';
 import { listCartProblems } from './cart-problems';
 import { selectKitchenEta } from './kitchen-eta';
 import { priceCart, type LineSnapshot, type PricedCart } from './price-cart';
@@ -103,7 +104,8 @@ export async function recheckOrder(
 ): Promise<DraftRecheck> {
   const [seenOrder] = await selectSeenOrder(tx.db, {
     engagementId: draft.id,
-    ...getMenuScope(chef, tx.now),
+    chefId: chef.id,
+    earliestServiceDate: getEarliestServiceDate(tx.now),
   });
   if (!seenOrder) throw new NotFoundError('order');
 
