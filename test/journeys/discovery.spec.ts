@@ -61,6 +61,23 @@ test('a region can be chosen when the saved addresses fail to load', async ({
   await expect(page.getByRole('link', { name: 'Austin Smokehouse' })).toBeVisible();
 });
 
+test('"Book a chef" keeps only the bookable chefs while its results load', async ({
+  server,
+  openCustomerApp,
+}) => {
+  await createKitchen(server, { displayName: 'Chicago Table' });
+  await createKitchen(server, { displayName: 'Chicago Takeaway', offersBooking: false });
+  const page = await openCustomerApp(await createCustomer(server), '/');
+  const chefNames = page.getByRole('link').getByRole('heading');
+  await expect(chefNames).toHaveCount(2);
+  // The next search is never answered.
+  await page.route('**/api/chefs?*', () => undefined);
+
+  await page.getByRole('tab', { name: 'Book a chef' }).click();
+
+  await expect(chefNames).toHaveText(['Chicago Table']);
+});
+
 test('a shared link opens without sign-in, and adding a meal leads through sign-in and back', async ({
   server,
   openCustomerApp,

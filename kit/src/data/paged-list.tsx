@@ -17,12 +17,15 @@ interface PagedListProps<Item> extends Omit<
   'items' | 'isOutdated' | 'onEndReached' | 'onRefresh'
 > {
   query: PagedQueryState<Item>;
+  /** Filters the loaded items. */
+  isItemShown?: (item: Item) => boolean;
   skeleton?: ReactNode;
 }
 
 /** A List over an infinite query, with paging, pull to refresh and every loading state. */
 export function PagedList<Item>({
   query,
+  isItemShown = () => true,
   skeleton,
   empty,
   footer,
@@ -45,7 +48,7 @@ export function PagedList<Item>({
   return (
     <List
       {...listProps}
-      items={data?.pages.flatMap((page) => page.items) ?? []}
+      items={data?.pages.flatMap((page) => page.items).filter(isItemShown) ?? []}
       isOutdated={query.isPlaceholderData}
       empty={
         data && !query.isPlaceholderData ? (

@@ -75,6 +75,8 @@ export function DiscoverScreen(): ReactNode {
     <Screen title="Discover" header="none" width="wide" isScrollable={false}>
       <PagedList
         query={search}
+        // The previous results stay while the next load, and may hold chefs who take no bookings.
+        isItemShown={(chef) => filters.mode === 'delivery' || chef.hourlyRate !== null}
         getKey={(chef) => chef.id}
         renderItem={(chef) => (
           <ChefCardView chef={chef} mode={filters.mode} bookingDate={filters.freeOn} />
