@@ -17,6 +17,7 @@ import { matchBlock } from '../blocks';
 import { CHEF_TERMS_COLUMNS, type ChefTerms } from '../chefs';
 import {
   createEngagementNotFoundError,
+  ENGAGEMENT_DATE_KEYS,
   selectEngagementRecords,
   type EngagementRecord,
 } from './engagement-record';
@@ -79,7 +80,7 @@ const lockChefAndEngagement = precompileQuery(
     { customerId, engagementId }: Placeholders<{ customerId: string; engagementId: string }>,
   ) => {
     const chef = selectRequestedChef(db, customerId, sql.ref('engagements.chefId'));
-    return selectEngagementRecords(db)
+    const draft = selectEngagementRecords(db)
       .select([
         jsonObjectFrom(chef.forNoKeyUpdate()).$notNull().as('chef'),
         HAS_PAYMENT_ATTEMPTS.as('hasPaymentAttempts'),
@@ -87,6 +88,7 @@ const lockChefAndEngagement = precompileQuery(
       .where('engagements.id', '=', engagementId)
       .where('customerId', '=', customerId)
       .forNoKeyUpdate('engagements');
+    return db.selectNoFrom(jsonObjectFrom(draft).as('draft'));
   },
 );
 
@@ -128,6 +130,10 @@ export async function lockDraftAndChef(
   engagementId: string,
 ): Promise<{ draft: EngagementRecord; chef: RequestedChef; hasPaymentAttempts: boolean }> {
   const [row] = await lockChefAndEngagement(tx.db, { customerId, engagementId });
-  if (!row) throw createEngagementNotFoundError();
-  return { draft: row, chef: parseChef(row.chef), hasPaymentAttempts: row.hasPaymentAttempts };
+  if (!row?.draft) throw createEngagementNotFoundError();
+  return {
+    draft: reviveDates<EngagementRecord>(row.draft, ENGAGEMENT_DATE_KEYS),
+    chef: parseChef(row.draft.chef),
+    hasPaymentAttempts: row.draft.hasPaymentAttempts,
+  };
 }

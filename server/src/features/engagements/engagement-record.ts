@@ -14,6 +14,17 @@ export interface EngagementRecord extends Selectable<Engagements> {
   courierUserId: string | null;
 }
 
+export const ENGAGEMENT_DATE_KEYS = {
+  allergiesConfirmedAt: true,
+  deadlineAt: true,
+  createdAt: true,
+  updatedAt: true,
+  paidAt: true,
+  acceptedAt: true,
+  capturedAt: true,
+  endedAt: true,
+} as const;
+
 export interface EngagementAccess {
   engagement: EngagementRecord;
   role: Role;

@@ -7,7 +7,11 @@ import { precompileQuery, type Placeholders } from '../../platform/database/prec
 import { reviveDates } from '../../platform/database/revive-dates';
 import type { Viewer } from '../../platform/viewer';
 import { selectEngagementDetails, type EngagementDetailRow } from './detail-query';
-import { createEngagementNotFoundError, getViewerRole } from './engagement-record';
+import {
+  createEngagementNotFoundError,
+  ENGAGEMENT_DATE_KEYS,
+  getViewerRole,
+} from './engagement-record';
 import { presentEngagement } from './present-engagement';
 
 const selectDetailsById = precompileQuery(
@@ -25,16 +29,7 @@ async function getEngagementDetails(
 ): Promise<EngagementDetailRow> {
   const [row] = await selectDetailsById(db, { engagementId });
   if (!row?.details) throw createEngagementNotFoundError();
-  return reviveDates<EngagementDetailRow>(row.details, {
-    allergiesConfirmedAt: true,
-    deadlineAt: true,
-    createdAt: true,
-    updatedAt: true,
-    paidAt: true,
-    acceptedAt: true,
-    capturedAt: true,
-    endedAt: true,
-  });
+  return reviveDates<EngagementDetailRow>(row.details, ENGAGEMENT_DATE_KEYS);
 }
 
 export async function viewEngagement(
