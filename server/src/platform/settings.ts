@@ -23,7 +23,7 @@ const settingsSchema = z.object({
   port: portSchema.default(3000),
   publicUrl: baseUrlSchema,
   databaseUrl: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  databasePoolSize: z.coerce.number('must be a number').int().min(2).default(10),
+  databasePoolSize: z.coerce.number('must be a number').int().min(2).default(16),
   secretKey: z.string().min(32, 'must have at least 32 characters'),
   operatorEmails: createCommaListSchema(
     z.email('must list e-mail addresses').toLowerCase(),
