@@ -15,7 +15,7 @@ export interface Greeting {
 
 function InfoLinks(): ReactNode {
   return (
-    <Row gap={24} wrap style={{ rowGap: 0 }}>
+    <Row gap={24} wrap>
       {useInfoLinks().map((link) => (
         <TextLink key={link.label} {...link} />
       ))}
