@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createCustomer } from '../support/users';
+import { BACKGROUND_COLORS } from './support/expect-accessible';
 import { expect, test } from './support/journey-test';
 
 async function typeUnsavedName(page: Page) {
@@ -69,4 +70,35 @@ test('a crashed screen offers a way back', async ({
   await page.getByRole('button', { name: 'Back to the start' }).click();
 
   await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+/** Keeps reading each media query that the app has read once, as constant rendering would. */
+function pollMediaQueries() {
+  const { get } = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches');
+  const readQueries = new Set();
+  Object.defineProperty(MediaQueryList.prototype, 'matches', {
+    get() {
+      readQueries.add(this);
+      return get.call(this);
+    },
+  });
+  const { port1, port2 } = new MessageChannel();
+  port1.onmessage = () => {
+    for (const query of readQueries) get.call(query);
+    port2.postMessage(null);
+  };
+  port2.postMessage(null);
+}
+
+test('the theme follows a system change that happens during a render', async ({
+  openCustomerApp,
+}) => {
+  const page = await openCustomerApp(null, '/sign-in');
+  await page.addInitScript(pollMediaQueries);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(page.getByRole('main')).toHaveCSS('background-color', BACKGROUND_COLORS.dark);
 });

@@ -2,7 +2,7 @@ import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme } from '../device/color-scheme';
 import { HeadingFontContext, IsDarkThemeContext } from '../ui';
 
 const HEADING_FONT_FAMILY = 'Fraunces_600SemiBold';

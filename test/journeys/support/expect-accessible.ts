@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-const BACKGROUND_COLORS = { dark: 'rgb(23, 19, 16)', light: 'rgb(251, 247, 241)' };
+export const BACKGROUND_COLORS = { dark: 'rgb(23, 19, 16)', light: 'rgb(251, 247, 241)' };
 
 /** Runs axe on the open dialog, or else the current screen, in both themes, and leaves the page in the light one. */
 export async function expectAccessible(page: Page) {
