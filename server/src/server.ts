@@ -11,7 +11,7 @@ import { createHttpServer } from './platform/http/http-server';
 import { createMetricsServer } from './platform/http/metrics';
 import { registerOpenApi } from './platform/http/openapi';
 import { registerSystemRoutes } from './platform/http/system-routes';
-import { deleteFailedJobs } from './platform/jobs/job';
+import { QUEUE_SWEEPS } from './platform/jobs/queue-sweeps';
 import { startSweeper } from './platform/jobs/sweeper';
 import { createWorkerPool, migrateJobQueue, startWorker } from './platform/jobs/worker';
 import { startBroadcaster } from './platform/live/broadcaster';
@@ -106,7 +106,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
     const sweeper = startSweeper(
       context,
-      [deleteFailedJobs, ...features.flatMap((feature) => feature.sweeps ?? [])],
+      [...QUEUE_SWEEPS, ...features.flatMap((feature) => feature.sweeps ?? [])],
       sweepIntervalMs,
     );
     shutdownSteps.push(() => sweeper.stop());

@@ -63,11 +63,3 @@ const addJobs = precompileQuery(
 export async function insertJobs(db: Database, requests: JobRequest[]): Promise<void> {
   if (requests.length > 0) await addJobs(db, { requestsJson: JSON.stringify(requests) });
 }
-
-/** graphile-worker keeps a job that has used up its attempts, and its payload can name a kitchen. */
-export async function deleteFailedJobs({ db }: Context): Promise<void> {
-  await sql`
-    select graphile_worker.complete_jobs(array_agg(id)) from graphile_worker.jobs
-    where attempts >= max_attempts and updated_at < now() - interval '1 day'
-  `.execute(db);
-}
