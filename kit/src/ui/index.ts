@@ -28,7 +28,7 @@ export { useAnnouncement } from './feedback/use-announcement';
 export { Icon } from './icon';
 export { Columns, Divider, Row, Section, Stack } from './layout';
 export { useConfirm } from './overlays/confirm-dialog';
-export { OverlayHost } from './overlays/overlay-host';
+export { OverlayHost, useFrozenWhileSheetOpen } from './overlays/overlay-host';
 export { Sheet } from './overlays/sheet';
 export { showErrorToast, showToast } from './overlays/toast';
 export { List, type ListProps, type ListRef } from './screen/list';

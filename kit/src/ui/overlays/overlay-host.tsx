@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactNode } from 'react';
 import { create } from 'zustand';
 import { ConfirmDialogHost } from './confirm-dialog';
 import { ToastHost } from './toast';
@@ -27,4 +27,14 @@ export function OverlayHost(): ReactNode {
       <ConfirmDialogHost />
     </>
   );
+}
+
+/** Follows `value` only while no Sheet is open. For a value whose change would unmount that Sheet. */
+export function useFrozenWhileSheetOpen<Value extends string | number | boolean>(
+  value: Value,
+): Value {
+  const [previousValue, setPreviousValue] = useState(value);
+  const currentValue = useHostStore((state) => (state.hostIds.length > 1 ? previousValue : value));
+  if (currentValue !== previousValue) setPreviousValue(currentValue);
+  return currentValue;
 }
