@@ -267,8 +267,8 @@ describe('hiding and personal data', () => {
     await chef.post(reviewPath, { stars: 2 });
 
     expect((await customer.get('/api/me/data')).reviews).toMatchObject({
-      reviews_of_chefs: [REVIEW],
-      ratings_of_customers: [],
+      reviewsOfChefs: [REVIEW],
+      ratingsOfCustomers: [],
     });
   });
 });

@@ -1,7 +1,8 @@
-import { sql } from 'kysely';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
+import { getPhotoPath } from '@chef-hire/core/photos/photo-path';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context';
-import { exportAccountData } from '../accounts';
+import type { Database } from '../../platform/database/connection';
+import { exportAccountData, exportObject, exportRows } from '../accounts';
 import { exportAuthData } from '../auth';
 import { exportBlockData } from '../blocks';
 import { exportChefData } from '../chefs';
@@ -11,32 +12,39 @@ import { exportEngagementData } from '../engagements';
 import { exportMenuData } from '../menus';
 import { exportMessageData } from '../messages';
 import { exportOperationsData } from '../operations';
-import { exportPhotoData } from '../photos';
 import { exportReviewData } from '../reviews';
+
+/** It is here because the photos feature is of a lower level than `exportRows`. */
+function exportPhotoData(db: Database, userId: string): RawBuilder<unknown> {
+  const photos = db.selectFrom('photos').where('ownerId', '=', userId).orderBy('createdAt');
+  return exportRows(photos, ['id', 'audience', 'createdAt'], {
+    path: sql`format(${getPhotoPath('%s', 'full')}, id)`,
+  });
+}
 
 /**
  * Returns JSON text. Each feature contributes a SQL expression, and PostgreSQL builds the document in
  * one statement, so that it is one snapshot and a long history does not block the event loop.
  */
 export async function exportPersonalData({ db, clock }: Context, userId: string): Promise<string> {
-  const sections = db.selectNoFrom([
-    sql`${clock.now()}::timestamptz`.as('exportedAt'),
-    exportAccountData(db, userId).as('profile'),
-    exportAuthData(db, userId).as('sessions'),
-    exportEngagementData(db, userId).as('ordersAndBookings'),
-    exportMessageData(db, userId).as('messages'),
-    exportReviewData(db, userId).as('reviews'),
-    exportOperationsData(db, userId).as('reports'),
-    exportDiscoveryData(db, userId).as('favourites'),
-    exportBlockData(db, userId).as('blocks'),
-    exportPhotoData(db, userId).as('photos'),
-    exportChefData(db, userId).as('partner'),
-    exportMenuData(db, userId).as('menu'),
-    exportEarningsData(db, userId).as('earnings'),
-  ]);
+  const sections = exportObject({
+    exportedAt: sql`${clock.now()}::timestamptz`,
+    profile: exportAccountData(db, userId),
+    sessions: exportAuthData(db, userId),
+    ordersAndBookings: exportEngagementData(db, userId),
+    messages: exportMessageData(db, userId),
+    reviews: exportReviewData(db, userId),
+    reports: exportOperationsData(db, userId),
+    favourites: exportDiscoveryData(db, userId),
+    blocks: exportBlockData(db, userId),
+    photos: exportPhotoData(db, userId),
+    partner: exportChefData(db, userId),
+    menu: exportMenuData(db, userId),
+    earnings: exportEarningsData(db, userId),
+  });
 
   const { json } = await db
-    .selectNoFrom(sql<string>`${jsonObjectFrom(sections)}::text`.as('json'))
+    .selectNoFrom(sql<string>`to_json(${sections})::text`.as('json'))
     .executeTakeFirstOrThrow();
   return json;
 }

@@ -21,7 +21,7 @@ const POSTAL_COLUMNS = [
   'lng',
   'timeZone',
 ] as const;
-const SAVED_COLUMNS = ['id', 'label', 'isDefault', ...POSTAL_COLUMNS] as const;
+export const SAVED_COLUMNS = ['id', 'label', 'isDefault', ...POSTAL_COLUMNS] as const;
 
 export function selectOwnAddress(
   db: Database,
@@ -36,15 +36,20 @@ export function selectOwnAddress(
 }
 
 /** The default address first, then the newest. */
-export function listAddresses(db: Database, userId: string): Promise<SavedAddress[]> {
+export function selectAddresses(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<DB, 'addresses', object> {
   return db
     .selectFrom('addresses')
-    .select(SAVED_COLUMNS)
     .where('userId', '=', userId)
     .orderBy('isDefault', 'desc')
     .orderBy('createdAt', 'desc')
-    .orderBy('id')
-    .execute();
+    .orderBy('id');
+}
+
+export function listAddresses(db: Database, userId: string): Promise<SavedAddress[]> {
+  return selectAddresses(db, userId).select(SAVED_COLUMNS).execute();
 }
 
 /** Under the user's lock, exactly one of the user's addresses is the default. */

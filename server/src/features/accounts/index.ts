@@ -4,6 +4,7 @@ import { registerProfileRoutes } from './profile-routes';
 
 export { selectOwnAddress } from './addresses';
 export { isEmailContact, isPhoneNumberInCountries, parseContact } from './contacts';
+export { exportObject, exportRow, exportRows } from './export-rows';
 export { eraseAccountData, exportAccountData } from './personal-data';
 export { sendToContact } from './send-to-contact';
 export { findOrCreateUser, lockUser, setUserRating } from './users';

@@ -1,7 +1,8 @@
 import type { RawBuilder } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
+import { SAVED_COLUMNS, selectAddresses } from './addresses';
+import { exportRow, exportRows } from './export-rows';
 import { PROFILE_COLUMNS } from './profile';
 
 /** The emptied `users` row stays, because money records refer to it. */
@@ -27,12 +28,11 @@ export async function eraseAccountData(tx: Transaction, userId: string): Promise
 }
 
 export function exportAccountData(db: Database, userId: string): RawBuilder<unknown> {
-  const addresses = db.selectFrom('addresses').selectAll().where('userId', '=', userId);
-  return jsonObjectFrom(
-    db
-      .selectFrom('users')
-      .select([...PROFILE_COLUMNS, 'authId'])
-      .select(jsonArrayFrom(addresses).as('addresses'))
-      .where('id', '=', userId),
+  return exportRow(
+    db.selectFrom('users').where('id', '=', userId),
+    [...PROFILE_COLUMNS, 'authId'],
+    {
+      addresses: exportRows(selectAddresses(db, userId), SAVED_COLUMNS),
+    },
   );
 }

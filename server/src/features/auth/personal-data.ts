@@ -1,7 +1,7 @@
 import type { RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
+import { exportRows } from '../accounts';
 
 /** Must run while the user still has an `authId`. */
 export async function eraseAuthData({ db }: Transaction, userId: string): Promise<void> {
@@ -17,7 +17,6 @@ export async function eraseAuthData({ db }: Transaction, userId: string): Promis
 }
 
 export function exportAuthData(db: Database, userId: string): RawBuilder<unknown> {
-  return jsonArrayFrom(
-    db.selectFrom('sessions').select('expiresAt').where('userId', '=', userId).orderBy('expiresAt'),
-  );
+  const sessions = db.selectFrom('sessions').where('userId', '=', userId).orderBy('expiresAt');
+  return exportRows(sessions, ['expiresAt']);
 }

@@ -1,7 +1,7 @@
 import type { RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
+import { exportRows } from '../accounts';
 
 export async function eraseBlockData(tx: Transaction, userId: string): Promise<void> {
   await tx.db
@@ -12,11 +12,6 @@ export async function eraseBlockData(tx: Transaction, userId: string): Promise<v
 
 /** Only the blocks that the user made. */
 export function exportBlockData(db: Database, userId: string): RawBuilder<unknown> {
-  return jsonArrayFrom(
-    db
-      .selectFrom('blocks')
-      .select(['id', 'blockedRole', 'createdAt'])
-      .where('blockerId', '=', userId)
-      .orderBy('createdAt'),
-  );
+  const blocks = db.selectFrom('blocks').where('blockerId', '=', userId).orderBy('createdAt');
+  return exportRows(blocks, ['id', 'blockedRole', 'createdAt']);
 }

@@ -1,8 +1,8 @@
-import type { RawBuilder } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
-import { findOwnChef, updateChef, type ChefChanges } from './chef-rows';
+import { exportObject, exportRow, exportRows } from '../accounts';
+import { CHEF_TERMS_COLUMNS, findOwnChef, updateChef, type ChefChanges } from './chef-rows';
 import { selectOwnChefId } from './select-own-chef-id';
 
 /** The row itself stays, because money records refer to it. The photos feature erases the images. */
@@ -28,6 +28,29 @@ const ERASED_COLUMNS: ChefChanges = {
   verifiedAt: null,
 };
 
+const EXPORTED_COLUMNS = [
+  ...CHEF_TERMS_COLUMNS,
+  'displayName',
+  'searchName',
+  'bio',
+  'specialties',
+  'dietaryTags',
+  'portraitPhotoId',
+  'photoIds',
+  'kitchenAddress',
+  'permitNumber',
+  'idPhotoId',
+  'selfiePhotoId',
+  'identityPhotosExpireAt',
+  'submittedAt',
+  'rejectionReason',
+  'suspensionReason',
+  'verifiedAt',
+  'ratingAvg',
+  'ratingCount',
+  'createdAt',
+] as const;
+
 /** Must run before the user's `authId` is erased, because courier roles are keyed by it. */
 export async function eraseChefData(tx: Transaction, userId: string): Promise<void> {
   const authIdQuery = tx.db.selectFrom('users').select('authId').where('id', '=', userId);
@@ -40,23 +63,22 @@ export async function eraseChefData(tx: Transaction, userId: string): Promise<vo
 }
 
 export function exportChefData(db: Database, userId: string): RawBuilder<unknown> {
-  const kitchen = db.selectFrom('chefs').selectAll().where('userId', '=', userId);
+  const kitchen = db.selectFrom('chefs').where('userId', '=', userId);
   const couriers = db
     .selectFrom('couriers')
-    .select(['name', 'authId as contact'])
     .where('chefId', '=', selectOwnChefId(db, userId))
     .orderBy('name');
   const courierRoles = db
     .selectFrom('users')
     .innerJoin('couriers', 'couriers.authId', 'users.authId')
     .innerJoin('chefs', 'chefs.id', 'couriers.chefId')
-    .select(['chefs.displayName as kitchenName', 'couriers.name as courierName'])
     .where('users.id', '=', userId);
-  return jsonObjectFrom(
-    db.selectNoFrom([
-      jsonObjectFrom(kitchen).as('kitchen'),
-      jsonArrayFrom(couriers).as('couriers'),
-      jsonArrayFrom(courierRoles).as('courierRoles'),
-    ]),
-  );
+  return exportObject({
+    kitchen: exportRow(kitchen, EXPORTED_COLUMNS),
+    couriers: exportRows(couriers, ['id', 'name'], { contact: sql.ref('authId') }),
+    courierRoles: exportRows(courierRoles, [], {
+      kitchenName: sql.ref('chefs.displayName'),
+      courierName: sql.ref('couriers.name'),
+    }),
+  });
 }

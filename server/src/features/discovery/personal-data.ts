@@ -1,7 +1,7 @@
 import type { RawBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
+import { exportRows } from '../accounts';
 import { findOwnChef } from '../chefs';
 import { PRUNE_VOCABULARY_JOB } from './prune-vocabulary';
 
@@ -12,12 +12,10 @@ export async function eraseDiscoveryData(tx: Transaction, userId: string): Promi
 }
 
 export function exportDiscoveryData(db: Database, userId: string): RawBuilder<unknown> {
-  return jsonArrayFrom(
-    db
-      .selectFrom('favourites')
-      .innerJoin('chefs', 'chefs.id', 'favourites.chefId')
-      .select(['favourites.chefId', 'chefs.displayName', 'favourites.createdAt'])
-      .where('favourites.userId', '=', userId)
-      .orderBy('favourites.createdAt'),
-  );
+  const favourites = db
+    .selectFrom('favourites')
+    .innerJoin('chefs', 'chefs.id', 'favourites.chefId')
+    .where('favourites.userId', '=', userId)
+    .orderBy('favourites.createdAt');
+  return exportRows(favourites, ['chefId', 'displayName', 'favourites.createdAt']);
 }

@@ -19,6 +19,9 @@ const HEADERS_BY_COLUMN = {
   currency: 'Currency',
 };
 
+/** The meals of a `ledger_entries` row. Null unless it is an order. */
+export const ENTRY_MEALS = sql`case when kind = 'order' then (select description from engagements where id = source_id) end`;
+
 /** A batch blocks the event loop for about 2 ms. */
 const BATCH_SIZE = 200;
 
@@ -26,7 +29,7 @@ async function listLedgerRows(db: Database, chef: Chef, currency: string): Promi
   // The camel-case plugin would copy every row in one synchronous pass.
   const { rows } = await sql`
     select timezone(${chef.timeZone}::text, at)::date as date, kind, reference,
-      case when kind = 'order' then (select description from engagements where id = source_id) end as meals,
+      ${ENTRY_MEALS} as meals,
       sales, delivery_fee, tip, refund, earned, paid, ${currency}::text as currency
     from ledger_entries where chef_id = ${chef.id}
     order by at, paid, refund

@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
+import { exportObject, exportRow, exportRows } from '../accounts';
 
 /** Erases the snapshots and free text on a customer's engagements. Amounts and statuses stay. */
 export async function eraseEngagementData({ db }: Transaction, userId: string): Promise<void> {
@@ -30,76 +30,97 @@ export async function eraseEngagementData({ db }: Transaction, userId: string): 
     .execute();
 }
 
+const EXPORTED_COLUMNS = [
+  'engagements.id',
+  'kind',
+  'shortCode',
+  'status',
+  'sequence',
+  'revision',
+  'deadlineAt',
+  'address',
+  'currency',
+  'total',
+  'refundTotal',
+] as const;
+
 /** Correlates a subquery with the engagement that is being exported. */
-const ENGAGEMENT_ID = sql.ref<string>('engagements.id');
+const IS_OF_ENGAGEMENT = sql<boolean>`engagement_id = engagements.id`;
+
+/** As `getPaymentState` computes it. */
+const PAYMENT_STATE = sql`case
+  when status = 'draft' then 'pending'
+  when captured_at is not null then 'captured'
+  when returned_total = total then 'released'
+  else 'held'
+end`;
 
 function exportOrder(db: Database): RawBuilder<unknown> {
-  const lines = db
-    .selectFrom('orderLines')
-    .select(['name', 'unitPrice', 'quantity', 'note', 'containsAllergens', 'mayContainAllergens'])
-    .where('engagementId', '=', ENGAGEMENT_ID)
-    .orderBy('sort');
-  return jsonObjectFrom(
-    db
-      .selectFrom('orders')
-      .select(['subtotal', 'deliveryFee', 'serviceFee', 'tip', 'windowStartAt'])
-      .select(jsonArrayFrom(lines).as('lines'))
-      .where('engagementId', '=', ENGAGEMENT_ID),
+  const feeColumns = ['subtotal', 'deliveryFee', 'serviceFee', 'tip'] as const;
+  const mealColumns = ['mealId', 'name', 'categoryName', 'unitPrice'] as const;
+  const lines = exportRows(db.selectFrom('orderLines').where(IS_OF_ENGAGEMENT).orderBy('sort'), [
+    'id',
+    ...mealColumns,
+    'quantity',
+    'note',
+    'containsAllergens',
+    'mayContainAllergens',
+  ]);
+  return exportRow(
+    db.selectFrom('orders').where(IS_OF_ENGAGEMENT),
+    [...feeColumns, 'windowStartAt', 'etaAt', 'prepMinutes', 'travelMinutes', 'delayMinutes'],
+    { lines },
   );
 }
 
 function exportBooking(db: Database): RawBuilder<unknown> {
-  const visits = db
-    .selectFrom('visits')
-    .select(['weekNumber', 'status', 'startAt', 'endAt'])
-    .where('engagementId', '=', ENGAGEMENT_ID)
-    .orderBy('weekNumber');
-  return jsonObjectFrom(
-    db
-      .selectFrom('bookings')
-      .selectAll()
-      .select(jsonArrayFrom(visits).as('visits'))
-      .where('engagementId', '=', ENGAGEMENT_ID),
+  const rateColumns = ['hourlyRate', 'minHours', 'guestFee', 'includesIngredients'] as const;
+  const sizeColumns = ['hours', 'guests', 'repeatWeeks'] as const;
+  const visits = db.selectFrom('visits').where(IS_OF_ENGAGEMENT).orderBy('weekNumber');
+  return exportRow(
+    db.selectFrom('bookings').where(IS_OF_ENGAGEMENT),
+    ['occasion', 'timeZone', 'menuWish', ...sizeColumns, ...rateColumns, 'visitPrice'],
+    { visits: exportRows(visits, ['weekNumber', 'status', 'startAt', 'endAt']) },
   );
 }
 
-/** The user's orders and bookings as a customer. */
-export function exportEngagementData(db: Database, userId: string): RawBuilder<unknown> {
-  const timeline = db
-    .selectFrom('statusEvents')
-    .select(['status', 'actor', 'reason', 'at'])
-    .where('engagementId', '=', ENGAGEMENT_ID)
-    .orderBy('sequence');
-  const paymentAttempts = db
-    .selectFrom('paymentAttempts')
-    .select(['state', 'cardBrand', 'cardLastDigits', 'startedAt'])
-    .where('engagementId', '=', ENGAGEMENT_ID);
-  const refunds = db
-    .selectFrom('refunds')
-    .select(['amount', 'reason', 'createdAt'])
-    .where('engagementId', '=', ENGAGEMENT_ID);
+function exportMoneyFields(db: Database): Record<string, RawBuilder<unknown>> {
+  const attempts = db.selectFrom('paymentAttempts').where(IS_OF_ENGAGEMENT);
+  const liveAttempt = attempts.where('state', '<>', sql.lit('abandoned'));
+  const failedAttempts = attempts.where('state', '=', 'abandoned').orderBy('startedAt');
+  const refunds = db.selectFrom('refunds').where(IS_OF_ENGAGEMENT).orderBy('createdAt');
+  return {
+    payment: exportRow(liveAttempt, ['cardBrand', 'cardLastDigits'], { state: PAYMENT_STATE }),
+    failedPayments: exportRows(failedAttempts, ['cardBrand', 'cardLastDigits', 'startedAt']),
+    refunds: exportRows(refunds, ['id', 'amount', 'reason', 'createdAt']),
+    isRefundPending: sql`returned_total < refund_total`,
+  };
+}
 
-  return jsonArrayFrom(
-    db
-      .selectFrom('engagements')
-      .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
-      .select([
-        'engagements.id',
-        'shortCode',
-        'status',
-        'total',
-        'currency',
-        'displayName as chefName',
-      ])
-      .select(['address', 'dietaryNote', 'allergens', 'allergies', 'allergiesConfirmedAt'])
-      .select([
-        exportOrder(db).as('order'),
-        exportBooking(db).as('booking'),
-        jsonArrayFrom(timeline).as('timeline'),
-        jsonArrayFrom(paymentAttempts).as('paymentAttempts'),
-        jsonArrayFrom(refunds).as('refunds'),
-      ])
-      .where('customerId', '=', userId)
-      .orderBy('engagements.createdAt'),
-  );
+/** The user's orders and bookings as a customer: the stored fields of the API's `Engagement`. */
+export function exportEngagementData(db: Database, userId: string): RawBuilder<unknown> {
+  const engagements = db
+    .selectFrom('engagements')
+    .innerJoin('chefs', 'chefs.id', 'engagements.chefId')
+    .where('customerId', '=', userId)
+    .orderBy('engagements.createdAt');
+  const events = db.selectFrom('statusEvents').where(IS_OF_ENGAGEMENT).orderBy('sequence');
+
+  return exportRows(engagements, EXPORTED_COLUMNS, {
+    chef: exportObject({
+      id: sql.ref('chefId'),
+      displayName: sql.ref('displayName'),
+      portraitPhotoId: sql.ref('portraitPhotoId'),
+    }),
+    dietary: exportObject({
+      note: sql.ref('dietaryNote'),
+      allergens: sql.ref('allergens'),
+      allergies: sql.ref('allergies'),
+      confirmedAt: sql.ref('allergiesConfirmedAt'),
+    }),
+    timeline: exportRows(events, ['sequence', 'status', 'actor', 'reason', 'at']),
+    order: exportOrder(db),
+    booking: exportBooking(db),
+    ...exportMoneyFields(db),
+  });
 }

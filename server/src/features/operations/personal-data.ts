@@ -1,7 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
+import { exportObject, exportRows } from '../accounts';
 import { selectOwnChefId } from '../chefs';
 import { deletePhotos } from '../photos';
 
@@ -62,20 +62,14 @@ export async function eraseOperationsData(tx: Transaction, userId: string): Prom
 }
 
 export function exportOperationsData(db: Database, userId: string): RawBuilder<unknown> {
-  const problemReports = db
-    .selectFrom('problemReports')
-    .select(['engagementId', 'category', 'text', 'photoIds', 'outcome', 'createdAt'])
-    .where('reporterId', '=', userId)
-    .orderBy('createdAt');
-  const reviewReports = db
-    .selectFrom('reviewReports')
-    .select(['reviewId', 'reason', 'createdAt'])
-    .where('reporterId', '=', userId)
-    .orderBy('createdAt');
-  return jsonObjectFrom(
-    db.selectNoFrom([
-      jsonArrayFrom(problemReports).as('problemReports'),
-      jsonArrayFrom(reviewReports).as('reviewReports'),
-    ]),
-  );
+  return exportObject({
+    problemReports: exportRows(
+      db.selectFrom('problemReports').where('reporterId', '=', userId).orderBy('createdAt'),
+      ['engagementId', 'category', 'text', 'photoIds', 'outcome', 'createdAt'],
+    ),
+    reviewReports: exportRows(
+      db.selectFrom('reviewReports').where('reporterId', '=', userId).orderBy('createdAt'),
+      ['reviewId', 'reason', 'createdAt'],
+    ),
+  });
 }
