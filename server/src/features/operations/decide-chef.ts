@@ -7,7 +7,7 @@ import { lockEngagement } from '../engagements';
 import { notifyUser } from '../notifications';
 import { logAction } from './action-log';
 import { listActiveEngagementIds } from './active-engagements';
-import { assertNotOwnKitchen } from './chef-access';
+import { lockChefForOperator } from './conflict-of-interest';
 import { applyLoggedMove } from './move-engagement';
 
 /** Customers see this in place of the reason for the suspension, which is the chef's own business. */
@@ -92,7 +92,7 @@ export async function decideChef(
   input: ChefDecisionInput,
 ): Promise<void> {
   const { decision, reason } = input;
-  await assertNotOwnKitchen(tx, operator, chefId);
+  await lockChefForOperator(tx, chefId, operator);
   const chef = await applyDecision(tx, chefId, input);
   await logAction(tx, operator, { kind: decision, chefId, reason });
   if (decision === 'suspend') await cancelActiveEngagements(tx, operator, chefId);

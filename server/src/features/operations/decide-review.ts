@@ -5,7 +5,7 @@ import type { Viewer } from '../../platform/viewer';
 import { notifyParty } from '../engagements';
 import { hideReview, lockCustomerReview } from '../reviews';
 import { logEngagementAction } from './action-log';
-import { getEngagementForOperator } from './engagement-access';
+import { getEngagementForOperator } from './conflict-of-interest';
 
 /** Hides or keeps a review. Either decision closes its open reports. */
 export async function decideReview(
@@ -16,7 +16,7 @@ export async function decideReview(
 ): Promise<void> {
   const review = await lockCustomerReview(tx, reviewId);
   if (review.hiddenAt) throw new ConflictError('review_hidden', 'This review is already hidden.');
-  const engagement = await getEngagementForOperator(tx.db, review.engagementId, operator);
+  const engagement = await getEngagementForOperator(tx, review.engagementId, operator);
 
   await tx.db
     .updateTable('reviewReports')

@@ -4,7 +4,7 @@ import type { Database } from '../../platform/database/connection';
 import type { Viewer } from '../../platform/viewer';
 import { viewEngagementAs } from '../engagements';
 import { findSettlement } from '../payments';
-import { getEngagementForOperator } from './engagement-access';
+import { getEngagementForOperator } from './conflict-of-interest';
 import { listProblemReports } from './list-problem-reports';
 import { getRefundBasis } from './get-refund-basis';
 
@@ -48,7 +48,7 @@ export async function getEngagementCase(
   engagementId: string,
 ): Promise<EngagementCase> {
   const { db } = context;
-  const { customerId } = await getEngagementForOperator(db, engagementId, operator);
+  const { customerId } = await getEngagementForOperator(context, engagementId, operator);
 
   const [engagement, customer, problems, refundBasis, listedMealIds, settlementFailure] =
     await Promise.all([

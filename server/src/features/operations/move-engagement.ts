@@ -8,7 +8,7 @@ import { listVisits } from '../bookings';
 import type { EngagementRecord } from '../engagements';
 import { applyMove, skipVisits } from '../lifecycle';
 import { logEngagementAction } from './action-log';
-import { lockEngagementForOperator } from './engagement-access';
+import { lockEngagementForOperator } from './conflict-of-interest';
 
 /** The caller holds the engagement's lock. */
 export async function applyLoggedMove(

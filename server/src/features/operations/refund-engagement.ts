@@ -14,7 +14,7 @@ import { ConflictError, InvalidFieldError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
 import { refundCaptured } from '../lifecycle';
 import { logEngagementAction } from './action-log';
-import { lockEngagementForOperator } from './engagement-access';
+import { lockEngagementForOperator } from './conflict-of-interest';
 import { getRefundBasis } from './get-refund-basis';
 
 interface SavedRefund {

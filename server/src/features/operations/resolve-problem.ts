@@ -4,7 +4,7 @@ import { ConflictError, NotFoundError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
 import { notifyParty, publishChange } from '../engagements';
 import { logEngagementAction } from './action-log';
-import { getEngagementForOperator } from './engagement-access';
+import { getEngagementForOperator } from './conflict-of-interest';
 
 /** The reporter sees `reason` as the outcome. */
 export async function resolveProblem(
@@ -22,7 +22,7 @@ export async function resolveProblem(
   if (report.resolvedAt) {
     throw new ConflictError('already_resolved', 'This report has already been resolved.');
   }
-  const engagement = await getEngagementForOperator(tx.db, report.engagementId, operator);
+  const engagement = await getEngagementForOperator(tx, report.engagementId, operator);
 
   await tx.db
     .updateTable('problemReports')

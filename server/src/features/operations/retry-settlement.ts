@@ -3,7 +3,7 @@ import type { Transaction } from '../../platform/database/transaction';
 import type { Viewer } from '../../platform/viewer';
 import { requestSettlement } from '../lifecycle';
 import { logEngagementAction } from './action-log';
-import { lockEngagementForOperator } from './engagement-access';
+import { lockEngagementForOperator } from './conflict-of-interest';
 
 /** Runs a failed refund or capture now instead of at its next scheduled retry. */
 export async function retrySettlement(

@@ -6,7 +6,7 @@ import type { Viewer } from '../../platform/viewer';
 import { notifyParty } from '../engagements';
 import { takeMealOffSale } from '../menus';
 import { logEngagementAction } from './action-log';
-import { getEngagementForOperator } from './engagement-access';
+import { getEngagementForOperator } from './conflict-of-interest';
 
 /** Takes one of an order's meals off sale until its chef declares its allergens again. */
 export async function withdrawMeal(
@@ -15,7 +15,7 @@ export async function withdrawMeal(
   engagementId: string,
   { mealId, reason }: MealWithdrawal,
 ): Promise<void> {
-  const engagement = await getEngagementForOperator(tx.db, engagementId, operator);
+  const engagement = await getEngagementForOperator(tx, engagementId, operator);
   const line = await tx.db
     .selectFrom('orderLines')
     .select('name')
