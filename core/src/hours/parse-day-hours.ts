@@ -6,7 +6,7 @@ const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const CLOSED_PATTERN = /^(closed?|off|day off|none|[-–—]?)$/;
 const ALL_DAY_PATTERN = /^(open )?(all day|24 ?(h|hrs?|hours?)|24\/7)$/;
 const PERIOD_SEPARATOR = /[,;&+/]|\band\b/;
-const RANGE_SEPARATOR = /[-–—−~]+|\b(?:to|until|till?)\b/;
+const RANGE_SEPARATOR = /[\p{Pd}−~]+|\b(?:to|until|till?)\b/u;
 /** Captures the hour, the minute and the meridiem of "5", "530", "17:00", "17h30" or "5:30 p.m.". */
 const TIME_PATTERN = /^(\d{1,2})(?:[:.h]?([0-5]\d)|h)? ?(?:([ap])\.? ?(?:m\.?)?)?$/;
 
@@ -56,6 +56,13 @@ function isAmbiguousPeriod(text: string, start: TypedTime, end: TypedTime): bool
   return start.notation === 'ambiguous' && end.notation === 'ambiguous' && !isLateMorning;
 }
 
+/** "17-9" more likely ends at 9 PM than the next morning, whereas "22-6" is a plausible night. */
+function isAmbiguousEnd(start: TypedTime, end: TypedTime): boolean {
+  const { startMinute, endMinute } = resolvePeriod(start, end);
+  const isLongNight = endMinute > MINUTES_PER_DAY && endMinute - startMinute > HALF_DAY_MINUTES;
+  return end.notation === 'ambiguous' && isLongNight;
+}
+
 function parsePeriod(text: string): ParseResult<DayPeriod> {
   const [startText, endText, ...extraTexts] = text.split(RANGE_SEPARATOR);
   if (!startText || !endText || extraTexts.length > 0) {
@@ -69,6 +76,7 @@ function parsePeriod(text: string): ParseResult<DayPeriod> {
     return { error: `"${invalidText}" isn't a time. Try 5:30pm or 17:30.` };
   }
   if (isAmbiguousPeriod(text, start, end)) return { error: `Add am or pm to "${text}".` };
+  if (isAmbiguousEnd(start, end)) return { error: `Add am or pm to "${endText.trim()}".` };
   return { value: resolvePeriod(start, end) };
 }
 
