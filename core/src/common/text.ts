@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+/** Word processors paste a soft line break as a vertical tab. Dropping it would join two words. */
+const LINE_BREAKS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
+
 /** Control characters other than tab and line feed, and unpaired surrogates. PostgreSQL rejects some of them. */
 const UNSTORABLE_CHARACTERS = /[^\P{Cc}\t\n]|\p{Cs}/gu;
 
@@ -8,7 +11,7 @@ const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u202A-\u202E\u2060\uFEFF]/g;
 
 function normalizeMultilineText(text: string): string {
   return text
-    .replace(/\r\n?/g, '\n')
+    .replace(LINE_BREAKS, '\n')
     .replace(UNSTORABLE_CHARACTERS, '')
     .replace(INVISIBLE_CHARACTERS, '')
     .normalize('NFC')

@@ -46,6 +46,25 @@ describe('profile', () => {
     });
   });
 
+  test.for(['\r\n', '\v', '\f', '\u0085'])(
+    'the line break %j keeps two allergies apart',
+    async (lineBreak, { server }) => {
+      const user = await createUser(server);
+
+      const profile = await user.patch('/api/me', { allergies: `pea${lineBreak}nut` });
+
+      expect(profile.allergies).toBe('pea\nnut');
+    },
+  );
+
+  test('a pasted phone number loses its direction marks', async ({ server }) => {
+    const user = await createUser(server);
+
+    const profile = await user.patch('/api/me', { phone: '\u2066+1 312\u2069 555 0142' });
+
+    expect(profile.phone).toBe('+13125550142');
+  });
+
   test.for([{}, { name: 'Pat' }])(
     'the change %j keeps the omitted fields',
     async (changes, { server }) => {

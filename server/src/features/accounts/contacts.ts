@@ -12,7 +12,7 @@ export function isEmailContact(contact: string): boolean {
 /** Returns E.164. A number without a country code belongs to the first of `countries`. */
 export function parsePhoneNumber(text: string, countries: string[], fieldName: string): string {
   const defaultCountry = countries.find((country) => isSupportedCountry(country));
-  const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry });
+  const phoneNumber = parsePhoneNumberFromString(normalizeIdentifier(text), { defaultCountry });
   if (phoneNumber?.isValid()) return phoneNumber.number;
   throw new InvalidFieldError(fieldName, 'Enter a full phone number, with its area code.');
 }
