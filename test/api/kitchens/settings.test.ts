@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@chef-hire/core/common/durations';
 import { expect } from 'vitest';
-import { test } from '../../support/api-test';
+import { startPeerServer, test } from '../../support/api-test';
 import { createParties, placeOrder } from '../../support/engagements';
 import { ALWAYS_OPEN, createCourier, createKitchen } from '../../support/kitchens';
+import { signInAs } from '../../support/users';
 
 const PRIVATE_DETAILS_PATTERN = /Armitage|"60614"|41\.9183|87\.6415|TEST-1/;
 const FRIDAY_NIGHT = [{ weekday: 5, startMinute: 18 * 60, endMinute: 26 * 60 }];
@@ -136,6 +137,21 @@ test("a courier's pasted e-mail address loses its invisible characters", async (
   const { chef } = await createKitchen(server);
   const invitation = { name: 'Sam', contact: '\u200eSam＠test.example' };
   expect((await chef.post('/api/kitchen/couriers', invitation)).contact).toBe('sam@test.example');
+});
+
+test("a courier's number in a country that is not served is refused", async ({ server }) => {
+  const { chef } = await createKitchen(server);
+  const invitation = { name: 'Sam', contact: '416 555 0142' };
+  const { body } = await chef.send('POST', '/api/kitchen/couriers', invitation);
+  expect(body.fields.contact).toContain("We can't text this number.");
+});
+
+test("a courier's number is refused in a deployment without SMS", async ({ server }) => {
+  const kitchen = await createKitchen(server);
+  const chef = await signInAs(await startPeerServer(server, { sms: null }), kitchen.chef.id);
+  const invitation = { name: 'Sam', contact: '312 555 0143' };
+  const { body } = await chef.send('POST', '/api/kitchen/couriers', invitation);
+  expect(body.fields.contact).toContain("We can't text this number.");
 });
 
 test('an applicant cannot invite couriers', async ({ server }) => {

@@ -2,14 +2,17 @@ import type { Context } from '../../platform/context';
 import type { Mail } from '../../ports/mail-sender';
 import { isEmailContact, isPhoneNumberInCountries } from './contacts';
 
-/** Sends an e-mail, or an SMS if `to` is a phone number in a served country. Call it from a job. */
-export async function sendToContact(
-  { mail, sms, settings }: Context,
-  { to, subject, text }: Mail,
-): Promise<void> {
+/** False for a phone number when the deployment has no SMS or does not serve its country. */
+export function canReachContact({ sms, settings }: Context, contact: string): boolean {
+  if (isEmailContact(contact)) return true;
+  return sms !== null && isPhoneNumberInCountries(contact, settings.countries);
+}
+
+/** Sends an e-mail, or an SMS if `to` is a phone number that can be reached. Call it from a job. */
+export async function sendToContact(context: Context, { to, subject, text }: Mail): Promise<void> {
   if (isEmailContact(to)) {
-    await mail.sendMail({ to, subject, text });
-  } else if (isPhoneNumberInCountries(to, settings.countries)) {
-    await sms?.sendSms({ to, text: `${subject}\n${text}` });
+    await context.mail.sendMail({ to, subject, text });
+  } else if (canReachContact(context, to)) {
+    await context.sms?.sendSms({ to, text: `${subject}\n${text}` });
   }
 }

@@ -8,7 +8,7 @@ import { getViewer } from '../../platform/http/access';
 import type { Api } from '../../platform/http/api';
 import type { RateLimit } from '../../platform/rate-limiter';
 import { getOwnChef } from './chef-rows';
-import { inviteCourier, listCouriers, removeCourier } from './manage-couriers';
+import { inviteCourier, listCouriers, parseCourierContact, removeCourier } from './manage-couriers';
 
 const tags = ['Chefs'];
 
@@ -50,8 +50,10 @@ export function registerCourierRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       const viewer = getViewer(request);
+      const { name, contact } = request.body;
+      const authId = parseCourierContact(context, contact);
       await context.rateLimiter.consumeQuota(INVITATION_LIMIT, viewer.userId);
-      return runTransaction(context, (tx) => inviteCourier(tx, viewer, request.body));
+      return runTransaction(context, (tx) => inviteCourier(tx, viewer, { name, authId }));
     },
   );
 

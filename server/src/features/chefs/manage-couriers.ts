@@ -1,9 +1,10 @@
-import type { Courier, CourierInvitation } from '@chef-hire/core/chefs/couriers';
+import type { Courier } from '@chef-hire/core/chefs/couriers';
+import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../platform/errors';
 import type { Viewer } from '../../platform/viewer';
-import { parseContact } from '../accounts';
+import { canReachContact, parseContact } from '../accounts';
 import { lockOwnChef } from './chef-rows';
 import { SEND_COURIER_INVITATION_JOB } from './send-courier-invitation';
 
@@ -28,18 +29,27 @@ async function publishRoleChange(tx: Transaction, authId: string): Promise<void>
   if (user) tx.publishEvent([user.id], { type: 'account' });
 }
 
+/** Refuses a contact that could receive neither the invitation nor a sign-in code. */
+export function parseCourierContact(context: Context, text: string): string {
+  const authId = parseContact(text, context.settings.countries);
+  if (canReachContact(context, authId)) return authId;
+  throw new InvalidFieldError(
+    'contact',
+    "We can't text this number. Use their e-mail address instead.",
+  );
+}
+
 /** Inviting a contact again only updates the name. */
 export async function inviteCourier(
   tx: Transaction,
   viewer: Viewer,
-  { name, contact }: CourierInvitation,
+  { name, authId }: { name: string; authId: string },
 ): Promise<Courier> {
   const chef = await lockOwnChef(tx, viewer.userId);
   if (!chef.active) {
     throw new ConflictError('kitchen_inactive', 'Only an admitted kitchen can invite couriers.');
   }
 
-  const authId = parseContact(contact, tx.settings.countries);
   if (authId === viewer.authId) {
     throw new InvalidFieldError('contact', 'That is you. You can deliver without an invitation.');
   }
