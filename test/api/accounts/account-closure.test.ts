@@ -5,6 +5,7 @@ import { describe, expect } from 'vitest';
 import { startIsolatedServer, test } from '../../support/api-test';
 import {
   createParties,
+  makeMoves,
   placeBooking,
   placeDeliveredOrder,
   saveOrderDraft,
@@ -14,6 +15,7 @@ import { createCourier, KITCHEN_ADDRESS } from '../../support/kitchens';
 import { openSocket } from '../../support/socket-client';
 import type { TestServer } from '../../support/test-server';
 import { createUser, HOME_ADDRESS, signInAs } from '../../support/users';
+import { createConfirmedBooking, FIRST_START_AT, THREE_WEEKS } from '../bookings/booking-fixtures';
 import { uploadPhoto } from '../photos/photo-fixtures';
 import { dumpDatabase } from './dump-database';
 import { requestCode, signInWithCode } from './sign-in-steps';
@@ -139,6 +141,19 @@ describe('erasure', () => {
 
     const values = [MARKER, chef.contact, KITCHEN_ADDRESS.line1, '-87.64', idPhoto.id, selfie.id];
     expect(await findRows(server, values)).toEqual([]);
+  });
+
+  test("a chef's deletion erases their reasons for skipping and declining", async ({ server }) => {
+    const { chef, booking } = await createConfirmedBooking(server, THREE_WEEKS);
+    const reason = 'I am in hospital.';
+    server.clock.setTime(FIRST_START_AT);
+    await makeMoves(server, chef, booking.id, ['set_out']);
+    await chef.post(`/api/bookings/${booking.id}/skips`, { weekNumbers: [1], reason });
+    await chef.post(`/api/engagements/${booking.id}/moves`, { action: 'decline', reason });
+
+    await chef.delete('/api/me');
+
+    expect(await findRows(server, [reason])).toEqual([]);
   });
 
   test("a chef's deletion closes the kitchen", async ({ server }) => {

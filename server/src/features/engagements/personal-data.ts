@@ -2,9 +2,9 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../platform/database/connection';
 import type { Transaction } from '../../platform/database/transaction';
 import { exportObject, exportRow, exportRows } from '../accounts';
+import { matchParty } from './filters';
 
-/** Erases the snapshots and free text on a customer's engagements. Amounts and statuses stay. */
-export async function eraseEngagementData({ db }: Transaction, userId: string): Promise<void> {
+async function eraseCustomerData({ db }: Transaction, userId: string): Promise<void> {
   const engagementIds = db.selectFrom('engagements').select('id').where('customerId', '=', userId);
   await db
     .updateTable('engagements')
@@ -28,6 +28,31 @@ export async function eraseEngagementData({ db }: Transaction, userId: string): 
     .set({ reason: '' })
     .where('engagementId', 'in', engagementIds)
     .execute();
+}
+
+/** What a chef typed when declining or skipping, which can hold a contact or an illness. */
+async function eraseChefReasons({ db }: Transaction, userId: string): Promise<void> {
+  const engagementIds = db.selectFrom('engagements').select('id').where(matchParty(userId, 'chef'));
+  await db
+    .updateTable('statusEvents')
+    .set({ reason: '' })
+    .where('engagementId', 'in', engagementIds)
+    .where('reason', '<>', '')
+    // Skipping a visit that is under way returns the series to confirmed, with the skip's reason.
+    .where((builder) => builder.or({ actor: 'chef', status: 'confirmed' }))
+    .execute();
+  await db
+    .updateTable('refunds')
+    .set({ reason: sql`split_part(reason, ': ', 1)` })
+    .where('engagementId', 'in', engagementIds)
+    .where('reason', 'like', 'Skipped %: %')
+    .execute();
+}
+
+/** Erases the user's snapshots and free text on engagements. Amounts and statuses stay. */
+export async function eraseEngagementData(tx: Transaction, userId: string): Promise<void> {
+  await eraseCustomerData(tx, userId);
+  await eraseChefReasons(tx, userId);
 }
 
 const EXPORTED_COLUMNS = [
