@@ -8,6 +8,7 @@ import * as z from 'zod';
 import type { Context } from '../../platform/context';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../platform/database/pagination';
 import { IS_WAITING_CHEF } from '../chefs';
+import { IS_ACTIVE_ENGAGEMENT } from '../engagements';
 
 /** Counted from an order's ETA, or from a visit's planned end. */
 const OVERDUE_AFTER_MS = 2 * HOUR_MS;
@@ -40,12 +41,12 @@ function selectQueue(now: Date): AliasedRawBuilder<QueueRow, 'queue'> {
     union all
     select 3, 'overdue', id, id, description, eta_at
     from engagements, lateral (select eta_at from orders where engagement_id = id limit 1) as active_order
-    where kind = 'order' and paid_at is not null and ended_at is null and eta_at <= ${overdueCutoff}
+    where kind = 'order' and ${IS_ACTIVE_ENGAGEMENT} and eta_at <= ${overdueCutoff}
 
     union all
     select 3, 'overdue', engagements.id, engagements.id, description, min(end_at)
     from visits join engagements on engagements.id = engagement_id
-    where visits.status = 'planned' and end_at <= ${overdueCutoff} and paid_at is not null and ended_at is null
+    where visits.status = 'planned' and end_at <= ${overdueCutoff} and ${IS_ACTIVE_ENGAGEMENT}
     group by engagements.id
 
     union all
