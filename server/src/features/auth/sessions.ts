@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
-import DataLoader from 'dataloader';
-import { sql, type Nullable } from 'kysely';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
+import { batchLookup } from '../../platform/database/batch-lookup';
 import type { Database } from '../../platform/database/connection';
-import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import type { Placeholders } from '../../platform/database/precompile-query';
 import type { Authenticator } from '../../platform/http/access';
 import type { Viewer } from '../../platform/viewer';
 
@@ -29,48 +29,30 @@ export async function createSession(db: Database, userId: string, now: Date): Pr
   return token;
 }
 
-type SessionRow = Nullable<Omit<Viewer, 'isOperator'>>;
+const lookUpLiveSession = batchLookup({
+  keyTypes: { tokenHashHex: 'text', now: 'timestamptz' },
+  selectRow: (db, { tokenHashHex, now }: Placeholders<{ tokenHashHex: string; now: Date }>) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['sessions.id', 'expiresAt', 'userId', 'authId'])
+      .where('tokenHash', '=', sql<Buffer>`decode(${tokenHashHex}, 'hex')`)
+      .where('expiresAt', '>', now),
+});
 
-/**
- * Returns one row for each hash, in order. Its columns are null unless the session is live.
- * The limit keeps the planner from choosing a hash join, which would read the whole table.
- */
-const selectSessions = precompileQuery(
-  (_db, { tokenHashes, now }: Placeholders<{ tokenHashes: Buffer[]; now: Date }>) =>
-    sql<SessionRow>`
-      select session.*
-      from unnest((select ${tokenHashes}::bytea[])) with ordinality as tokens (hash, position)
-      left join lateral (
-        select sessions.id as session_id, expires_at as session_expires_at, user_id, auth_id
-        from sessions join users on users.id = user_id
-        where token_hash = hash and expires_at > ${now}
-        limit 1
-      ) as session on true
-      order by position
-    `,
-);
-
-/** Tokens that arrive in the same turn of the event loop share one query. Nothing is cached. */
 export function createAuthenticator({ db, clock, settings }: Context): Authenticator {
-  async function findViewers(tokens: readonly string[]): Promise<(Viewer | null)[]> {
-    const sessions = await selectSessions(db, {
-      tokenHashes: tokens.map(hashToken),
-      now: clock.now(),
-    });
-    return sessions.map(({ userId, authId, sessionId, sessionExpiresAt }) => {
-      if (!userId || !authId || !sessionId || !sessionExpiresAt) return null;
-      return {
-        userId,
-        authId,
-        isOperator: settings.operatorEmails.includes(authId),
-        sessionId,
-        sessionExpiresAt,
-      };
-    });
-  }
-
-  const loader = new DataLoader(findViewers, { cache: false, batchScheduleFn: setImmediate });
-  return (token) => loader.load(token);
+  return async (token) => {
+    const tokenHashHex = hashToken(token).toString('hex');
+    const session = await lookUpLiveSession(db, { tokenHashHex, now: clock.now() });
+    if (!session?.authId) return null;
+    return {
+      userId: session.userId,
+      authId: session.authId,
+      isOperator: settings.operatorEmails.includes(session.authId),
+      sessionId: session.id,
+      sessionExpiresAt: new Date(session.expiresAt),
+    };
+  };
 }
 
 /** The session's push token is deleted with it, by its foreign key. */

@@ -1,9 +1,9 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import type { Role } from '@chef-hire/core/engagements/statuses';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context';
+import { batchLookup } from '../../platform/database/batch-lookup';
 import type { Database } from '../../platform/database/connection';
-import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import type { Placeholders } from '../../platform/database/precompile-query';
 import { reviveDates } from '../../platform/database/revive-dates';
 import type { Viewer } from '../../platform/viewer';
 import { selectEngagementDetails, type EngagementDetailRow } from './detail-query';
@@ -14,22 +14,19 @@ import {
 } from './engagement-record';
 import { presentEngagement } from './present-engagement';
 
-const selectDetailsById = precompileQuery(
-  (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
-    db.selectNoFrom(
-      jsonObjectFrom(selectEngagementDetails(db).where('engagements.id', '=', engagementId)).as(
-        'details',
-      ),
-    ),
-);
+const lookUpDetails = batchLookup({
+  keyTypes: { engagementId: 'uuid' },
+  selectRow: (db, { engagementId }: Placeholders<{ engagementId: string }>) =>
+    selectEngagementDetails(db).where('engagements.id', '=', engagementId),
+});
 
 async function getEngagementDetails(
   db: Database,
   engagementId: string,
 ): Promise<EngagementDetailRow> {
-  const [row] = await selectDetailsById(db, { engagementId });
-  if (!row?.details) throw createEngagementNotFoundError();
-  return reviveDates<EngagementDetailRow>(row.details, ENGAGEMENT_DATE_KEYS);
+  const row = await lookUpDetails(db, { engagementId });
+  if (!row) throw createEngagementNotFoundError();
+  return reviveDates<EngagementDetailRow>(row, ENGAGEMENT_DATE_KEYS);
 }
 
 export async function viewEngagement(

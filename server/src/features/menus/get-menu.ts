@@ -12,8 +12,9 @@ import type {
   MenuMeal,
 } from '@chef-hire/core/menus/menu';
 import { sql } from 'kysely';
+import { batchLookup } from '../../platform/database/batch-lookup';
 import type { Database } from '../../platform/database/connection';
-import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import { reviveDates } from '../../platform/database/revive-dates';
 import { NotFoundError } from '../../platform/errors';
 
 interface MenuRow extends KitchenSchedule {
@@ -27,8 +28,10 @@ interface MenuRow extends KitchenSchedule {
  * Reads the whole menu in one round trip. The service date depends on the chef's hours, which this
  * same query reads, so it returns the reservations of every date from `firstDate` on.
  */
-const selectMenu = precompileQuery(
-  (_db, { chefId, firstDate }: Placeholders<{ chefId: string; firstDate: string }>) => sql<MenuRow>`
+const lookUpMenu = batchLookup<{ chefId: string; firstDate: string }, MenuRow>({
+  keyTypes: { chefId: 'uuid', firstDate: 'date' },
+  isCamelCased: true,
+  selectRow: (_db, { chefId, firstDate }) => sql<MenuRow>`
     select active, time_zone as "timeZone", opening_hours as "openingHours",
       days_off as "daysOff", paused_until as "pausedUntil",
       to_json(array(
@@ -55,16 +58,15 @@ const selectMenu = precompileQuery(
       )) as reservations
     from chefs where id = ${chefId}
   `,
-);
+});
 
 async function findMenuRow(
   db: Database,
   chefId: string,
   firstDate: string,
-): Promise<MenuRow | undefined> {
-  // The query names its own keys, because CamelCasePlugin would copy every meal in order to rename them.
-  const [row] = await selectMenu(db.withoutPlugins(), { chefId, firstDate });
-  return row;
+): Promise<MenuRow | null> {
+  const row = await lookUpMenu(db, { chefId, firstDate });
+  return row && reviveDates<MenuRow>(row, { pausedUntil: true });
 }
 
 /** A closed kitchen shows the portions of the day on which it next opens. */

@@ -2,7 +2,8 @@ import type { AppName } from '@chef-hire/core/notifications/schemas';
 import type { NotNull } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context';
-import { precompileQuery, type Placeholders } from '../../platform/database/precompile-query';
+import { batchLookup } from '../../platform/database/batch-lookup';
+import type { Placeholders } from '../../platform/database/precompile-query';
 
 export interface Recipient {
   /** An e-mail address or a phone number. */
@@ -10,8 +11,12 @@ export interface Recipient {
   pushTokens: { id: string; token: string }[];
 }
 
-const selectRecipient = precompileQuery(
-  (db, { userId, app, now }: Placeholders<{ userId: string; app: AppName; now: Date }>) =>
+const lookUpRecipient = batchLookup({
+  keyTypes: { userId: 'uuid', app: 'app_name', now: 'timestamptz' },
+  selectRow: (
+    db,
+    { userId, app, now }: Placeholders<{ userId: string; app: AppName; now: Date }>,
+  ) =>
     db
       .selectFrom('users')
       .select([
@@ -29,13 +34,12 @@ const selectRecipient = precompileQuery(
       .where('id', '=', userId)
       .where('authId', 'is not', null)
       .$narrowType<{ contact: NotNull }>(),
-);
+});
 
 /** Finds nothing for a deleted account. */
-export async function findRecipient(
+export function findRecipient(
   { db, clock }: Context,
   { userId, app }: { userId: string; app: AppName },
-): Promise<Recipient | undefined> {
-  const [recipient] = await selectRecipient(db, { userId, app, now: clock.now() });
-  return recipient;
+): Promise<Recipient | null> {
+  return lookUpRecipient(db, { userId, app, now: clock.now() });
 }
