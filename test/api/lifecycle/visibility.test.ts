@@ -9,7 +9,7 @@ import {
   saveOrderDraft,
 } from '../../support/engagements';
 import { createCourier, KITCHEN_ADDRESS } from '../../support/kitchens';
-import { HOME_ADDRESS } from '../../support/users';
+import { createOperator, HOME_ADDRESS } from '../../support/users';
 
 test('a chef cannot see a draft', async ({ server }) => {
   const parties = await createParties(server);
@@ -129,3 +129,22 @@ test.for([
     );
   },
 );
+
+test("a draft in the operators' log does not stop the deletion of other drafts", async ({
+  server,
+}) => {
+  const parties = await createParties(server);
+  const loggedDraft = await saveOrderDraft(parties);
+  const otherDraft = await saveOrderDraft(parties);
+  const operator = await createOperator(server);
+  await operator.post(`/api/operator/engagements/${loggedDraft.id}/settlement-retries`, {
+    reason: 'The gateway is back.',
+  });
+  await server.waitForJobs();
+
+  server.clock.advanceBy(8 * DAY_MS);
+  await server.runSweeps();
+
+  const { status } = await parties.customer.send('GET', `/api/engagements/${otherDraft.id}`);
+  expect(status).toBe(404);
+});

@@ -152,6 +152,9 @@ export async function deleteExpiredDrafts({ db, clock }: Context): Promise<void>
       .where(
         sql<boolean>`not exists (select from settlements where engagement_id = engagements.id)`,
       )
+      .where(
+        sql<boolean>`not exists (select from operator_actions where engagement_id = engagements.id)`,
+      )
       .execute();
   });
 }
