@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS } from '@chef-hire/core/common/durations';
+import { listTimelineSteps } from '@chef-hire/core/tracking/timeline-steps';
 import { describe, expect } from 'vitest';
 import { test } from '../../support/api-test';
 import { makeMoves, placeBooking, sendMove } from '../../support/engagements';
@@ -140,6 +141,19 @@ describe('skipping', () => {
       visits: ['skipped', 'planned', 'planned'],
       keptAmount: 2 * VISIT_PRICE,
     });
+  });
+
+  test('the timeline calls a visit that was skipped while under way skipped', async ({
+    server,
+  }) => {
+    const { customer, chef, booking } = await createConfirmedBooking(server, THREE_WEEKS);
+    server.clock.setTime(FIRST_START_AT);
+    await makeMoves(server, chef, booking.id, ['set_out', 'start_visit']);
+
+    await sendSkip(chef, booking.id, [1]);
+
+    const steps = listTimelineSteps(await customer.get(`/api/engagements/${booking.id}`));
+    expect(steps.find(({ state }) => state === 'current')?.label).toBe('Visit skipped');
   });
 
   test('the customer is told which visit the chef skipped', async ({ server }) => {

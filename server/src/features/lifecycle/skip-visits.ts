@@ -89,8 +89,8 @@ export async function skipVisits(
   if (wasUnderWay) {
     engagement = await applyMove(tx, engagement, {
       action: 'abort_visit',
+      // The timeline tells a skipped visit from a finished one by this actor.
       actor: 'system',
-      onBehalfOf: access.role,
       reason: reason || 'The visit was skipped.',
     });
   }
