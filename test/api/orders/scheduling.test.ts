@@ -226,6 +226,18 @@ describe('the cook list', () => {
     ]);
   });
 
+  test('a renamed meal is listed under each name that was ordered', async ({ server }) => {
+    const parties = await createParties(server);
+    const lines = [{ mealId: parties.kitchen.main.id, quantity: 1 }];
+    await placeOrder(parties, { lines });
+    await updateMeal(server, parties.kitchen.main.id, { name: 'Vegan mapo tofu' });
+    await placeOrder(parties, { lines });
+
+    const { days } = await parties.chef.get(COOK_LIST_PATH);
+
+    expect(days[0].meals.map(({ name }) => name).sort()).toEqual(['Mapo tofu', 'Vegan mapo tofu']);
+  });
+
   test('a line has its note, the allergies and the time at which it must leave', async ({
     server,
   }) => {

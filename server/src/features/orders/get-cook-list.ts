@@ -44,9 +44,10 @@ async function listUncookedLines(db: Database, chefId: string): Promise<Uncooked
   return rows.map((row) => ({ ...row, readyAt: row.readyAt.toISOString() }));
 }
 
+/** A renamed meal may be another dish, so it has a total under each name that was ordered. */
 function sumLinesByMeal(lines: UncookedLine[]): CookListMeal[] {
-  return groupItems(lines, (line) => line.mealId).map(([mealId, mealLines]) => ({
-    mealId,
+  return groupItems(lines, ({ mealId, name }) => mealId + name).map(([, mealLines]) => ({
+    mealId: mealLines[0].mealId,
     name: mealLines[0].name,
     quantity: countPortions(mealLines),
     lines: mealLines,
