@@ -21,6 +21,18 @@ create table orders (
 );
 create index on orders (courier_id) where courier_id is not null;
 
+-- A position is its courier's. The trigger also fires when the foreign key unassigns a removed courier.
+create function erase_courier_position() returns trigger
+language plpgsql as $$
+begin
+  new.courier_lat := null;
+  new.courier_lng := null;
+  return new;
+end
+$$;
+create trigger erase_courier_position before update of courier_id on orders
+  for each row execute function erase_courier_position();
+
 -- Snapshots. meal_id has no foreign key because a meal can be deleted.
 create table order_lines (
   id uuid primary key default gen_random_uuid(),

@@ -181,6 +181,15 @@ describe("the courier's position", () => {
       );
   });
 
+  test('it is erased when the courier is removed from the kitchen', async ({ server }) => {
+    const { id, chef, courier, getOrder } = await createOrderWithCourier(server, PICK_UP_ACTIONS);
+    await courier.put(`/api/orders/${id}/position`, VISIBLE_POSITION);
+
+    await chef.delete(`/api/kitchen/couriers/${courier.courierId}`);
+
+    expect((await getOrder()).courierPosition).toBeNull();
+  });
+
   test('it sets the ETA', async ({ server }) => {
     const { id, chef, getMinutesToEta } = await createOrder(server, PICK_UP_ACTIONS);
 

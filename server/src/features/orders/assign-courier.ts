@@ -45,7 +45,7 @@ export async function assignCourier(
   const courierUserId = courierId && (await getCourierUserId(tx, engagement, courierId));
   await tx.db
     .updateTable('orders')
-    .set({ courierId, courierLat: null, courierLng: null })
+    .set({ courierId })
     .where('engagementId', '=', engagementId)
     .execute();
   publishChange(tx, engagement);
