@@ -160,6 +160,23 @@ describe('editing', () => {
     await customer.put(reviewPath, REVIEW);
     expect(await getPhotoStatus()).toBe(404);
   });
+
+  test('an edit keeps a removed photo that another review shows', async ({ server }) => {
+    const parties = await createParties(server);
+    const { customer } = parties;
+    const { id } = await uploadPhoto(customer);
+    const orders = [
+      await placeDeliveredOrder(server, parties),
+      await placeDeliveredOrder(server, parties),
+    ];
+    for (const order of orders) {
+      await customer.post(`/api/engagements/${order.id}/review`, { ...REVIEW, photoIds: [id] });
+    }
+
+    await customer.put(`/api/engagements/${orders[0].id}/review`, REVIEW);
+
+    expect((await server.anonymous.send('GET', `/api/photos/${id}/full`)).status).toBe(200);
+  });
 });
 
 describe("the chef's rating of a customer", () => {

@@ -26,7 +26,6 @@ export {
 } from './decide-application';
 export { runKitchenTransaction } from './edit-kitchen';
 export { eraseChefData, exportChefData } from './personal-data';
-export { releasePhotos } from './release-photos';
 export { selectOwnChefId } from './select-own-chef-id';
 export { IS_WAITING_CHEF } from './submit-application';
 

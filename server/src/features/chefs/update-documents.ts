@@ -1,9 +1,8 @@
 import type { KitchenDocuments } from '@chef-hire/core/chefs/kitchen-settings';
 import type { Transaction } from '../../platform/database/transaction';
-import { attachPhotos } from '../photos';
+import { attachPhotos, releasePhotos } from '../photos';
 import { updateChef, type Chef, type ChefChanges } from './chef-rows';
 import { computeIdentityPhotoExpiry } from './identity-photos';
-import { releasePhotos } from './release-photos';
 
 const PHOTO_FIELDS = ['idPhotoId', 'selfiePhotoId'] as const;
 
@@ -24,6 +23,6 @@ export async function updateDocuments(
   }
 
   const updatedChef = await updateChef(tx, chef.id, changes);
-  await releasePhotos(tx, chef.id, [chef.idPhotoId, chef.selfiePhotoId]);
+  await releasePhotos(tx, [chef.idPhotoId, chef.selfiePhotoId]);
   return updatedChef;
 }

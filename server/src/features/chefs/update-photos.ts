@@ -1,8 +1,7 @@
 import type { KitchenPhotos } from '@chef-hire/core/chefs/kitchen-settings';
 import type { Transaction } from '../../platform/database/transaction';
-import { attachPhotos } from '../photos';
+import { attachPhotos, releasePhotos } from '../photos';
 import { updateChef, type Chef } from './chef-rows';
-import { releasePhotos } from './release-photos';
 import { getEnqueueChanges } from './submit-application';
 
 /** Once a chef has been admitted, a new portrait clears the badge and queues a check. */
@@ -20,6 +19,6 @@ export async function updatePhotos(
     ...photos,
     ...(isCheckRequired && { ...getEnqueueChanges(chef, tx.now), verifiedAt: null }),
   });
-  await releasePhotos(tx, chef.id, [chef.portraitPhotoId, ...chef.photoIds]);
+  await releasePhotos(tx, [chef.portraitPhotoId, ...chef.photoIds]);
   return updatedChef;
 }

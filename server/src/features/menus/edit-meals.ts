@@ -7,9 +7,10 @@ import type { Selectable } from 'kysely';
 import type { Meals } from '../../platform/database/tables.gen';
 import type { Transaction } from '../../platform/database/transaction';
 import { ConflictError, InvalidFieldError, NotFoundError } from '../../platform/errors';
-import { releasePhotos, type Chef } from '../chefs';
-import { attachPhotos } from '../photos';
+import type { Chef } from '../chefs';
+import { attachPhotos, releasePhotos } from '../photos';
 import { computeNextSort, isOwnCategory } from './edit-categories';
+import { warnOfNewAllergens } from './warn-of-new-allergens';
 
 function getOwnMeal(tx: Transaction, chef: Chef, mealId: string): Promise<Selectable<Meals>> {
   return tx.db
@@ -83,12 +84,14 @@ export async function updateMeal(
 
   const sort =
     input.categoryId === meal.categoryId ? meal.sort : await getNextMealSort(tx, input.categoryId);
-  await tx.db
+  const updatedMeal = await tx.db
     .updateTable('meals')
     .set({ ...input, sort })
     .where('id', '=', mealId)
-    .execute();
-  await releasePhotos(tx, chef.id, [meal.photoId]);
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await warnOfNewAllergens(tx, chef, meal, updatedMeal);
+  await releasePhotos(tx, [meal.photoId]);
 }
 
 export async function setMealAvailability(
@@ -108,5 +111,5 @@ export async function setMealAvailability(
 export async function deleteMeal(tx: Transaction, chef: Chef, mealId: string): Promise<void> {
   const meal = await getOwnMeal(tx, chef, mealId);
   await tx.db.deleteFrom('meals').where('id', '=', mealId).execute();
-  await releasePhotos(tx, chef.id, [meal.photoId]);
+  await releasePhotos(tx, [meal.photoId]);
 }

@@ -4,6 +4,7 @@ import { registerPhotoRoutes } from './routes';
 
 export { erasePhotoData } from './personal-data';
 export { attachPhotos, deletePhotos, storePhoto } from './photo-rows';
+export { releasePhotos } from './release-photos';
 
 export const photosFeature: Feature = {
   routes: [registerPhotoRoutes],

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../platform/database/transaction';
 import { NotFoundError } from '../../platform/errors';
 import { lockChef } from '../chefs';
-import { deletePhotos } from '../photos';
+import { releasePhotos } from '../photos';
 import type { Review } from './own-review';
 import { refreshSubjectRating } from './ratings';
 
@@ -24,6 +24,6 @@ export async function hideReview(tx: Transaction, review: Review): Promise<void>
     .set({ hiddenAt: tx.now, photoIds: [] })
     .where('id', '=', review.id)
     .execute();
-  await deletePhotos(tx, review.photoIds);
+  await releasePhotos(tx, review.photoIds);
   await refreshSubjectRating(tx, review);
 }

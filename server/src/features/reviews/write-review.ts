@@ -12,7 +12,7 @@ import type { Viewer } from '../../platform/viewer';
 import { lockUser } from '../accounts';
 import { lockChef } from '../chefs';
 import { getEngagementForViewer, lockParties, publishChange } from '../engagements';
-import { attachPhotos, deletePhotos } from '../photos';
+import { attachPhotos, releasePhotos } from '../photos';
 import { getAuthorship, presentOwnReview, type Authorship, type Review } from './own-review';
 import { refreshSubjectRating } from './ratings';
 
@@ -104,7 +104,7 @@ export async function editReview(
 
   const removedPhotoIds = savedReview.photoIds.filter((id) => !input.photoIds.includes(id));
   await attachPhotos(tx, viewer.userId, input.photoIds, 'public', 'photoIds');
-  await deletePhotos(tx, removedPhotoIds);
+  await releasePhotos(tx, removedPhotoIds);
   await refreshSubjectRating(tx, review);
   return presentOwnReview(review, tx.now);
 }
