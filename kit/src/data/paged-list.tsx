@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../format';
-import { ErrorState, List, Spinner, type ListProps } from '../ui';
+import { ErrorState, List, SkeletonCards, Spinner, type ListProps } from '../ui';
 import { useIsOnline } from './online-state';
 import { getUsableData, QueryFallback, type QueryState } from './query-view';
 
@@ -26,7 +26,8 @@ interface PagedListProps<Item> extends Omit<
 export function PagedList<Item>({
   query,
   isItemShown = () => true,
-  skeleton,
+  desktopColumnCount,
+  skeleton = <SkeletonCards desktopColumnCount={desktopColumnCount} />,
   empty,
   footer,
   ...listProps
@@ -48,6 +49,7 @@ export function PagedList<Item>({
   return (
     <List
       {...listProps}
+      desktopColumnCount={desktopColumnCount}
       items={data?.pages.flatMap((page) => page.items).filter(isItemShown) ?? []}
       isOutdated={query.isPlaceholderData}
       empty={

@@ -23,7 +23,7 @@ export { announceMessage, clearAnnouncement } from './feedback/announce-message'
 export { EmptyState, ErrorState } from './feedback/empty-state';
 export { LiveRegion } from './feedback/live-region';
 export { ErrorNotice, Notice } from './feedback/notice';
-export { Skeleton, SkeletonCards, Spinner } from './feedback/skeleton';
+export { Skeleton, SkeletonCards, SkeletonGrid, Spinner } from './feedback/skeleton';
 export { useAnnouncement } from './feedback/use-announcement';
 export { Icon } from './icon';
 export { Columns, Divider, Row, Section, Stack } from './layout';

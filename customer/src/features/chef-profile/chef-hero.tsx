@@ -1,10 +1,10 @@
 import type { ChefProfile } from '@chef-hire/core/chefs/chef-profile';
-import { getPhotoUrl } from '@chef-hire/kit/data';
 import { ChefAvatar } from '@chef-hire/kit/photos';
-import { Photo, Row, SCREEN_PADDING, Stack, useIsDesktop } from '@chef-hire/kit/ui';
+import { SCREEN_PADDING, useIsDesktop } from '@chef-hire/kit/ui';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PhotoStrip } from './photo-strip';
 
 const AVATAR_SIZE = 72;
 const PHONE_COVER_HEIGHT = 170;
@@ -18,22 +18,12 @@ export function useCoverHeight(): number {
 export const ChefHero = memo(function ChefHero({ chef }: { chef: ChefProfile }): ReactNode {
   const coverHeight = useCoverHeight();
   const isDesktop = useIsDesktop();
-  const [coverId, ...otherIds] = chef.photoIds.slice(0, isDesktop ? DESKTOP_PHOTO_COUNT : 1);
-  const size = isDesktop && otherIds.length === 0 ? 'full' : 'card';
+  const photoIds = chef.photoIds.slice(0, isDesktop ? DESKTOP_PHOTO_COUNT : 1);
+  const size = isDesktop && photoIds.length === 1 ? 'full' : 'card';
+
   return (
     <View>
-      <Row gap={4}>
-        {[coverId, ...otherIds].map((photoId, index) => (
-          <Stack key={index} grow>
-            <Photo
-              uri={getPhotoUrl(photoId, size)}
-              seed={chef.id}
-              height={coverHeight}
-              isRounded={false}
-            />
-          </Stack>
-        ))}
-      </Row>
+      <PhotoStrip chefId={chef.id} photoIds={photoIds} size={size} height={coverHeight} />
       <View style={styles.avatar}>
         <ChefAvatar chef={chef} size={AVATAR_SIZE} hasRing />
       </View>

@@ -1,10 +1,10 @@
-import { Divider, Row, Skeleton, Stack, useIsDesktop } from '@chef-hire/kit/ui';
+import { Divider, Row, Skeleton, SkeletonGrid, Stack } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { MEAL_PHOTO_SIZE, MENU_COLUMN_COUNT } from './menu-row-view';
 
-function MealSkeleton(): ReactNode {
+export function MenuSkeleton(): ReactNode {
   return (
-    <>
+    <SkeletonGrid desktopColumnCount={MENU_COLUMN_COUNT}>
       <Row gap={12} align="flex-start">
         <Stack grow paddingVertical={4}>
           <Skeleton width="55%" height={18} />
@@ -14,21 +14,6 @@ function MealSkeleton(): ReactNode {
         <Skeleton width={MEAL_PHOTO_SIZE} height={MEAL_PHOTO_SIZE} />
       </Row>
       <Divider />
-    </>
-  );
-}
-
-export function MenuSkeleton(): ReactNode {
-  const columnCount = useIsDesktop() ? MENU_COLUMN_COUNT : 1;
-  return (
-    <Row gap={32}>
-      {Array.from({ length: columnCount }, (_, index) => (
-        <Stack key={index} grow>
-          <MealSkeleton />
-          <MealSkeleton />
-          <MealSkeleton />
-        </Stack>
-      ))}
-    </Row>
+    </SkeletonGrid>
   );
 }

@@ -15,27 +15,17 @@ interface ToggleProps {
   hint?: string;
   error?: string;
   value: boolean;
-  isDisabled?: boolean;
   /** Matches the toggle to the Notice around it. */
   color?: ColorName;
   onChange: (value: boolean) => void;
 }
 
-export function Checkbox({
-  label,
-  hint,
-  error,
-  value,
-  isDisabled,
-  color,
-  onChange,
-}: ToggleProps): ReactNode {
+export function Checkbox({ label, hint, error, value, color, onChange }: ToggleProps): ReactNode {
   return (
     <View>
       <Touchable
         role="checkbox"
         aria-checked={value}
-        isDisabled={isDisabled}
         onPress={() => onChange(!value)}
         style={styles.row}
       >
@@ -47,15 +37,7 @@ export function Checkbox({
   );
 }
 
-export function SwitchRow({
-  label,
-  hint,
-  error,
-  value,
-  isDisabled,
-  color,
-  onChange,
-}: ToggleProps): ReactNode {
+export function SwitchRow({ label, hint, error, value, color, onChange }: ToggleProps): ReactNode {
   const colors = useColors();
   return (
     <View>
@@ -65,7 +47,6 @@ export function SwitchRow({
           // The native Switch ignores aria-label.
           accessibilityLabel={label}
           value={value}
-          disabled={isDisabled}
           onValueChange={onChange}
           trackColor={{ false: colors.fieldBorder, true: colors.brand }}
           thumbColor={colors.switchThumb}

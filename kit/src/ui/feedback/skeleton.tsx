@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View, type DimensionValue } from 'react-native';
 import { Card } from '../content/card';
-import { Stack } from '../layout';
-import { RADII, useColors } from '../theme';
+import { Row, Stack } from '../layout';
+import { RADII, useColors, useIsDesktop } from '../theme';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -16,23 +16,37 @@ export function Skeleton({ width = '100%', height = 16 }: SkeletonProps): ReactN
   );
 }
 
-interface SkeletonCardsProps {
-  count?: number;
-  photoHeight?: number;
+interface SkeletonGridProps {
+  desktopColumnCount?: number;
+  /** The skeleton of one item. */
+  children: ReactNode;
 }
 
-export function SkeletonCards({ count = 3, photoHeight }: SkeletonCardsProps): ReactNode {
+/** Three rows of a List that is loading. */
+export function SkeletonGrid({ desktopColumnCount = 1, children }: SkeletonGridProps): ReactNode {
+  const columnCount = useIsDesktop() ? desktopColumnCount : 1;
   return (
-    <Stack>
-      {Array.from({ length: count }, (_, index) => (
-        <Card key={index}>
-          {photoHeight !== undefined && <Skeleton height={photoHeight} />}
-          <Skeleton width="55%" height={20} />
-          <Skeleton width="85%" height={14} />
-          <Skeleton width="40%" height={14} />
-        </Card>
+    <Row gap={16}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <Stack key={index} grow>
+          {children}
+          {children}
+          {children}
+        </Stack>
       ))}
-    </Stack>
+    </Row>
+  );
+}
+
+export function SkeletonCards(gridProps: Omit<SkeletonGridProps, 'children'>): ReactNode {
+  return (
+    <SkeletonGrid {...gridProps}>
+      <Card>
+        <Skeleton width="55%" height={20} />
+        <Skeleton width="85%" height={14} />
+        <Skeleton width="40%" height={14} />
+      </Card>
+    </SkeletonGrid>
   );
 }
 
