@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { createKitchen, createMeal } from '../support/kitchens';
 import { createCustomer, createUser } from '../support/users';
 import { addMeal, getMealRow } from './steps/customer-steps';
@@ -5,6 +6,12 @@ import { signIn } from './steps/sign-in-steps';
 import { expect, test } from './support/journey-test';
 
 const AUSTIN = { baseLat: 30.27, baseLng: -97.74, serviceRegions: ['US-TX'] };
+
+async function filterByDate(page: Page, date: string) {
+  await page.getByRole('tab', { name: 'Book a chef' }).click();
+  await page.getByRole('button', { name: 'Date', exact: true }).click();
+  await page.getByRole('radio', { name: date }).click();
+}
 
 test("check 2: with location denied, a region prompt leads to that region's chefs", async ({
   server,
@@ -59,6 +66,46 @@ test('a region can be chosen when the saved addresses fail to load', async ({
   await page.getByRole('button', { name: 'Texas' }).click();
 
   await expect(page.getByRole('link', { name: 'Austin Smokehouse' })).toBeVisible();
+});
+
+test('the regions can be retried when they fail to load', async ({ server, openCustomerApp }) => {
+  await createKitchen(server, AUSTIN);
+  const page = await openCustomerApp(await createUser(server), '/no-such-page', {
+    permissions: [],
+  });
+  await page.route('**/api/regions', (route) => route.fulfill({ status: 429 }));
+  await page.goto('/');
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await expect(retryButton).toBeVisible();
+  await page.unroute('**/api/regions');
+
+  await retryButton.click();
+
+  await expect(page.getByRole('button', { name: 'Texas' })).toBeVisible();
+});
+
+test('the date filter hides a chef who is not free on that date', async ({
+  server,
+  openCustomerApp,
+}) => {
+  await createKitchen(server, { displayName: 'Chicago Table' });
+  await createKitchen(server, { displayName: 'Chicago Grill', daysOff: ['2027-02-24'] });
+  const page = await openCustomerApp(await createCustomer(server), '/');
+
+  await filterByDate(page, 'Wednesday, February 24');
+
+  await expect(page.getByRole('link').getByRole('heading')).toHaveText(['Chicago Table']);
+});
+
+test("a booking request opens on the date filter's date", async ({ server, openCustomerApp }) => {
+  const { displayName } = await createKitchen(server);
+  const page = await openCustomerApp(await createCustomer(server), '/');
+  await filterByDate(page, 'Wednesday, February 24');
+
+  await page.getByRole('link', { name: displayName }).click();
+  await page.getByRole('link', { name: 'Request a booking' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Wednesday, February 24' })).toBeChecked();
 });
 
 test('"Book a chef" keeps only the bookable chefs while its results load', async ({

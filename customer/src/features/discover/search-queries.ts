@@ -7,14 +7,14 @@ import {
   keepPreviousData,
   type InfiniteData,
   type UseInfiniteQueryResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { Area } from './area-store';
 import type { SearchFilters } from './search-filters';
 
-export function useServedRegions(): Region[] {
-  const query = api.useQuery('get', '/api/regions', undefined, { meta: { isPersisted: true } });
-  return query.data?.items ?? [];
+export function useServedRegions(): UseQueryResult<{ items: Region[] }, ErrorBody> {
+  return api.useQuery('get', '/api/regions', undefined, { meta: { isPersisted: true } });
 }
 
 export function useChefSearch(
