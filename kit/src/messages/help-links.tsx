@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
@@ -9,7 +10,7 @@ import { ListGroup, ListRow, showErrorToast, showToast, useConfirm } from '../ui
 import { blockOtherParty } from './block-queries';
 
 function BlockRow({ engagement }: { engagement: Engagement }): ReactNode {
-  const name = getOtherPartyName(engagement);
+  const name = isolateText(getOtherPartyName(engagement));
   const confirm = useConfirm();
   const mutation = useMutation({
     mutationFn: blockOtherParty,

@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatAddress } from '@chef-hire/core/places/format-address';
 import { QueryView } from '@chef-hire/kit/data';
 import { ListGroup, ListRow, Skeleton } from '@chef-hire/kit/ui';
@@ -15,7 +16,7 @@ export function AddressList(): ReactNode {
             <ListRow
               key={address.id}
               icon={MapPin}
-              title={address.isDefault ? `${address.label} (default)` : address.label}
+              title={address.isDefault ? `${isolateText(address.label)} (default)` : address.label}
               subtitle={formatAddress(address)}
               href={`/addresses/${address.id}`}
             />

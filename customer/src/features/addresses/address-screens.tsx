@@ -1,4 +1,5 @@
 import type { SavedAddress } from '@chef-hire/core/accounts/saved-address';
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { QueryScreen, useIsOnline } from '@chef-hire/kit/data';
 import { FormScreen } from '@chef-hire/kit/forms';
 import { NotFoundScreen } from '@chef-hire/kit/shell';
@@ -30,7 +31,7 @@ function DeleteAddressButton({ address, onConfirm }: DeleteAddressButtonProps): 
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
-      title: `Delete ${address.label}?`,
+      title: `Delete ${isolateText(address.label)}?`,
       message: 'Orders and bookings that you have already placed still go to this address.',
       confirmLabel: 'Delete',
       isDestructive: true,

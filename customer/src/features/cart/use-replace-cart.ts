@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { useConfirm } from '@chef-hire/kit/ui';
 import { getCart, startCart, type NewCart } from './cart-store';
 
@@ -10,7 +11,7 @@ export function useReplaceCart(): (newCart: NewCart) => Promise<boolean> {
       cart === null ||
       (await confirm({
         title: 'Replace cart?',
-        message: `Your cart holds meals from ${cart.chef.displayName}. Starting a new one removes them.`,
+        message: `Your cart holds meals from ${isolateText(cart.chef.displayName)}. Starting a new one removes them.`,
         confirmLabel: 'Replace',
         cancelLabel: 'Keep my cart',
       }));

@@ -26,7 +26,7 @@ export function ChefDetails({ chef }: { chef: ChefProfile }): ReactNode {
   ]);
   return (
     <Stack>
-      {chef.bio !== '' && <Text>{chef.bio}</Text>}
+      {chef.bio !== '' && <Text align="auto">{chef.bio}</Text>}
       <PhotoGallery photoIds={chef.photoIds} />
       <ListGroup>
         {specialties.size > 0 && (

@@ -71,7 +71,7 @@ export function MealSheet({ chef, meal, onClose }: MealSheetProps): ReactNode {
       {meal.photoId !== null && (
         <Photo uri={getPhotoUrl(meal.photoId, 'card')} seed={meal.name} aspectRatio={1.5} />
       )}
-      {meal.description !== '' && <Text>{meal.description}</Text>}
+      {meal.description !== '' && <Text align="auto">{meal.description}</Text>}
       <MealFacts meal={meal} />
       <AllergenNotice meal={meal} />
       {meal.available && (

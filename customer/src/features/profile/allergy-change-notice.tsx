@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { PagedList } from '@chef-hire/kit/data';
 import { useEngagementList } from '@chef-hire/kit/engagements';
 import {
@@ -37,7 +38,7 @@ export function AllergyChangeNotice(): ReactNode {
           <ListGroup>
             <ListRow
               icon={MessageCircle}
-              title={`Message ${engagement.chef.displayName}`}
+              title={`Message ${isolateText(engagement.chef.displayName)}`}
               subtitle={engagement.description}
               href={`/orders/${engagement.id}/messages`}
             />
