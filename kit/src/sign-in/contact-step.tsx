@@ -1,10 +1,10 @@
 import { codeRequestSchema } from '@chef-hire/core/accounts/sign-in';
 import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useInfoLinks } from '../account';
 import { useConfig } from '../data';
 import { FormTextField, SubmitButton, useAppForm } from '../forms';
 import { Heading, Row, Screen, Stack, Text, TextLink } from '../ui';
-import { useInfoLinks } from '../account';
 import { DinnerTableIllustration } from './dinner-table-illustration';
 import { requestCode, type Challenge } from './sign-in-requests';
 
@@ -13,9 +13,10 @@ export interface Greeting {
   tagline: string;
 }
 
+/** Three links fit across 360 points. Where they wrap, their touch targets do not overlap. */
 function InfoLinks(): ReactNode {
   return (
-    <Row gap={24} wrap>
+    <Row gap={16} wrap style={{ rowGap: 24 }}>
       {useInfoLinks().map((link) => (
         <TextLink key={link.label} {...link} />
       ))}
