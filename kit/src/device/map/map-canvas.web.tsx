@@ -2,6 +2,7 @@ import { getVersion, Map, Marker, setWorkerUrl } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { SERVER_URL } from '../../data';
+import { useColors } from '../../ui';
 import {
   BOUNDS_PADDING,
   CAMERA_ANIMATION_MS,
@@ -49,6 +50,17 @@ function CanvasMarker({ map, point, element }: Omit<MapMarker, 'id'> & { map: Ma
   );
 }
 
+/** MapLibre's style sheet has only light colours. */
+function AttributionStyle(): ReactNode {
+  const { muted, surface } = useColors();
+  return (
+    <style>{`
+      .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib { color: ${muted}; background: ${surface}; }
+      .maplibregl-map .maplibregl-ctrl-attrib a { color: inherit; }
+    `}</style>
+  );
+}
+
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const { camera, markers = [], onCenterChange, onLoadError } = props;
   const containerRef = useRef<HTMLDivElement>(null);
@@ -89,6 +101,7 @@ export function MapCanvas(props: MapCanvasProps): ReactNode {
 
   return (
     <>
+      <AttributionStyle />
       <div ref={containerRef} style={{ flex: 1 }} />
       {loadedMap &&
         markers.map(({ id, ...marker }) => <CanvasMarker key={id} map={loadedMap} {...marker} />)}
