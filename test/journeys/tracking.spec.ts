@@ -1,15 +1,28 @@
 import { MINUTE_MS, SECOND_MS } from '@chef-hire/core/common/durations';
 import { LIVE_PATH } from '@chef-hire/core/common/live-events';
 import type { WebSocketRoute } from '@playwright/test';
-import { createParties, makeMoves, placeOrder } from '../support/engagements';
+import { createParties, makeMoves, placeBooking, placeOrder } from '../support/engagements';
 import { createCourier } from '../support/kitchens';
+import { getVisitRow } from './steps/booking-steps';
 import { pressMoveButtons } from './steps/partner-steps';
-import { expectStatus, getReachedSteps } from './steps/tracking-steps';
+import { cancelEngagement, expectStatus, getReachedSteps } from './steps/tracking-steps';
 import { expect, expectAccessible, test } from './support/journey-test';
 
 /** Both are over 1 km from the kitchen. */
 const EAST_OF_HOME = { latitude: 41.9105, longitude: -87.665 };
 const WEST_OF_HOME = { latitude: 41.9105, longitude: -87.685 };
+
+const ATTRIBUTED_MAP_STYLE = {
+  version: 8,
+  sources: {
+    land: {
+      type: 'geojson',
+      data: { type: 'FeatureCollection', features: [] },
+      attribution: '<a href="https://maps.example">Test maps</a>',
+    },
+  },
+  layers: [{ id: 'land', type: 'fill', source: 'land' }],
+};
 
 test('the customer follows an assigned courier on the map until the delivery', async ({
   server,
@@ -82,6 +95,46 @@ test('an open map follows a change to the dark theme', async ({ server, openCust
 
   expect((await darkStyleResponse).ok()).toBe(true);
   await expect(homePin).toBeVisible();
+});
+
+test("the map's attribution has the dark theme's colours", async ({ server, openCustomerApp }) => {
+  const parties = await createParties(server);
+  const order = await placeOrder(parties);
+  await makeMoves(server, parties.chef, order.id, ['accept', 'prepare', 'pick_up']);
+  const page = await openCustomerApp(parties.customer, '/orders', { colorScheme: 'dark' });
+  await page.route(/style\.json/, (route) => route.fulfill({ json: ATTRIBUTED_MAP_STYLE }));
+
+  await page.getByRole('link', { name: 'Test Kitchen' }).click();
+
+  const attribution = page.getByRole('group').filter({ hasText: 'Test maps' });
+  await expect(attribution).toHaveCSS('background-color', 'rgb(35, 29, 25)');
+  await expect(attribution.getByRole('link')).toHaveCSS('color', 'rgb(181, 168, 155)');
+});
+
+test('cancelling from the foot of Tracking brings the outcome into view', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const parties = await createParties(server);
+  const booking = await placeBooking(parties, { repeatWeeks: 8 });
+  const page = await openCustomerApp(parties.customer, `/orders/${booking.id}`);
+
+  await cancelEngagement(page);
+
+  await expect(page.getByRole('heading', { name: 'Your booking was cancelled' })).toBeInViewport();
+});
+
+test('the visits of a cancelled series are marked as cancelled, not skipped', async ({
+  server,
+  openCustomerApp,
+}) => {
+  const parties = await createParties(server);
+  const booking = await placeBooking(parties, { repeatWeeks: 2 });
+  await makeMoves(server, parties.customer, booking.id, ['cancel']);
+
+  const page = await openCustomerApp(parties.customer, `/orders/${booking.id}`);
+
+  await expect(getVisitRow(page, 'Sun, Feb 28')).toContainText('Cancelled');
 });
 
 test('a cancelled order can be ordered again from its own screen', async ({

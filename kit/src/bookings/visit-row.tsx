@@ -34,6 +34,7 @@ export function VisitRow(props: VisitRowProps): ReactNode {
   const { engagement, visit, timeZone, isInSeries, isNext, isInProgress, onSkip } = props;
   const date = formatDate(visit.startAt, timeZone);
   const isSkipped = visit.status === 'skipped';
+  const isBookingCancelled = ['cancelled', 'declined'].includes(engagement.status);
   const hasDeadline =
     visit.status === 'planned' && !isInProgress && engagement.viewerRole === 'customer';
 
@@ -62,7 +63,7 @@ export function VisitRow(props: VisitRowProps): ReactNode {
         )}
       </Stack>
       {visit.status === 'done' && <Badge label="Done" tone="good" icon={Check} />}
-      {isSkipped && <Badge label={isInSeries ? 'Skipped' : 'Cancelled'} />}
+      {isSkipped && <Badge label={isBookingCancelled ? 'Cancelled' : 'Skipped'} />}
       {isInSeries && visit.canSkip && (
         <Button
           variant="outline"

@@ -1,14 +1,18 @@
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
-import { getPhotoUrl } from '@chef-hire/kit/data';
 import { ChefAvatar } from '@chef-hire/kit/photos';
-import { Photo, RADII, Row, Stack, useIsDesktop } from '@chef-hire/kit/ui';
+import { RADII, useIsDesktop } from '@chef-hire/kit/ui';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useChef, useMenu } from '../chef-profile/chef-queries';
+import { PhotoStrip } from '../chef-profile/photo-strip';
 
-export const BANNER_HEIGHTS = { phone: 132, desktop: 200 };
+const BANNER_HEIGHTS = { phone: 132, desktop: 200 };
 const AVATAR_SIZE = 64;
 const MAX_PHOTO_COUNT = 3;
+
+export function useBannerHeight(): number {
+  return BANNER_HEIGHTS[useIsDesktop() ? 'desktop' : 'phone'];
+}
 
 /** The photos of the ordered meals, or else the kitchen's own. */
 function useFoodPhotoIds({ chef, order }: Engagement): string[] {
@@ -21,23 +25,14 @@ function useFoodPhotoIds({ chef, order }: Engagement): string[] {
 }
 
 export function FoodBanner({ engagement }: { engagement: Engagement }): ReactNode {
-  const height = BANNER_HEIGHTS[useIsDesktop() ? 'desktop' : 'phone'];
-  // Without any photo, the first tile shows an illustration.
-  const [firstPhotoId, ...otherPhotoIds] = useFoodPhotoIds(engagement);
+  const height = useBannerHeight();
+  const photoIds = useFoodPhotoIds(engagement);
+
   return (
     <View>
-      <Row gap={2} style={styles.photos}>
-        {[firstPhotoId, ...otherPhotoIds].map((photoId, index) => (
-          <Stack key={index} grow>
-            <Photo
-              uri={getPhotoUrl(photoId, 'card')}
-              seed={engagement.chef.id}
-              height={height}
-              isRounded={false}
-            />
-          </Stack>
-        ))}
-      </Row>
+      <View style={styles.photos}>
+        <PhotoStrip chefId={engagement.chef.id} photoIds={photoIds} size="card" height={height} />
+      </View>
       <View style={styles.avatar}>
         <ChefAvatar chef={engagement.chef} size={AVATAR_SIZE} hasRing />
       </View>

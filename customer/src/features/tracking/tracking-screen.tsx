@@ -23,13 +23,17 @@ import { openDiscover } from '../discover/open-discover';
 import { PaidEngagementScreen } from '../orders/paid-engagement-screen';
 import { RepeatButton } from '../orders/repeat-button';
 import { describeProgress } from './describe-progress';
-import { BANNER_HEIGHTS, FoodBanner } from './food-banner';
+import { FoodBanner, useBannerHeight } from './food-banner';
 import { TrackingDetails } from './tracking-details';
 import { AllergyNotice, DelayNotice } from './tracking-notices';
 
 interface ProgressProps {
   engagement: Engagement;
   hasMap: boolean;
+}
+
+function hasEndedEarly({ status }: Engagement): boolean {
+  return isFinalStatus(status) && !isServedStatus(status);
 }
 
 /** The map replaces the screen's title, so the headline then becomes its first heading. */
@@ -79,10 +83,9 @@ function FinalActions({ engagement }: { engagement: Engagement }): ReactNode {
 
 function Progress({ engagement, hasMap }: ProgressProps): ReactNode {
   const { id, status } = engagement;
-  const hasEndedEarly = isFinalStatus(status) && !isServedStatus(status);
   return (
     <>
-      {!hasMap && !hasEndedEarly && <FoodBanner engagement={engagement} />}
+      {!hasMap && !hasEndedEarly(engagement) && <FoodBanner engagement={engagement} />}
       <Headline engagement={engagement} hasMap={hasMap} />
       {isFinalStatus(status) && <FinalActions engagement={engagement} />}
       <DelayNotice engagement={engagement} />
@@ -110,6 +113,8 @@ function Tracking({ engagement }: { engagement: Engagement }): ReactNode {
 
   return (
     <Screen
+      // Remounting scrolls from the Cancel button back to the headline and the refund.
+      key={String(hasEndedEarly(engagement))}
       title={title}
       backHref="/orders"
       width="wide"
@@ -129,7 +134,7 @@ function TrackingSkeleton(): ReactNode {
     <Columns
       left={
         <>
-          <Skeleton height={BANNER_HEIGHTS.phone} />
+          <Skeleton height={useBannerHeight()} />
           <Skeleton width="65%" height={32} />
           <Skeleton width="85%" />
           <Skeleton height={180} />
