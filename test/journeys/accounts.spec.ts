@@ -118,10 +118,7 @@ test('a customer downloads their data as JSON', async ({ server, openCustomerApp
   await page.getByRole('button', { name: 'Download my data' }).click();
 
   expect(await json(await (await pendingDownload).createReadStream())).toMatchObject({
-    profile: {
-      email: customer.contact,
-      addresses: [{ line1: HOME_ADDRESS.line1, time_zone: HOME_ADDRESS.timeZone }],
-    },
+    profile: { email: customer.contact, addresses: [HOME_ADDRESS] },
   });
 });
 
