@@ -140,6 +140,12 @@ test('a shared link opens without sign-in, and adding a meal leads through sign-
   await expect(page.getByRole('link', { name: 'View cart · 1' })).toBeVisible();
 });
 
+test('a truncated link says that it may be mistyped', async ({ openCustomerApp }) => {
+  const page = await openCustomerApp(null, '/chefs/abc');
+
+  await expect(page.getByRole('main')).toContainText('The link may be old or mistyped.');
+});
+
 test('"Hide what I can\'t eat" removes conflicts and allergen matches, and keeps unmarked meals', async ({
   server,
   openCustomerApp,

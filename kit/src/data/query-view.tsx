@@ -30,10 +30,14 @@ interface QueryViewProps<Data> extends QueryFallbackProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
+/** A truncated link has an invalid id. */
+function hasInvalidId(error: ApiError): boolean {
+  return 'id' in error.fields;
+}
+
 function isInaccessibleError(error: unknown): error is ApiError {
   if (!(error instanceof ApiError)) return false;
-  // A truncated link has an invalid id.
-  return error.status === 403 || error.status === 404 || 'id' in error.fields;
+  return error.status === 403 || error.status === 404 || hasInvalidId(error);
 }
 
 /** Cached data outlives a failed refetch, unless the server says that the record is gone or forbidden. */
@@ -52,7 +56,7 @@ export function QueryFallback({
       <EmptyState
         icon={SearchX}
         title="Nothing here"
-        message={error.message}
+        message={hasInvalidId(error) ? 'The link may be old or mistyped.' : error.message}
         action={{ label: 'Go back', onPress: navigateBack }}
       />
     );
