@@ -7,6 +7,7 @@ import {
 import { useScrollToTop } from 'expo-router';
 import { useCallback, useRef, type ReactNode, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useFrozenWhileSheetOpen } from '../overlays/overlay-host';
 import { SCREEN_PADDING, useIsDesktop, type Space } from '../theme';
 import { FocusBoundary } from './focus-boundary';
 import { ListCell } from './list-cell';
@@ -74,7 +75,7 @@ export function List<Item>({
   onRefresh,
   ...forwardedProps
 }: ListProps<Item>): ReactNode {
-  const columnCount = useIsDesktop() ? desktopColumnCount : 1;
+  const columnCount = useFrozenWhileSheetOpen(useIsDesktop() ? desktopColumnCount : 1);
   const refreshControl = useRefreshControl(onRefresh);
   const ownRef = useRef<ListRef<Item>>(null);
   const listRef = ref ?? ownRef;

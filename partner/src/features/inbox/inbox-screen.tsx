@@ -1,6 +1,6 @@
 import { QueryScreen } from '@chef-hire/kit/data';
 import { useUnreadCounts } from '@chef-hire/kit/engagements';
-import { IconButton, Row, Screen } from '@chef-hire/kit/ui';
+import { IconButton, Row, Screen, useFrozenWhileSheetOpen } from '@chef-hire/kit/ui';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -32,7 +32,8 @@ function HeaderActions(): ReactNode {
 }
 
 export function InboxScreen(): ReactNode {
-  const Layout = useWindowDimensions().width >= MIN_BOARD_WIDTH ? InboxBoard : InboxTabs;
+  const isWide = useFrozenWhileSheetOpen(useWindowDimensions().width >= MIN_BOARD_WIDTH);
+  const Layout = isWide ? InboxBoard : InboxTabs;
   // Every section's first page stays loaded, so that it opens at once and offline.
   const sectionQueries = {
     new: useInboxSection('new'),

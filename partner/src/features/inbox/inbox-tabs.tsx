@@ -3,7 +3,12 @@ import {
   type ChefSection,
   type InboxEntry,
 } from '@chef-hire/core/engagements/inbox';
-import { SCREEN_PADDING, SegmentedControl, Stack } from '@chef-hire/kit/ui';
+import {
+  SCREEN_PADDING,
+  SegmentedControl,
+  Stack,
+  useFrozenWhileSheetOpen,
+} from '@chef-hire/kit/ui';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { InboxNotices } from './inbox-notices';
 import { listSectionIds } from './inbox-queries';
@@ -16,11 +21,10 @@ function useOpenSection(entries: InboxEntry[]): [ChefSection, (section: ChefSect
   const chooseSection = (section: ChefSection): void =>
     setChoice({ section, seenRequestIds: requestIds });
 
-  if (choice && requestIds.every((id) => choice.seenRequestIds.includes(id))) {
-    return [choice.section, chooseSection];
-  }
+  const isChoiceCurrent = choice && requestIds.every((id) => choice.seenRequestIds.includes(id));
   const firstBusySection = CHEF_SECTIONS.find((name) => listSectionIds(entries, name).length > 0);
-  return [firstBusySection ?? 'new', chooseSection];
+  const section = isChoiceCurrent ? choice.section : (firstBusySection ?? 'new');
+  return [useFrozenWhileSheetOpen(section), chooseSection];
 }
 
 /** One section at a time, under tabs that stay in view. */
