@@ -23,6 +23,7 @@ test('a new request sounds on any tab, and shows its countdown until it is decli
 }) => {
   const parties = await createParties(server);
   const page = await openPartnerApp(parties.chef, '/orders');
+  await expect(page.getByRole('heading', { name: 'No new requests' })).toBeVisible();
   await openTab(page, 'Menu');
   await expect(page.getByRole('link', { name: 'Mapo tofu' })).toBeVisible();
   const chimeResponse = page.waitForResponse(/new-request.*\.wav/);
@@ -34,6 +35,20 @@ test('a new request sounds on any tab, and shows its countdown until it is decli
   expect((await chimeResponse).ok()).toBe(true);
   await takeAction(page, 'Decline', 'Out of tofu');
   await expect(page.getByRole('heading', { name: 'No new requests' })).toBeVisible();
+});
+
+test('a request that was already waiting is counted on its tab, without a toast', async ({
+  server,
+  openPartnerApp,
+}) => {
+  const parties = await createParties(server);
+  await placeOrder(parties);
+
+  const page = await openPartnerApp(parties.chef, '/calendar');
+
+  await expect(page.getByRole('tab', { name: 'Orders, 1 new' })).toBeVisible();
+  // toBeHidden() would wait for a toast to expire.
+  expect(await page.getByText('A new request is waiting').count()).toBe(0);
 });
 
 test('a chef with the ticket open is alerted when the customer cancels, and Accept is gone', async ({

@@ -5,4 +5,4 @@ export { ScreenStack } from './screen-stack';
 export { getSignInHref, RedirectAndReturn, useReturnHref } from './return-href';
 export { SignInGate } from './sign-in-gate';
 export { TabLayout } from './tab-layout';
-export type { TabDefinition } from './tab-bar';
+export { TabBar, type TabDefinition } from './tab-bar';

@@ -1,8 +1,8 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   createThemedStyles,
   Heading,
@@ -72,24 +72,17 @@ function TabButton({
   );
 }
 
+interface TabBarProps {
+  tabs: TabDefinition[];
+  selectedName: string | undefined;
+  onSelect: (name: string) => void;
+}
+
 /** A bar at the bottom on a phone, and a side bar on a desktop. */
-export function TabBar({
-  tabs,
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps & { tabs: TabDefinition[] }): ReactNode {
+export function TabBar({ tabs, selectedName, onSelect }: TabBarProps): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const isDesktop = useIsDesktop();
-  const selectedName = state.routes[state.index]?.name;
-
-  function selectTab(name: string): void {
-    // A list scrolls to its top on this event, if its tab is already selected.
-    const target = state.routes.find((route) => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
-  }
-
   return (
     <View
       role="navigation"
@@ -112,7 +105,7 @@ export function TabBar({
             key={tab.name}
             tab={tab}
             isSelected={tab.name === selectedName}
-            onPress={() => selectTab(tab.name)}
+            onPress={() => onSelect(tab.name)}
           />
         ))}
       </View>

@@ -2,13 +2,12 @@ import { SECOND_MS } from '@chef-hire/core/common/durations';
 import { announceMessage, showToast } from '@chef-hire/kit/ui';
 import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useUnansweredCount } from '../inbox/inbox-queries';
+import { listSectionIds, useInboxEntries, useUnansweredCount } from '../inbox/inbox-queries';
 import { playChime } from './chime';
-import { openTab } from '../../layouts/open-tab';
+import { useOpenTab } from '../../layouts/use-open-tab';
 
 const CHIME_INTERVAL_MS = 8 * SECOND_MS;
 const NEW_REQUEST_MESSAGE = 'A new request is waiting for your answer.';
-const OPEN_INBOX_ACTION = { label: 'View', onPress: () => openTab('/orders') };
 
 function useRepeatingChime(isSounding: boolean): void {
   useEffect(() => {
@@ -20,16 +19,25 @@ function useRepeatingChime(isSounding: boolean): void {
 }
 
 export function useNewRequestAlert(): void {
-  const unansweredCount = useUnansweredCount();
-  const previousCount = useRef(unansweredCount);
-  const isInboxOpen = usePathname() === '/orders';
-  useRepeatingChime(unansweredCount > 0);
+  const entries = useInboxEntries().data;
+  const previousEntries = useRef(entries);
+  const pathname = usePathname();
+  const openTab = useOpenTab();
+  useRepeatingChime(useUnansweredCount() > 0);
 
   useEffect(() => {
-    const hasNewRequest = unansweredCount > previousCount.current;
-    previousCount.current = unansweredCount;
-    if (!hasNewRequest) return;
-    if (isInboxOpen) announceMessage(NEW_REQUEST_MESSAGE);
-    else showToast(NEW_REQUEST_MESSAGE, { action: OPEN_INBOX_ACTION });
-  }, [unansweredCount, isInboxOpen]);
+    if (!entries) return;
+    // The first load is the baseline. The tab's badge counts its requests, and a toast would cover controls.
+    const knownIds = listSectionIds(previousEntries.current ?? entries, 'new');
+    previousEntries.current = entries;
+    const newId = listSectionIds(entries, 'new').find((id) => !knownIds.includes(id));
+    if (!newId) return;
+
+    if (pathname === '/orders' || pathname === `/orders/${newId}`) {
+      announceMessage(NEW_REQUEST_MESSAGE);
+    } else {
+      const action = { label: 'View', onPress: () => openTab('orders') };
+      showToast(NEW_REQUEST_MESSAGE, { action });
+    }
+  }, [entries, pathname, openTab]);
 }

@@ -8,14 +8,15 @@ import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { findEngagement, useInboxEntries } from '../inbox/inbox-queries';
 import { playChime } from './chime';
-import { openTab } from '../../layouts/open-tab';
+import { useOpenTab } from '../../layouts/use-open-tab';
 
 const MAX_RETRY_COUNT = 3;
 
 interface RemovalAlert {
   title: string;
   message: string;
-  openSubject: () => void;
+  /** The viewer can no longer open the engagement. */
+  isReassigned?: boolean;
 }
 
 /** Returns undefined if the engagement was served, or if the viewer ended it. */
@@ -26,27 +27,18 @@ function describeRemoval(
   const subject = formatEngagementTitle(current ?? { kind: 'order', shortCode: entry.shortCode });
   if (current?.viewerRole !== 'chef' && current?.viewerRole !== 'courier') {
     const message = 'The chef gave this delivery to someone else.';
-    return {
-      title: `${subject} was reassigned`,
-      message,
-      openSubject: () => openTab('/deliveries'),
-    };
+    return { title: `${subject} was reassigned`, message, isReassigned: true };
   }
 
-  const openSubject = (): void => router.navigate(`/orders/${current.id}`);
   const actor = current.timeline.at(-1)?.actor;
   if (actor === current.viewerRole) return undefined;
   // A series that the customer cancels counts as completed if one of its visits was done.
   if (isServedStatus(current.status) && actor !== 'customer') return undefined;
   if (current.status === 'declined' && actor === 'system') {
     const message = 'The time to answer ran out, so we declined it.';
-    return { title: `${subject} expired`, message, openSubject };
+    return { title: `${subject} expired`, message };
   }
-  return {
-    title: `${subject} was cancelled`,
-    message: 'There is nothing more to do for it.',
-    openSubject,
-  };
+  return { title: `${subject} was cancelled`, message: 'There is nothing more to do for it.' };
 }
 
 /**
@@ -55,6 +47,7 @@ function describeRemoval(
  */
 export function useRemovalAlert(): void {
   const confirm = useConfirm();
+  const openTab = useOpenTab();
   const entries = useInboxEntries().data;
   const previousEntries = useRef(entries ?? []);
 
@@ -68,7 +61,9 @@ export function useRemovalAlert(): void {
       if (!alert) return;
       void playChime();
       const shouldOpen = await confirm({ ...alert, confirmLabel: 'View', cancelLabel: 'OK' });
-      if (shouldOpen) alert.openSubject();
+      if (!shouldOpen) return;
+      if (alert.isReassigned) openTab('deliveries');
+      else router.navigate(`/orders/${entry.id}`);
     },
   });
 

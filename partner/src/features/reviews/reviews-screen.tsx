@@ -5,11 +5,12 @@ import { Button, EmptyState, Screen } from '@chef-hire/kit/ui';
 import Reply from 'lucide-react-native/icons/reply';
 import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
-import { openTab } from '../../layouts/open-tab';
+import { useOpenTab } from '../../layouts/use-open-tab';
 import { ReplySheet } from './reply-sheet';
 
 export function ReviewsScreen(): ReactNode {
   const roles = useMe().data?.roles;
+  const openTab = useOpenTab();
   const [selectedReview, setSelectedReview] = useState<PublicReview | null>(null);
 
   function renderReplyButton(review: PublicReview): ReactNode {
@@ -34,7 +35,7 @@ export function ReviewsScreen(): ReactNode {
         <EmptyState
           icon={Star}
           title="Reviews appear while your kitchen is listed"
-          action={{ label: 'Go to your kitchen', onPress: () => openTab('/kitchen') }}
+          action={{ label: 'Go to your kitchen', onPress: () => openTab('kitchen') }}
         />
       )}
       {selectedReview && (
