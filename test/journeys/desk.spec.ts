@@ -97,3 +97,11 @@ test('a suspended chef is taken from the inbox to the reason, until they are rei
   await expect(reason).toBeHidden();
   await expect(chefPage.getByRole('tab', { name: 'Orders' })).toBeVisible();
 });
+
+test('Find with nothing typed puts the cursor in the field', async ({ server, openPartnerApp }) => {
+  const page = await openPartnerApp(await createOperator(server), '/desk?section=orders');
+
+  await page.getByRole('button', { name: 'Find' }).click();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

@@ -1,5 +1,6 @@
 import { Button, Row, SCREEN_PADDING, SearchField, Stack } from '@chef-hire/kit/ui';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 
 interface SearchBarProps {
   label: string;
@@ -9,7 +10,13 @@ interface SearchBarProps {
 
 export function SearchBar({ label, onSearch }: SearchBarProps): ReactNode {
   const [text, setText] = useState('');
-  const submitSearch = (): void => onSearch(text.trim());
+  const fieldRef = useRef<TextInput>(null);
+
+  function submitSearch(): void {
+    const searchText = text.trim();
+    onSearch(searchText);
+    if (searchText === '') fieldRef.current?.focus();
+  }
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -20,6 +27,7 @@ export function SearchBar({ label, onSearch }: SearchBarProps): ReactNode {
     <Row paddingHorizontal={SCREEN_PADDING} paddingVertical={8}>
       <Stack grow>
         <SearchField
+          ref={fieldRef}
           label={label}
           value={text}
           onChangeText={changeText}
