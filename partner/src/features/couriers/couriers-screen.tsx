@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { Courier } from '@chef-hire/core/chefs/couriers';
 import { QueryView } from '@chef-hire/kit/data';
 import {
@@ -23,7 +24,7 @@ function CourierRow({ courier }: { courier: Courier }): ReactNode {
 
   async function confirmRemoval(): Promise<void> {
     const isConfirmed = await confirm({
-      title: `Remove ${courier.name}?`,
+      title: `Remove ${isolateText(courier.name)}?`,
       message: 'Any deliveries you gave them come back to you.',
       confirmLabel: 'Remove',
       isDestructive: true,

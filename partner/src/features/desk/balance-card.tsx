@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { payoutInputSchema, type ChefBalance } from '@chef-hire/core/earnings/earnings';
 import { createId, useMoneyFormatter } from '@chef-hire/kit/data';
 import { FormSheet, FormTextField, useAppForm } from '@chef-hire/kit/forms';
@@ -32,7 +33,7 @@ function PayoutSheet({
       onClose={onClose}
     >
       <Text color="muted">
-        This sends no money. Pay {balance.displayName} first, then record it here.
+        This sends no money. Pay {isolateText(balance.displayName)} first, then record it here.
       </Text>
       <MoneyField control={form.control} name="amount" label="Amount" />
       <FormTextField

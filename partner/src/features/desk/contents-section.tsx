@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import {
   formatAllergenDeclaration,
   formatAllergies,
@@ -57,7 +58,7 @@ function LineRow({ engagementId, line, isListed }: LineRowProps): ReactNode {
             accessibilityLabel={`Take off sale: ${line.name}`}
             variant="outline"
             size="small"
-            consequence={`${line.name} leaves the menu until the chef declares its allergens again.`}
+            consequence={`${isolateText(line.name)} leaves the menu until the chef declares its allergens again.`}
             onSubmit={({ reason }) => withdrawMeal(engagementId, { mealId: line.mealId, reason })}
           />
         ) : (

@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { KitchenMeal } from '@chef-hire/core/menus/menu';
 import { Button, navigateBack, showErrorToast, useConfirm } from '@chef-hire/kit/ui';
 import { useMutation } from '@tanstack/react-query';
@@ -16,7 +17,7 @@ export function DeleteMealButton({ meal }: { meal: KitchenMeal }): ReactNode {
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
-      title: `Delete ${meal.name}?`,
+      title: `Delete ${isolateText(meal.name)}?`,
       message: 'It leaves your menu for good. Orders already placed stay as they are.',
       confirmLabel: 'Delete',
       isDestructive: true,

@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isServedStatus } from '@chef-hire/core/engagements/statuses';
 import {
@@ -54,7 +55,7 @@ function RatingForm({ engagement, review }: RatingFormProps): ReactNode {
       <FormStarInput
         control={form.control}
         name="stars"
-        label={`How was cooking for ${firstName}?`}
+        label={`How was cooking for ${isolateText(firstName)}?`}
         hint={`The customer and other chefs see only the average. You can change your rating for ${REVIEW_EDIT_DAYS} days.`}
       />
     </FormScreen>

@@ -1,3 +1,4 @@
+import { isolateText } from '@chef-hire/core/common/isolate-text';
 import { formatAllergenMatch } from '@chef-hire/core/diet/allergen-matches';
 import type { Engagement } from '@chef-hire/core/engagements/schemas';
 import { isFinalStatus } from '@chef-hire/core/engagements/statuses';
@@ -28,14 +29,14 @@ export function describeSchedule(engagement: Engagement, now: Date): string {
   return `${booking ? 'Visit' : 'Due'} ${formatTimestamp(dueAt, now, timeZone)}`;
 }
 
-/** "For Pat · rated 4.9 · Chicago 60622". A right-to-left name at the start would reverse the line. */
+/** "For Pat · rated 4.9 · Chicago 60622". */
 export function describeCustomer({ customer: { firstName, ratingAvg, area } }: Engagement): string {
   const rating = ratingAvg === null ? 'unrated' : `rated ${formatNumber(ratingAvg, 1)}`;
   return joinFacts([`For ${firstName}`, rating, area]);
 }
 
 export function formatLine({ quantity, name }: Pick<OrderLine, 'quantity' | 'name'>): string {
-  return `${quantity} × ${name}`;
+  return `${quantity} × ${isolateText(name)}`;
 }
 
 /** One sentence for each meal that the customer knowingly ordered despite an allergen match. */
@@ -44,7 +45,7 @@ export function listMatchWarnings({ order }: Engagement): string[] {
     .filter((line) => line.allergenMatches.length > 0)
     .map(({ name, allergenMatches }) => {
       const matches = allergenMatches.map(formatAllergenMatch).join(', ').toLowerCase();
-      return `Ordered despite the allergy: ${name} (${matches}).`;
+      return `Ordered despite the allergy: ${isolateText(name)} (${matches}).`;
     });
   return [...new Set(warnings)];
 }
