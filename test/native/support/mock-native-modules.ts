@@ -29,10 +29,10 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Marker: 'Marker',
 }));
 
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: jest.fn(),
-  createAudioPlayer: () => ({ seekTo: jest.fn(), play: jest.fn() }),
-}));
+jest.mock('expo-audio', () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() };
+  return { setAudioModeAsync: jest.fn(), createAudioPlayer: () => player };
+});
 
 jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual<typeof import('node:crypto')>('node:crypto').randomUUID,
@@ -44,4 +44,5 @@ jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications')
 jest.mock('expo', () => ({
   ...jest.requireActual<object>('expo'),
   isRunningInExpoGo: jest.fn(() => false),
+  reloadAppAsync: jest.fn(),
 }));
