@@ -63,7 +63,7 @@ export function DeliveryControls({ orderId }: { orderId: string }): ReactNode {
     <>
       <Divider />
       <Field label="Tell the customer">
-        <ChipRow isScrollable>
+        <ChipRow>
           {COURIER_NOTICES.map((notice) => (
             <NoticeChip key={notice} orderId={orderId} notice={notice} />
           ))}

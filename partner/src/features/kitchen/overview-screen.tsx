@@ -58,12 +58,15 @@ function StatusNotices({ kitchen }: KitchenProps): ReactNode {
         message={kitchen.suspensionReason}
       >
         {supportUrl ? (
-          <Button
-            label="Contact us about this"
-            variant="outline"
-            size="small"
-            onPress={() => void Linking.openURL(supportUrl)}
-          />
+          <Row>
+            {' '}
+            <Button
+              label="Contact us about this"
+              variant="outline"
+              size="small"
+              onPress={() => void Linking.openURL(supportUrl)}
+            />
+          </Row>
         ) : null}
       </Notice>
     );
