@@ -48,7 +48,8 @@ function CookListView({ cookList }: { cookList: CookList }): ReactNode {
         }
         items={listMeals(cookList, selectedDate)}
         desktopColumnCount={2}
-        getKey={(meal) => meal.mealId}
+        // A renamed meal has one row for each name that it was ordered under.
+        getKey={(meal) => meal.mealId + meal.name}
         renderItem={(meal) => <MealCard meal={meal} timeZone={cookList.timeZone} />}
       />
     </Screen>
