@@ -5,7 +5,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 
 const DELETION_WARNING =
-  'Any kitchen of yours closes, and its menu, address and photos are erased, with everything you saved as a customer.';
+  "Any kitchen of yours closes, and its menu, address and photos are erased, with everything you saved as a customer. We can't pay you what you're still owed after that.";
 
 const ROLE_BADGES = [
   { role: 'isAdmittedChef', label: 'Chef' },
